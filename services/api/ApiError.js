@@ -1,0 +1,21 @@
+export const NETWORK_ERROR = 'network_error';
+
+/** A failed request. `code` is the server's stable error code, or `network_error`. */
+export class ApiError extends Error {
+  /**
+   * @param {object} details
+   * @param {string} details.code
+   * @param {string} [details.message]
+   * @param {number | null} [details.status] HTTP status, or null when no response arrived.
+   * @param {Record<string, string> | null} [details.fields] Error code per field name.
+   * @param {{ name: string, value: number } | null} [details.limit]
+   */
+  constructor({ code, message = code, status = null, fields = null, limit = null }) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.fields = fields;
+    this.limit = limit;
+  }
+}

@@ -1,0 +1,20 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @param {import('./client').Client} client */
+export const createOrganizationsApi = ({ requestJson }) => ({
+  /**
+   * @param {{ name: string, timeZone: string, reportLanguage?: string }} data
+   * @returns {Promise<Schemas['OrganizationSummary']>}
+   */
+  createOrganization: (data) => requestJson({ method: 'post', url: '/orgs', data }),
+
+  /** @returns {Promise<Schemas['OrganizationSummary']>} */
+  joinOrganization: (code) => requestJson({ method: 'post', url: '/orgs/join', data: { code } }),
+
+  /** @returns {Promise<Schemas['Organization']>} */
+  getOrganization: (orgId) => requestJson({ url: '/orgs/current', orgId }),
+
+  /** @returns {Promise<Schemas['Organization']>} */
+  updateOrganization: (orgId, data) =>
+    requestJson({ method: 'put', url: '/orgs/current', orgId, data }),
+});

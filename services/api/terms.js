@@ -1,0 +1,26 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @param {import('./client').Client} client */
+export const createTermsApi = ({ requestJson, requestNoContent, downloadBytes }) => ({
+  /**
+   * @param {string | null} orgId Null selects the server's default terms.
+   * @returns {Promise<Schemas['Terms']>}
+   */
+  getCurrentTerms: (orgId) => requestJson({ url: '/terms/current', orgId }),
+
+  /** @returns {Promise<Uint8Array>} */
+  downloadTermsPdf: (termsId) => downloadBytes({ url: `/terms/${termsId}/pdf` }, 'application/pdf'),
+
+  acceptTerms: (termsId, acceptedAt) =>
+    requestNoContent({ method: 'post', url: `/terms/${termsId}/accept`, data: { acceptedAt } }),
+
+  /**
+   * @param {string} orgId
+   * @param {{ version: string, body: string }} data
+   * @returns {Promise<Schemas['Terms']>}
+   */
+  publishTerms: (orgId, data) => requestJson({ method: 'post', url: '/terms', orgId, data }),
+
+  /** @returns {Promise<Schemas['TermsAcceptance'][]>} */
+  listAcceptances: (orgId) => requestJson({ url: '/terms/acceptances', orgId }),
+});
