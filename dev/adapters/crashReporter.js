@@ -1,0 +1,3 @@
+export const crashReporter = {
+  recordError: (error) => console.warn('crashReporter.recordError:', error),
+};

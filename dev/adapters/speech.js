@@ -1,0 +1,49 @@
+const GRANTED_PERMISSION = { status: 'granted', granted: true, canAskAgain: true };
+const DENIED_PERMISSION = { status: 'denied', granted: false, canAskAgain: false };
+
+let recognition = null;
+
+const endRecognition = () => {
+  const endedRecognition = recognition;
+  recognition = null;
+  endedRecognition?.onEnd();
+};
+
+const failRecognition = (errorCode) => {
+  recognition.onError(errorCode);
+  endRecognition();
+};
+
+/** Drives the fake recognizer. Exposed as `window.pinproof.speech`. */
+export const speechControls = {
+  isPermissionGranted: true,
+  hasOfflineModel: true,
+  emitResult: (transcript, { isFinal = true } = {}) =>
+    recognition.onResult({ transcript, isFinal }),
+  emitError: failRecognition,
+};
+
+const getPermission = async () =>
+  speechControls.isPermissionGranted ? GRANTED_PERMISSION : DENIED_PERMISSION;
+
+/** The speech adapter without audio: transcripts come from `speechControls`. */
+export const speech = {
+  getPermission,
+  requestPermission: getPermission,
+
+  startRecognition: (options) => {
+    recognition = options;
+    console.info('Dictate with: pinproof.speech.emitResult("crack in the east wall")');
+    if (options.requiresOnDevice && !speechControls.hasOfflineModel) {
+      queueMicrotask(() => failRecognition('language-not-supported'));
+    }
+  },
+
+  stopRecognition: endRecognition,
+
+  canDownloadModel: () => true,
+
+  downloadModel: async () => {
+    speechControls.hasOfflineModel = true;
+  },
+};

@@ -1,0 +1,48 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import App from '../App';
+import { camera } from '../services/device/camera';
+import { crypto } from '../services/device/crypto';
+import { deviceInfo } from '../services/device/deviceInfo';
+import { gallery } from '../services/device/gallery';
+import { haptics } from '../services/device/haptics';
+import { images } from '../services/device/images';
+import { network } from '../services/device/network';
+import { sqlite } from '../services/device/sqlite';
+import { crashReporter } from './adapters/crashReporter';
+import DatePicker from './adapters/DatePicker';
+import { files } from './adapters/files';
+import { location } from './adapters/location';
+import PdfViewer from './adapters/PdfViewer';
+import { secureStorage } from './adapters/secureStorage';
+import { sharing } from './adapters/sharing';
+import { speech, speechControls } from './adapters/speech';
+import { systemSettings } from './adapters/systemSettings';
+
+const nativeAdapters = { camera, crypto, deviceInfo, gallery, haptics, images, network, sqlite };
+
+// These replace the adapters whose libraries do not run in a browser.
+const fakeAdapters = {
+  crashReporter,
+  DatePicker,
+  files,
+  location,
+  PdfViewer,
+  secureStorage,
+  sharing,
+  speech,
+  systemSettings,
+};
+
+const adapters = { ...nativeAdapters, ...fakeAdapters };
+
+const apiUrl =
+  new URLSearchParams(window.location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
+
+// For the browser console and end-to-end tests.
+window.pinproof = { speech: speechControls };
+
+const Root = () => <App adapters={adapters} apiUrl={apiUrl} />;
+
+registerRootComponent(Root);

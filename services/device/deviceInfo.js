@@ -1,0 +1,11 @@
+import Constants from 'expo-constants';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+
+export const deviceInfo = {
+  getDeviceName: () => Constants.deviceName ?? Platform.OS,
+  /** Returns an IANA time zone name. */
+  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  /** Returns a BCP 47 language tag. */
+  getLanguageTag: () => getLocales()[0].languageTag,
+};

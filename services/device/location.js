@@ -1,0 +1,28 @@
+import * as Location from 'expo-location';
+
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: 1000,
+  distanceInterval: 0,
+};
+
+export const location = {
+  getPermission: () => Location.getForegroundPermissionsAsync(),
+  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+
+  /**
+   * Calls `listener({ lat, lng, accuracyM, timestamp })` for each fix; the first may be a cached
+   * one. Resolves to the unsubscribe function, and rejects if location services are off.
+   */
+  watchPosition: async (listener) => {
+    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>
+      listener({
+        lat: coords.latitude,
+        lng: coords.longitude,
+        accuracyM: coords.accuracy,
+        timestamp,
+      }),
+    );
+    return () => subscription.remove();
+  },
+};

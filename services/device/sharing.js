@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { resolveFile } from './files';
+
+// The receiving app displays the name of the file on disk.
+const copyToCache = async (file, fileName) => {
+  const copy = new File(Paths.cache, fileName);
+  await file.copy(copy, { overwrite: true });
+  return copy;
+};
+
+const shareFile = async (path, { mimeType, title, fileName }) => {
+  const file = fileName ? await copyToCache(resolveFile(path), fileName) : resolveFile(path);
+  await shareAsync(file.uri, { mimeType, dialogTitle: title });
+};
+
+const saveToSelectedDirectory = async (path, { mimeType, fileName }) => {
+  try {
+    const directory = await Directory.pickDirectoryAsync();
+    const bytes = await resolveFile(path).bytes();
+    directory.createFile(fileName, mimeType).write(bytes);
+    return true;
+  } catch (error) {
+    if (error.code === 'ERR_PICKER_CANCELLED') return false;
+    throw error;
+  }
+};
+
+// On iOS, "Save to Files" is an action of the share sheet, which does not report its outcome.
+const saveThroughShareSheet = async (path, options) => {
+  await shareFile(path, options);
+  return false;
+};
+
+export const sharing = {
+  /** Opens the share sheet. The optional `fileName` replaces the name in `path`. */
+  shareFile,
+  /** Lets the user store a copy outside the app. Resolves to true if the copy is confirmed. */
+  saveFile: Platform.select({ ios: saveThroughShareSheet, android: saveToSelectedDirectory }),
+};
