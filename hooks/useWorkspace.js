@@ -1,0 +1,6 @@
+import useSessionStore from './useSessionStore';
+
+/** Returns the signed-in user's local database and sync engine. */
+const useWorkspace = () => useSessionStore((state) => state.workspace);
+
+export default useWorkspace;
