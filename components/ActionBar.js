@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../theme';
+import AppText from './AppText';
+import ButtonRow from './ButtonRow';
+
+/** Buttons pinned above the home indicator, or above the keyboard while it is open. */
+const ActionBar = ({ note, children }) => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
+    >
+      {note ? (
+        <AppText color={colors.textOnTint} align="center">
+          {note}
+        </AppText>
+      ) : null}
+      <ButtonRow>{children}</ButtonRow>
+    </KeyboardStickyView>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});
+
+export default ActionBar;

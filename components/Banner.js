@@ -1,0 +1,79 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { pressedStyle, radii, sizes, spacing, tones } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const DEFAULT_ICONS = { danger: 'alert-circle', warning: 'warning', success: 'checkmark-circle' };
+
+/** An inline message. `isFullWidth` makes it a strip for use directly below a Header. */
+const Banner = ({
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone] ?? 'information-circle',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isFullWidth = false,
+  style,
+}) => {
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View
+      style={[styles.banner, isFullWidth && styles.strip, { backgroundColor: background }, style]}
+    >
+      <Icon name={icon} color={foreground} />
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={[styles.texts, isFullWidth && styles.stripTexts]}
+      >
+        {title ? (
+          <AppText variant="label" color={foreground}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant={title ? 'body' : 'bodyMedium'} color={foreground}>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {onAction && (
+        <Pressable
+          role="button"
+          onPress={onAction}
+          style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+        >
+          <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
+            {actionLabel}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + 2,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
+  strip: { paddingHorizontal: spacing.gutter, borderRadius: 0 },
+  texts: { flex: 1, paddingVertical: spacing.md },
+  stripTexts: { paddingVertical: spacing.sm + 2 },
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    minHeight: sizes.touchTarget,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});
+
+export default Banner;

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useAdapters } from '../hooks/useAdapters';
+import { formatDate, getCurrentDate } from '../utils/formatDate';
+import SelectField from './SelectField';
+
+/** A YYYY-MM-DD date chosen in the system picker. `isClearable` allows `onChange(null)`. */
+const DateField = ({ value, minimumDate, isClearable = false, onChange, style, ...fieldProps }) => {
+  const { t } = useTranslation('common');
+  const { DatePicker } = useAdapters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const handlePress = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
+  };
+
+  const handleChange = (date) => {
+    setIsPickerOpen(false);
+    onChange(date);
+  };
+
+  return (
+    <View style={style}>
+      <SelectField
+        value={value && formatDate(value)}
+        placeholder={t('field.chooseDate')}
+        icon="calendar-outline"
+        onPress={handlePress}
+        onClear={isClearable ? () => onChange(null) : undefined}
+        {...fieldProps}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          value={value ?? minimumDate ?? getCurrentDate()}
+          minimumDate={minimumDate}
+          onChange={handleChange}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default DateField;

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '../theme';
+import AppText from './AppText';
+
+const CARD_OVERLAP = 44;
+
+/** The violet heading of a tab. `card` overlaps its lower edge. */
+const Hero = ({ eyebrow, title, right, card, children }) => {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <View>
+      {isFocused && <StatusBar style="light" />}
+      <View
+        style={[styles.hero, { paddingTop: insets.top + spacing.lg }, card && styles.heroWithCard]}
+      >
+        <View style={styles.row}>
+          <View style={styles.titles}>
+            {eyebrow ? (
+              <AppText variant="bodyMedium" color={colors.onPrimary} numberOfLines={1}>
+                {eyebrow}
+              </AppText>
+            ) : null}
+            <AppText variant="display" role="heading" color={colors.onPrimary}>
+              {title}
+            </AppText>
+          </View>
+          {right}
+        </View>
+        {children}
+      </View>
+      {card ? <View style={styles.card}>{card}</View> : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xl,
+    borderBottomLeftRadius: radii.hero,
+    borderBottomRightRadius: radii.hero,
+    backgroundColor: colors.primary,
+  },
+  heroWithCard: { paddingBottom: CARD_OVERLAP + spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  card: { marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.gutter },
+});
+
+export default Hero;

@@ -1,0 +1,78 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, pressedStyle, sizes, spacing } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import IconCircle from './IconCircle';
+
+/**
+ * A list row. With `onPress` it is a button that ends in a chevron; `right` replaces the chevron
+ * (null removes it), and `left` replaces the icon.
+ */
+const Row = ({
+  label,
+  description,
+  value,
+  icon,
+  isDestructive = false,
+  isDisabled = false,
+  onPress,
+  left = icon && <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} />,
+  right = onPress && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />,
+  style,
+  ...viewProps
+}) => {
+  const enabledColor = isDestructive ? colors.danger : colors.text;
+  const content = (
+    <>
+      {left}
+      <View style={styles.texts}>
+        <AppText variant="bodyMedium" color={isDisabled ? colors.textSecondary : enabledColor}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="meta" color={colors.textSecondary}>
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText color={colors.textSecondary} align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {right}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, style, pressed && pressedStyle]}
+      {...viewProps}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View style={[styles.row, style]} {...viewProps}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.mainAction,
+    paddingVertical: spacing.sm + 2,
+    paddingHorizontal: spacing.lg,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%' },
+});
+
+export default Row;

@@ -1,0 +1,55 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, pressedStyle, sizes, spacing } from '../theme';
+import AppText from './AppText';
+
+/** `tabs` is `[{ value, label }]`. */
+const SegmentedTabs = ({ tabs, value, onChange }) => (
+  <View role="tablist" style={styles.tabs}>
+    {tabs.map((tab) => {
+      const isSelected = tab.value === value;
+      return (
+        <Pressable
+          key={tab.value}
+          role="tab"
+          aria-selected={isSelected}
+          onPress={() => onChange(tab.value)}
+          style={({ pressed }) => [
+            styles.tab,
+            isSelected && styles.selectedTab,
+            pressed && pressedStyle,
+          ]}
+        >
+          <AppText
+            variant={isSelected ? 'label' : 'bodyMedium'}
+            color={isSelected ? colors.primary : colors.textSecondary}
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
+            {tab.label}
+          </AppText>
+        </Pressable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  tab: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.transparent,
+  },
+  selectedTab: { borderBottomColor: colors.primary },
+});
+
+export default SegmentedTabs;

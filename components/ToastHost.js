@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { shadows, sizes, spacing } from '../theme';
+import Banner from './Banner';
+
+const renderToast = (tone, { text1, isVisible }) =>
+  isVisible ? <Banner tone={tone} message={text1} style={styles.toast} /> : null;
+
+const TOAST_CONFIG = {
+  success: (toast) => renderToast('success', toast),
+  info: (toast) => renderToast('primary', toast),
+  error: (toast) => renderToast('danger', toast),
+};
+
+/** Displays the toasts of utils/toast.js below the header. Mount it once, after the navigator. */
+const ToastHost = () => {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.mainAction} />;
+};
+
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.gutter, ...shadows.raised },
+});
+
+export default ToastHost;
