@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { useAdapters } from '../hooks/useAdapters';
+import useAdapters from '../hooks/useAdapters';
 import { formatDate, getCurrentDate } from '../utils/formatDate';
 import SelectField from './SelectField';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSyncStatus } from '../hooks/useSyncStatus';
+import useIsOnline from '../hooks/useIsOnline';
 import Banner from './Banner';
 
 /** Renders nothing while the device is online. Props override those of the Banner. */
 const OfflineBanner = (bannerProps) => {
   const { t } = useTranslation('common');
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   return isOnline ? null : (
     <Banner

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { usePhotoUri } from '../hooks/usePhotoUri';
+import usePhotoUri from '../hooks/usePhotoUri';
 import { colors, radii, sizes } from '../theme';
 import Icon from './Icon';
 

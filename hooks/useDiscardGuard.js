@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
  * Render `<ConfirmSheet {...sheetProps} />`, and call `allowRemoval()` before navigating away
  * after a save.
  */
-export const useDiscardGuard = (hasChanges) => {
+const useDiscardGuard = (hasChanges) => {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -37,3 +37,5 @@ export const useDiscardGuard = (hasChanges) => {
     },
   };
 };
+
+export default useDiscardGuard;
