@@ -10,6 +10,7 @@ const renderToast = (tone, { text1, isVisible }) =>
 
 const TOAST_CONFIG = {
   success: (toast) => renderToast('success', toast),
+  info: (toast) => renderToast('primary', toast),
   error: (toast) => renderToast('danger', toast),
 };
 

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
-import i18next from 'i18next';
+
+import i18n from '../locales';
 
 const MAX_RELATIVE_DAY_COUNT = 7;
 
 const applyFormat = (value, formatName) =>
-  dayjs(value).format(i18next.t(`common:formats.${formatName}`));
+  dayjs(value).format(i18n.t(`common:formats.${formatName}`));
 
 const isCurrentYear = (value) => dayjs().isSame(value, 'year');
 
@@ -44,14 +45,13 @@ export const formatDateRange = (startDate, endDate) => {
 /** "Just now", "2 min ago", "3 h ago", "2 days ago", and the date after MAX_RELATIVE_DAY_COUNT. */
 export const formatRelativeTime = (timestamp) => {
   const getElapsed = (unit) => dayjs().diff(timestamp, unit);
-  if (getElapsed('minute') < 1) return i18next.t('common:time.justNow');
+  if (getElapsed('minute') < 1) return i18n.t('common:time.justNow');
   if (getElapsed('hour') < 1) {
-    return i18next.t('common:time.minutesAgo', { count: getElapsed('minute') });
+    return i18n.t('common:time.minutesAgo', { count: getElapsed('minute') });
   }
-  if (getElapsed('day') < 1)
-    return i18next.t('common:time.hoursAgo', { count: getElapsed('hour') });
+  if (getElapsed('day') < 1) return i18n.t('common:time.hoursAgo', { count: getElapsed('hour') });
   if (getElapsed('day') <= MAX_RELATIVE_DAY_COUNT) {
-    return i18next.t('common:time.daysAgo', { count: getElapsed('day') });
+    return i18n.t('common:time.daysAgo', { count: getElapsed('day') });
   }
   return formatShortDate(timestamp);
 };

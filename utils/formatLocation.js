@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import i18n from '../locales';
 
 const COORDINATE_DECIMAL_COUNT = 5;
 
@@ -6,8 +6,8 @@ const COORDINATE_DECIMAL_COUNT = 5;
 export const formatCoordinates = ({ lat, lng }) =>
   Number.isFinite(lat) && Number.isFinite(lng)
     ? `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lng.toFixed(COORDINATE_DECIMAL_COUNT)}`
-    : i18next.t('common:location.none');
+    : i18n.t('common:location.none');
 
 /** "±4 m" */
 export const formatAccuracy = (accuracyM) =>
-  i18next.t('common:location.accuracy', { meters: Math.max(1, Math.round(accuracyM)) });
+  i18n.t('common:location.accuracy', { meters: Math.max(1, Math.round(accuracyM)) });
