@@ -1,1 +1,14 @@
+//! The Pinproof server: one module per feature, and the modules that support them.
 
+pub mod auth;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod health;
+pub mod http;
+pub mod language;
+pub mod mail;
+pub mod organizations;
+pub mod router;
+pub mod server;
+pub mod state;

@@ -1,1 +1,54 @@
-fn main() {}
+use std::process::ExitCode;
+
+use clap::Parser;
+use pinproof_server::config::{Config, DatabaseConfig};
+use pinproof_server::error::BoxError;
+use pinproof_server::{database, router, server};
+use tracing_subscriber::EnvFilter;
+
+/// The server of the Pinproof app.
+#[derive(Parser)]
+#[command(version)]
+enum Command {
+    /// Apply pending migrations, then serve the API until SIGTERM or SIGINT.
+    Serve(Box<Config>),
+    /// Apply pending migrations.
+    Migrate(DatabaseConfig),
+    /// Write the OpenAPI document to standard output.
+    PrintOpenapi,
+}
+
+#[tokio::main]
+async fn main() -> ExitCode {
+    let command = Command::parse();
+    initialize_logging();
+    match run_command(command).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_command(command: Command) -> Result<(), BoxError> {
+    match command {
+        Command::Serve(config) => server::serve(*config).await?,
+        Command::Migrate(config) => database::migrate(&database::connect(&config).await?).await?,
+        Command::PrintOpenapi => println!("{}", router::create_openapi().to_pretty_json()?),
+    }
+    Ok(())
+}
+
+/// Writes one JSON object per event to standard error, filtered by `RUST_LOG`.
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| EnvFilter::new("info,sqlx::postgres::notice=warn"));
+    tracing_subscriber::fmt()
+        .json()
+        .flatten_event(true)
+        .with_span_list(false)
+        .with_env_filter(filter)
+        .with_writer(std::io::stderr)
+        .init();
+}

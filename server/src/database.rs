@@ -1,0 +1,28 @@
+//! The connection pool and migrations.
+
+use std::time::Duration;
+
+use sqlx::postgres::PgPoolOptions;
+use sqlx::{PgPool, Postgres};
+
+use crate::config::DatabaseConfig;
+use crate::error::BoxError;
+
+pub type Transaction = sqlx::Transaction<'static, Postgres>;
+
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+
+pub async fn connect(config: &DatabaseConfig) -> Result<PgPool, BoxError> {
+    PgPoolOptions::new()
+        .max_connections(config.database_max_connections)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect(&config.database_url)
+        .await
+        .map_err(|error| format!("cannot connect to DATABASE_URL: {error}").into())
+}
+
+/// Applies pending migrations. An advisory lock serializes instances that start together.
+pub async fn migrate(pool: &PgPool) -> Result<(), BoxError> {
+    sqlx::migrate!().run(pool).await?;
+    Ok(())
+}

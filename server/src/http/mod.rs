@@ -1,0 +1,10 @@
+//! Request handling that every feature shares.
+
+mod json;
+pub mod middleware;
+pub mod openapi;
+pub mod text;
+mod validation;
+
+pub use json::ValidatedJson;
+pub use validation::deserialize_and_validate;

@@ -1,0 +1,55 @@
+//! The parts of the OpenAPI document that all routes share.
+
+use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
+use utoipa::openapi::{Content, Ref, ResponseBuilder};
+use utoipa::{Modify, OpenApi};
+
+use crate::error::ErrorBody;
+
+/// Every route needs a bearer token unless it declares `security(())`.
+#[derive(OpenApi)]
+#[openapi(
+    info(title = "Pinproof API"),
+    components(schemas(ErrorBody)),
+    security(("bearer" = [])),
+    modifiers(&BearerScheme),
+)]
+pub struct ApiDocument;
+
+struct BearerScheme;
+
+impl Modify for BearerScheme {
+    fn modify(&self, document: &mut utoipa::openapi::OpenApi) {
+        let scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
+        document
+            .components
+            .get_or_insert_default()
+            .add_security_scheme("bearer", scheme);
+        // utoipa fills this from Cargo.toml, with an empty name when it has no license.
+        document.info.license = None;
+    }
+}
+
+/// Declares the error body as the default response of every operation.
+pub fn add_error_responses(document: &mut utoipa::openapi::OpenApi) {
+    let error_response = ResponseBuilder::new()
+        .description("The request failed.")
+        .content(
+            "application/json",
+            Content::new(Some(Ref::from_schema_name("ErrorBody"))),
+        )
+        .build();
+    for path in document.paths.paths.values_mut() {
+        let operations = [
+            &mut path.get,
+            &mut path.post,
+            &mut path.put,
+            &mut path.patch,
+            &mut path.delete,
+        ];
+        for operation in operations.into_iter().flatten() {
+            let responses = &mut operation.responses.responses;
+            responses.insert("default".to_owned(), error_response.clone().into());
+        }
+    }
+}

@@ -1,0 +1,23 @@
+//! The routes of every feature, from which both the router and the OpenAPI document are built.
+
+use axum::Router;
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::http::middleware::apply_middleware;
+use crate::http::openapi::{ApiDocument, add_error_responses};
+use crate::state::AppState;
+
+fn create_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi()).merge(crate::health::create_routes())
+}
+
+pub fn create_router(state: AppState) -> Router {
+    apply_middleware(create_routes().into(), &state.config).with_state(state)
+}
+
+pub fn create_openapi() -> utoipa::openapi::OpenApi {
+    let mut document = create_routes().into_openapi();
+    add_error_responses(&mut document);
+    document
+}

@@ -1,0 +1,38 @@
+//! What handlers and jobs share. Anything that must outlive a request is in PostgreSQL or storage.
+
+use std::sync::Arc;
+
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+
+use crate::auth::TokenKeys;
+use crate::config::Config;
+use crate::error::BoxError;
+use crate::mail::MailTransport;
+
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    /// Connects as the owner, who bypasses row-level security. Use `Tenant` for tenant data.
+    pub pool: PgPool,
+    pub token_keys: Arc<TokenKeys>,
+    pub mail_transport: Arc<dyn MailTransport>,
+    /// Cancelled when the server begins to shut down.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    pub async fn new(
+        config: Config,
+        pool: PgPool,
+        mail_transport: Arc<dyn MailTransport>,
+    ) -> Result<Self, BoxError> {
+        Ok(Self {
+            token_keys: Arc::new(TokenKeys::new(&config.token_secret)?),
+            mail_transport,
+            shutdown: CancellationToken::new(),
+            pool,
+            config: Arc::new(config),
+        })
+    }
+}
