@@ -1,11 +1,10 @@
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from './en';
 
-const i18n = createInstance();
-
-i18n.use(initReactI18next).init({
+// eslint-disable-next-line import/no-named-as-default-member -- `use` would read as a React hook.
+i18next.use(initReactI18next).init({
   resources: { en },
   lng: 'en',
   fallbackLng: 'en',
@@ -15,4 +14,4 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export default i18n;
+export default i18next;

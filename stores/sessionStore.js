@@ -136,10 +136,12 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       status: 'starting',
       isOnline: true,
       isResettingPassword: false,
+      signInToken: null,
       inviteCode: null,
 
       setIsOnline: (isOnline) => set({ isOnline }),
       setIsResettingPassword: (isResettingPassword) => set({ isResettingPassword }),
+      setSignInToken: (signInToken) => set({ signInToken }),
       setInviteCode: (inviteCode) => set({ inviteCode }),
 
       /** Resumes the stored session, from cached data when the server cannot be reached. */
