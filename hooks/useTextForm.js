@@ -23,10 +23,15 @@ const mapRules = (rules, getValue) =>
  */
 const useTextForm = ({ rules, initialTexts = {}, onSubmit }) => {
   const { t } = useTranslation();
-  const [texts, setTexts] = useState(() => mapRules(rules, (name) => initialTexts[name] ?? ''));
+  const [editedTexts, setEditedTexts] = useState({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [validatedNames, setValidatedNames] = useState([]);
-  const submission = useAsyncAction(onSubmit);
+  const submission = useAsyncAction(async (values) => {
+    await onSubmit(values);
+    setIsSubmitted(true);
+  });
 
+  const texts = mapRules(rules, (name) => editedTexts[name] ?? initialTexts[name] ?? '');
   const values = mapRules(rules, (name, rule) => rule.normalize?.(texts[name]) ?? texts[name]);
   const errorKeys = mapRules(rules, (name, rule) => rule.validate(values[name]));
   const serverErrors = mapRules(rules, (name) =>
@@ -48,7 +53,7 @@ const useTextForm = ({ rules, initialTexts = {}, onSubmit }) => {
     error: validatedNames.includes(name) && errorKeys[name] ? t(errorKeys[name]) : serverErrors[name],
     onChangeText: (text) => {
       submission.reset();
-      setTexts((previousTexts) => ({ ...previousTexts, [name]: text }));
+      setEditedTexts((previousTexts) => ({ ...previousTexts, [name]: text }));
     },
   });
 
@@ -57,6 +62,8 @@ const useTextForm = ({ rules, initialTexts = {}, onSubmit }) => {
     getFieldProps,
     validateFields,
     submit: () => validateFields(Object.keys(rules)) && submission.run(values),
+    hasChanges: Object.keys(rules).some((name) => texts[name] !== (initialTexts[name] ?? '')),
+    isSubmitted,
     isSubmitting: submission.isRunning,
     errorText: Object.values(serverErrors).some(Boolean) ? null : submission.errorText,
   };

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import usePermissions from '../../hooks/usePermissions';
+import Row from '../Row';
+import RowGroup from '../RowGroup';
+
+/** @type {{ routeName: string, labelKey: string, icon: string, permission: string }[]} */
+const ADMINISTRATION_ROWS = [];
+
+/** The Menu's rows that need a permission. It renders nothing for a user who holds none of them. */
+const AdministrationGroup = () => {
+  const { t } = useTranslation('menu');
+  const navigation = useNavigation();
+  const { hasPermission } = usePermissions();
+  const permittedRows = ADMINISTRATION_ROWS.filter(({ permission }) => hasPermission(permission));
+
+  if (permittedRows.length === 0) return null;
+
+  return (
+    <RowGroup title={t('groups.administration')}>
+      {permittedRows.map(({ routeName, labelKey, icon }) => (
+        <Row
+          key={routeName}
+          icon={icon}
+          label={t(labelKey)}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
+    </RowGroup>
+  );
+};
+
+export default AdministrationGroup;
