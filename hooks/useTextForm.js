@@ -50,7 +50,8 @@ const useTextForm = ({ rules, initialTexts = {}, onSubmit }) => {
   /** Returns the props of the TextField for `name`. */
   const getFieldProps = (name) => ({
     value: texts[name],
-    error: validatedNames.includes(name) && errorKeys[name] ? t(errorKeys[name]) : serverErrors[name],
+    error:
+      validatedNames.includes(name) && errorKeys[name] ? t(errorKeys[name]) : serverErrors[name],
     onChangeText: (text) => {
       submission.reset();
       setEditedTexts((previousTexts) => ({ ...previousTexts, [name]: text }));

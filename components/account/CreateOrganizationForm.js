@@ -30,7 +30,11 @@ const CreateOrganizationForm = () => {
         {...getSubmitKeyProps(form)}
       />
       <FormError message={form.errorText} />
-      <Button label={t('organization.create')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={t('organization.create')}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 };

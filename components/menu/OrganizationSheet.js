@@ -27,12 +27,7 @@ const OrganizationSheet = ({ isVisible, onAdd, onClose }) => {
       }))}
       value={orgId}
       actions={
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('organizations.add')}
-          onPress={onAdd}
-        />
+        <Button variant="secondary" icon="add" label={t('organizations.add')} onPress={onAdd} />
       }
       onChange={(selectedOrgId) => selectedOrgId !== orgId && selection.run(selectedOrgId)}
       onClose={onClose}

@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import AccountLayout from '../../components/account/AccountLayout';
 import FormError from '../../components/account/FormError';
-import { getNextKeyProps, getSubmitKeyProps, INPUT_PROPS } from '../../components/account/inputProps';
+import {
+  getNextKeyProps,
+  getSubmitKeyProps,
+  INPUT_PROPS,
+} from '../../components/account/inputProps';
 import SignOutLink from '../../components/account/SignOutLink';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';

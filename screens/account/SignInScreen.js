@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AccountLayout from '../../components/account/AccountLayout';
 import FormError from '../../components/account/FormError';
-import { getNextKeyProps, getSubmitKeyProps, INPUT_PROPS } from '../../components/account/inputProps';
+import {
+  getNextKeyProps,
+  getSubmitKeyProps,
+  INPUT_PROPS,
+} from '../../components/account/inputProps';
 import LockedBanner from '../../components/account/LockedBanner';
 import PromptLink from '../../components/account/PromptLink';
 import SignOutLink from '../../components/account/SignOutLink';

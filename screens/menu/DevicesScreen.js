@@ -58,7 +58,8 @@ const DevicesScreen = ({ navigation }) => {
 
   const renderContent = () => {
     if (sessions.isLoading) return <SkeletonList rowCount={2} hasThumbnail={false} />;
-    if (!sessions.data) return <ErrorState message={sessions.errorText} onRetry={sessions.reload} />;
+    if (!sessions.data)
+      return <ErrorState message={sessions.errorText} onRetry={sessions.reload} />;
     return (
       <FormScrollView
         refreshControl={

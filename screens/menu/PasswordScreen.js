@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNextKeyProps, getSubmitKeyProps, INPUT_PROPS } from '../../components/account/inputProps';
+import {
+  getNextKeyProps,
+  getSubmitKeyProps,
+  INPUT_PROPS,
+} from '../../components/account/inputProps';
 import Banner from '../../components/Banner';
 import SettingsForm from '../../components/menu/SettingsForm';
 import TextField from '../../components/TextField';

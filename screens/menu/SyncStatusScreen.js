@@ -65,7 +65,9 @@ const SyncStatusScreen = ({ navigation }) => {
           icon="cloud-done-outline"
           tone="success"
           title={t('sync.emptyTitle')}
-          message={lastSyncedAt && t('sync.lastSynced', { time: formatShortDateTime(lastSyncedAt) })}
+          message={
+            lastSyncedAt && t('sync.lastSynced', { time: formatShortDateTime(lastSyncedAt) })
+          }
         />
       );
     }
