@@ -1,0 +1,200 @@
+//! The format-neutral content of a report, and the rules that all formats share.
+
+mod color;
+mod labels;
+mod location_plot;
+mod render;
+mod text;
+
+use chrono::{DateTime, NaiveDate, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+pub use color::{Color, SeverityColors};
+pub use labels::Labels;
+pub use location_plot::{LocationPlot, PlotMarker, PlotPoint};
+pub use render::{PhotoSize, PhotoSource, RenderContext, RenderError, ReportWarning};
+pub use text::Fact;
+
+/// One event's evidence, as it was at one moment.
+#[derive(Debug, Clone)]
+pub struct Report {
+    pub cover: Cover,
+    pub template: ReportTemplate,
+    pub labels: Labels,
+    pub paper_size: PaperSize,
+    pub filters: ReportFilters,
+    /// The requester's own text; may contain line breaks.
+    pub summary: Option<String>,
+    /// In order of capture time.
+    pub entries: Vec<Entry>,
+}
+
+#[derive(Debug, Clone)]
+pub struct Cover {
+    pub organization_name: String,
+    pub project_name: String,
+    pub event_title: String,
+    pub client: Option<String>,
+    pub site_name: Option<String>,
+    pub start_date: NaiveDate,
+    pub end_date: Option<NaiveDate>,
+    pub prepared_by: String,
+    pub issued_at: DateTime<Utc>,
+}
+
+#[derive(Debug, Clone)]
+pub struct ReportTemplate {
+    pub logo: Option<Logo>,
+    pub primary_color: Color,
+    pub header_text: Option<String>,
+    pub footer_text: Option<String>,
+    /// The fields to show, in order.
+    pub fields: Vec<TemplateField>,
+}
+
+/// An 8-bit PNG, possibly transparent, and its size in pixels.
+#[derive(Debug, Clone)]
+pub struct Logo {
+    pub png: Vec<u8>,
+    pub width: u32,
+    pub height: u32,
+}
+
+/// One evidence record.
+#[derive(Debug, Clone)]
+pub struct Entry {
+    pub record_number: i64,
+    pub title: String,
+    pub category: Option<String>,
+    pub severity: Option<Severity>,
+    /// May be empty or contain line breaks.
+    pub description: String,
+    pub location: Option<Location>,
+    pub author_name: String,
+    pub captured_at: DateTime<Utc>,
+    /// In order of capture time. Empty if the template omits photos.
+    pub photos: Vec<Photo>,
+}
+
+#[derive(Debug, Clone, Copy)]
+pub struct Location {
+    pub latitude: f64,
+    pub longitude: f64,
+    pub accuracy_m: Option<f64>,
+}
+
+/// A photo's metadata. Its bytes come from a [`PhotoSource`].
+#[derive(Debug, Clone)]
+pub struct Photo {
+    pub id: Uuid,
+    /// Size of the upright original. Every [`PhotoSize`] has the same aspect ratio.
+    pub width: u32,
+    pub height: u32,
+    pub taken_at: DateTime<Utc>,
+    pub caption: Option<String>,
+}
+
+/// Which of the event's records a report holds. An empty list or a null date restricts nothing.
+#[derive(Debug, Clone, Default, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase", default)]
+pub struct ReportFilters {
+    /// First day, inclusive, in the organization's time zone.
+    pub start_date: Option<NaiveDate>,
+    /// Last day, inclusive, in the organization's time zone.
+    pub end_date: Option<NaiveDate>,
+    pub categories: Vec<String>,
+    pub severities: Vec<Severity>,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "camelCase")]
+#[sqlx(type_name = "text", rename_all = "camelCase")]
+pub enum TemplateField {
+    RecordNumber,
+    Title,
+    Category,
+    Severity,
+    Description,
+    Photos,
+    Coordinates,
+    Author,
+    CapturedAt,
+}
+
+impl TemplateField {
+    /// Every field, in the default template's order.
+    pub const ALL: [Self; 9] = [
+        Self::RecordNumber,
+        Self::Title,
+        Self::Category,
+        Self::Severity,
+        Self::Description,
+        Self::Photos,
+        Self::Coordinates,
+        Self::Author,
+        Self::CapturedAt,
+    ];
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "text", rename_all = "lowercase")]
+pub enum Severity {
+    Low,
+    Medium,
+    High,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum PaperSize {
+    A4,
+    Letter,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum ReportLanguage {
+    English,
+    BrazilianPortuguese,
+    Spanish,
+}
+
+impl Report {
+    pub fn has_field(&self, field: TemplateField) -> bool {
+        self.template.fields.contains(&field)
+    }
+
+    pub fn count_photos(&self) -> usize {
+        self.entries.iter().map(|entry| entry.photos.len()).sum()
+    }
+
+    /// Record counts from high to low severity. Empty if the template omits severity.
+    pub fn count_severities(&self) -> Vec<(Severity, usize)> {
+        if !self.has_field(TemplateField::Severity) {
+            return Vec::new();
+        }
+        [Severity::High, Severity::Medium, Severity::Low]
+            .into_iter()
+            .map(|severity| {
+                let entries = self.entries.iter();
+                let matches = entries.filter(|entry| entry.severity == Some(severity));
+                (severity, matches.count())
+            })
+            .collect()
+    }
+
+    /// The first landscape photo, which suits the cover's frame, or else the first photo.
+    pub fn find_cover_photo(&self) -> Option<&Photo> {
+        let photos = self.entries.iter().flat_map(|entry| &entry.photos);
+        photos.min_by_key(|photo| photo.width <= photo.height)
+    }
+
+    /// The fill of an entry's plot marker. White text is readable on it.
+    pub fn get_marker_color(&self, entry: &Entry) -> Color {
+        let severity = entry
+            .severity
+            .filter(|_| self.has_field(TemplateField::Severity));
+        SeverityColors::from(severity).solid
+    }
+}

@@ -1,0 +1,4 @@
+//! Tests of the report model and of each renderer. They need no database.
+
+mod fixtures;
+mod model;
