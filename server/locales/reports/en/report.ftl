@@ -79,3 +79,8 @@ month-11 = November
     .short = Nov
 month-12 = December
     .short = Dec
+
+## Terms
+
+terms-title = Terms of use
+terms-edition = Version { $version }, published { $date }

@@ -79,3 +79,8 @@ month-11 = noviembre
     .short = nov
 month-12 = diciembre
     .short = dic
+
+## Terms
+
+terms-title = Términos de uso
+terms-edition = Versión { $version }, publicada el { $date }

@@ -79,3 +79,8 @@ month-11 = novembro
     .short = nov
 month-12 = dezembro
     .short = dez
+
+## Terms
+
+terms-title = Termos de uso
+terms-edition = Versão { $version }, publicada em { $date }

@@ -1,0 +1,23 @@
+//! PDF rendering, in four stages: `shaping` turns text into glyphs; the parts (`cover`, `summary`,
+//! `register`, `entry`) build blocks that `pagination` places on pages; `drawing` hands the pages
+//! to krilla; and `photo_embedding` appends the photos to the file.
+
+mod block;
+mod components;
+mod cover;
+mod drawing;
+mod entry;
+mod fonts;
+mod page_frame;
+mod pagination;
+mod photo_embedding;
+mod register;
+mod report;
+mod shaping;
+mod styles;
+mod summary;
+mod terms;
+
+pub use fonts::FontLibrary;
+pub use report::render_pdf;
+pub use terms::render_terms_pdf;
