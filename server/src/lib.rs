@@ -9,6 +9,7 @@ pub mod http;
 pub mod language;
 pub mod mail;
 pub mod organizations;
+pub mod reports;
 pub mod router;
 pub mod server;
 pub mod state;

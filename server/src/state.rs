@@ -9,6 +9,7 @@ use crate::auth::TokenKeys;
 use crate::config::Config;
 use crate::error::BoxError;
 use crate::mail::MailTransport;
+use crate::reports::pdf::FontLibrary;
 
 #[derive(Clone)]
 pub struct AppState {
@@ -17,6 +18,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub token_keys: Arc<TokenKeys>,
     pub mail_transport: Arc<dyn MailTransport>,
+    pub fonts: FontLibrary,
     /// Cancelled when the server begins to shut down.
     pub shutdown: CancellationToken,
 }
@@ -30,6 +32,8 @@ impl AppState {
         Ok(Self {
             token_keys: Arc::new(TokenKeys::new(&config.token_secret)?),
             mail_transport,
+            fonts: FontLibrary::load(config.font_directory.as_deref())
+                .map_err(|error| format!("cannot read FONT_DIRECTORY: {error}"))?,
             shutdown: CancellationToken::new(),
             pool,
             config: Arc::new(config),

@@ -7,6 +7,7 @@ use std::io::{self, Cursor};
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
 use image::{DynamicImage, ImageFormat, Rgb, RgbImage, Rgba, RgbaImage};
+use pinproof_server::language::Language;
 use pinproof_server::reports::model::*;
 use uuid::Uuid;
 
@@ -31,7 +32,7 @@ pub fn create_report(entry_count: usize, photos_per_entry: usize) -> Report {
             footer_text: Some("Confidential".into()),
             fields: TemplateField::ALL.to_vec(),
         },
-        labels: Labels::new(ReportLanguage::English, chrono_tz::Europe::London),
+        labels: Labels::new(Language::English, chrono_tz::Europe::London),
         paper_size: PaperSize::A4,
         filters: ReportFilters::default(),
         summary: None,

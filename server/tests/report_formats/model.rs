@@ -1,5 +1,6 @@
 use std::collections::BTreeSet;
 
+use pinproof_server::language::Language;
 use pinproof_server::reports::model::*;
 
 use crate::fixtures::{create_report, parse_time};
@@ -45,7 +46,7 @@ fn lists_cover_facts() {
 fn translates_cover_facts_and_converts_times_to_the_time_zone() {
     let mut report = create_report(1, 0);
     let time_zone = chrono_tz::America::Sao_Paulo;
-    report.labels = Labels::new(ReportLanguage::BrazilianPortuguese, time_zone);
+    report.labels = Labels::new(Language::Portuguese, time_zone);
 
     let expected_lines = [
         "Emissão: 12 de janeiro de 2027, 14:20 (America/Sao_Paulo)",

@@ -5,9 +5,10 @@ use std::borrow::Cow;
 use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, Utc};
 use chrono_tz::Tz;
 use fluent_templates::fluent_bundle::FluentValue;
-use fluent_templates::{LanguageIdentifier, Loader, langid, static_loader};
+use fluent_templates::{LanguageIdentifier, Loader, static_loader};
 
-use super::{Location, ReportLanguage, Severity, TemplateField};
+use super::{Location, Severity, TemplateField};
+use crate::language::Language;
 
 static_loader! {
     static MESSAGES = {
@@ -26,14 +27,9 @@ pub struct Labels {
 }
 
 impl Labels {
-    pub fn new(language: ReportLanguage, time_zone: Tz) -> Self {
-        let language = match language {
-            ReportLanguage::English => langid!("en"),
-            ReportLanguage::BrazilianPortuguese => langid!("pt-BR"),
-            ReportLanguage::Spanish => langid!("es"),
-        };
+    pub fn new(language: Language, time_zone: Tz) -> Self {
         Self {
-            language,
+            language: language.to_identifier(),
             time_zone,
         }
     }

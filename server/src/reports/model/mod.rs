@@ -11,6 +11,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+pub use crate::organizations::PaperSize;
 pub use color::{Color, SeverityColors};
 pub use labels::Labels;
 pub use location_plot::{LocationPlot, PlotMarker, PlotPoint};
@@ -140,24 +141,11 @@ impl TemplateField {
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
-#[sqlx(type_name = "text", rename_all = "lowercase")]
+#[sqlx(type_name = "severity", rename_all = "lowercase")]
 pub enum Severity {
     Low,
     Medium,
     High,
-}
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
-pub enum PaperSize {
-    A4,
-    Letter,
-}
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
-pub enum ReportLanguage {
-    English,
-    BrazilianPortuguese,
-    Spanish,
 }
 
 impl Report {

@@ -48,8 +48,13 @@ impl<'a> ReportLayout<'a> {
             TextStyle::LONG_COVER_TITLE
         };
         let mut block = Block::stack_blocks([
-            self.create_text(&cover.project_name, TextStyle::TITLE, self.heading_color, width)
-                .with_space_below(2.0),
+            self.create_text(
+                &cover.project_name,
+                TextStyle::TITLE,
+                self.heading_color,
+                width,
+            )
+            .with_space_below(2.0),
             self.create_text(&cover.event_title, title_style, Color::TEXT, width),
         ]);
         let rule = Rect::new(0.0, block.height + 14.0, 56.0, 4.0);

@@ -75,7 +75,10 @@ impl<'a> PdfCanvas<'a> {
                     surface.pop();
                 }
                 Content::Logo => {
-                    let logo = self.logo.clone().expect("layout adds only an existing logo");
+                    let logo = self
+                        .logo
+                        .clone()
+                        .expect("layout adds only an existing logo");
                     draw_image(&mut surface, logo, bounds);
                 }
                 Content::Link(position) => links.push(create_link(bounds, position)),

@@ -45,7 +45,9 @@ impl<'a> ReportLayout<'a> {
         if self.report.has_field(TemplateField::RecordNumber) {
             let color = self.report.template.primary_color;
             let number = entry.record_number.to_string();
-            let number = self.shaper.shape_text(&number, TextStyle::STRONG, self.width);
+            let number = self
+                .shaper
+                .shape_text(&number, TextStyle::STRONG, self.width);
             let badge = Rect::new(0.0, 0.0, (number.width + 12.0).max(24.0), HEADING_HEIGHT);
             heading.add_item(badge, Content::Fill(color, 4.0));
             heading.add_centered_text(badge, &number, color.get_contrasting_text_color());
@@ -116,7 +118,11 @@ impl<'a> ReportLayout<'a> {
     }
 
     fn create_photo_rows(&mut self, entry: &'a Entry) -> Vec<Block<'a>> {
-        let column_count = if matches!(entry.photos.len(), 1 | 2 | 4) { 2 } else { 3 };
+        let column_count = if matches!(entry.photos.len(), 1 | 2 | 4) {
+            2
+        } else {
+            3
+        };
         let frame_width = (self.width + GAP) / column_count as f32 - GAP;
         // That of a 4:3 photo at half the width, with which two entries fill a page.
         let max_height = (self.width - GAP) / 2.0 * 0.75;
@@ -130,7 +136,11 @@ impl<'a> ReportLayout<'a> {
             let mut row = Block::default();
             for (column_index, photo) in photos.iter().enumerate() {
                 let x = column_index as f32 * (frame_width + GAP);
-                row.add_photo(Rect::new(x, 0.0, frame_width, height), photo, PhotoSize::Full);
+                row.add_photo(
+                    Rect::new(x, 0.0, frame_width, height),
+                    photo,
+                    PhotoSize::Full,
+                );
                 let photo_index = row_index * column_count + column_index;
                 let caption = self.report.format_photo_caption(entry, photo_index);
                 row.add_block(x, height + 3.0, self.create_note(&caption, frame_width));

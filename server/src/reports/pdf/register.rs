@@ -28,7 +28,8 @@ impl<'a> ReportLayout<'a> {
     pub fn add_register(&mut self, paginator: &mut Paginator<'a>) -> Register {
         let columns = self.list_columns();
         let header = self.create_header_row(&columns);
-        let heading = Block::stack_blocks([self.create_section_heading("register"), header.clone()]);
+        let heading =
+            Block::stack_blocks([self.create_section_heading("register"), header.clone()]);
         let rows: Vec<_> = (self.report.entries.iter())
             .map(|entry| self.create_entry_row(&columns, entry))
             .collect();

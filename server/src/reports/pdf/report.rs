@@ -55,14 +55,19 @@ pub fn render_pdf(
     }
     canvas.document.set_outline(outline);
     canvas.document.set_metadata(create_metadata(report));
-    let pdf = canvas.document.finish().map_err(RenderError::from_encoder)?;
+    let pdf = canvas
+        .document
+        .finish()
+        .map_err(RenderError::from_encoder)?;
 
     let embedding_context = RenderContext {
         photos: context.photos,
         on_progress: &|fraction| report_progress(DRAWING_END, 1.0, fraction),
     };
     (canvas.placeholders).write_with_photos(pdf, &embedding_context, file)?;
-    Ok(Vec::from_iter(has_missing_glyphs.then_some(ReportWarning::MissingGlyphs)))
+    Ok(Vec::from_iter(
+        has_missing_glyphs.then_some(ReportWarning::MissingGlyphs),
+    ))
 }
 
 impl<'a> ReportLayout<'a> {
@@ -85,7 +90,10 @@ impl<'a> ReportLayout<'a> {
         let mut entry_positions = Vec::new();
         for entry in &report.entries {
             let position = self.add_entry(&mut paginator, entry);
-            entry_positions.push(shift_position(position, COVER_PAGE_COUNT + summary_pages.len()));
+            entry_positions.push(shift_position(
+                position,
+                COVER_PAGE_COUNT + summary_pages.len(),
+            ));
             on_progress(entry_positions.len() as f32 / report.entries.len() as f32);
         }
         self.link_register(&register, &mut summary_pages, &entry_positions);
@@ -93,7 +101,12 @@ impl<'a> ReportLayout<'a> {
         let mut pages = vec![self.create_cover(page_size)];
         pages.extend(summary_pages);
         pages.extend(paginator.into_pages());
-        frame.decorate_pages(&mut self.shaper, &report.labels, &mut pages, COVER_PAGE_COUNT);
+        frame.decorate_pages(
+            &mut self.shaper,
+            &report.labels,
+            &mut pages,
+            COVER_PAGE_COUNT,
+        );
 
         let section_positions = [
             ("summary", Some(summary_position)),
@@ -104,11 +117,17 @@ impl<'a> ReportLayout<'a> {
         for (message_id, position) in section_positions {
             if let Some(position) = position {
                 let position = shift_position(position, COVER_PAGE_COUNT);
-                outline.push_child(create_bookmark(&report.labels.get_text(message_id), position));
+                outline.push_child(create_bookmark(
+                    &report.labels.get_text(message_id),
+                    position,
+                ));
             }
         }
         for (entry, position) in report.entries.iter().zip(entry_positions) {
-            outline.push_child(create_bookmark(&report.format_entry_heading(entry), position));
+            outline.push_child(create_bookmark(
+                &report.format_entry_heading(entry),
+                position,
+            ));
         }
         (pages, outline)
     }

@@ -95,7 +95,10 @@ impl TextShaper {
     pub fn shape_body(&mut self, text: &str, width: f32) -> ShapedText {
         let style = TextStyle::BODY;
         let lines = (text.trim().lines())
-            .flat_map(|text| self.shape_paragraph(text, style, width, Alignment::Start).lines)
+            .flat_map(|text| {
+                self.shape_paragraph(text, style, width, Alignment::Start)
+                    .lines
+            })
             .collect();
         ShapedText {
             lines,
@@ -118,11 +121,14 @@ impl TextShaper {
             Typeface::Display => (DISPLAY_FAMILIES, FontWeight::BOLD),
         };
         let font_context = &mut self.font_context;
-        let mut builder = (self.layout_context).ranged_builder(font_context, &paragraph, 1.0, false);
+        let mut builder =
+            (self.layout_context).ranged_builder(font_context, &paragraph, 1.0, false);
         builder.push_default(StyleProperty::FontFamily(FontFamily::List(families.into())));
         builder.push_default(StyleProperty::FontWeight(weight));
         builder.push_default(StyleProperty::FontSize(style.size));
-        builder.push_default(StyleProperty::FontFeatures(FontFeatures::from(FONT_FEATURES)));
+        builder.push_default(StyleProperty::FontFeatures(FontFeatures::from(
+            FONT_FEATURES,
+        )));
         builder.push_default(StyleProperty::OverflowWrap(OverflowWrap::Anywhere));
         builder.build_into(&mut self.layout, &paragraph);
         self.layout.set_alignment(alignment, Default::default());
@@ -181,7 +187,8 @@ fn convert_glyphs(cluster: Cluster<'_, ()>, font_size: f32) -> impl Iterator<Ite
     // A ligature's glyphs belong to its first cluster, but copying them must give all its text.
     let mut last_cluster = cluster;
     if cluster.is_ligature_start() {
-        while let Some(next) = (last_cluster.next_logical()).filter(Cluster::is_ligature_continuation)
+        while let Some(next) =
+            (last_cluster.next_logical()).filter(Cluster::is_ligature_continuation)
         {
             last_cluster = next;
         }

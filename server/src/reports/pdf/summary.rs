@@ -40,8 +40,12 @@ impl<'a> ReportLayout<'a> {
         } else {
             LARGE_PLOT_HEIGHT
         };
-        let plot =
-            LocationPlot::compute(entries, self.width.into(), height.into(), MARKER_RADIUS.into())?;
+        let plot = LocationPlot::compute(
+            entries,
+            self.width.into(),
+            height.into(),
+            MARKER_RADIUS.into(),
+        )?;
         let mut block = self.create_plot_background(&plot, height);
         self.add_markers(&mut block, &plot);
 
@@ -87,7 +91,10 @@ impl<'a> ReportLayout<'a> {
         for x in (offsets.clone().map(|offset| bar_x + offset)).take_while(|&x| x < width) {
             block.add_item(Rect::new(x, 0.0, 0.0, height), Content::Line(Color::FILL));
         }
-        for y in offsets.map(|offset| bar_y - offset).take_while(|&y| y > 0.0) {
+        for y in offsets
+            .map(|offset| bar_y - offset)
+            .take_while(|&y| y > 0.0)
+        {
             block.add_item(Rect::new(0.0, y, width, 0.0), Content::Line(Color::FILL));
         }
         let frame = Rect::new(0.0, 0.0, width, height);
@@ -96,11 +103,18 @@ impl<'a> ReportLayout<'a> {
         let color = Color::TEXT_ON_FILL;
         let bar = Rect::new(bar_x, bar_y - 0.75, bar_length, 1.5);
         block.add_item(bar, Content::Fill(color, 0.0));
-        block.add_block(bar_x, bar_y - 13.0, self.create_note(&plot.scale_bar_label, width));
+        block.add_block(
+            bar_x,
+            bar_y - 13.0,
+            self.create_note(&plot.scale_bar_label, width),
+        );
 
         let north = self.report.labels.get_text("north");
         let north = self.create_text(&north, TextStyle::STRONG_LABEL, color, width);
-        block.add_item(Rect::new(width - 28.0, 10.0, 6.0, 8.0), Content::Triangle(color));
+        block.add_item(
+            Rect::new(width - 28.0, 10.0, 6.0, 8.0),
+            Content::Triangle(color),
+        );
         block.add_block(width - 19.0, 9.0, north);
         block
     }
@@ -133,7 +147,9 @@ impl<'a> ReportLayout<'a> {
             } else {
                 TextStyle::LONG_MARKER
             };
-            let text = self.shaper.shape_text(&number.to_string(), style, self.width);
+            let text = self
+                .shaper
+                .shape_text(&number.to_string(), style, self.width);
             let circle = compute_circle_bounds(marker.center, MARKER_RADIUS);
             block.add_item(circle, Content::Fill(get_color(marker), MARKER_RADIUS));
             block.add_centered_text(circle, &text, Color::WHITE);

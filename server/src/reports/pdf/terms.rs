@@ -10,7 +10,8 @@ use super::page_frame::{PageFrame, PageSize};
 use super::pagination::Paginator;
 use super::shaping::TextShaper;
 use super::styles::TextStyle;
-use crate::reports::model::{Color, Labels, PaperSize, RenderError, ReportLanguage};
+use crate::language::Language;
+use crate::reports::model::{Color, Labels, PaperSize, RenderError};
 
 const PARAGRAPH_GAP: f32 = 8.0;
 
@@ -22,7 +23,7 @@ pub fn render_terms_pdf(
     published_at: DateTime<Utc>,
     body: &str,
 ) -> Result<Vec<u8>, RenderError> {
-    let labels = Labels::new(ReportLanguage::English, chrono_tz::UTC);
+    let labels = Labels::new(Language::English, chrono_tz::UTC);
     let title = labels.get_text("terms-title");
     let date = labels.format_date(published_at.date_naive());
     let arguments = [("version", version.into()), ("date", date.into())];
@@ -33,7 +34,14 @@ pub fn render_terms_pdf(
     let width = page_size.get_content_width();
     let brand = shaper.shape_text("Pinproof", TextStyle::STRONG, width);
     let brand = Block::from_text(&brand, Color::BRAND);
-    let frame = PageFrame::new(&mut shaper, page_size, brand, Color::BRAND, &edition, &title);
+    let frame = PageFrame::new(
+        &mut shaper,
+        page_size,
+        brand,
+        Color::BRAND,
+        &edition,
+        &title,
+    );
 
     let mut paginator = Paginator::new(frame.body);
     let title_text = shaper.shape_text(&title, TextStyle::LONG_COVER_TITLE, width);
