@@ -1,0 +1,203 @@
+import { createTaskQueue } from '../../utils/createTaskQueue';
+import { MAX_PHOTO_PIXELS, MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
+import { pickData, pickFields } from '../database/entities';
+import { commitDraft, deleteDraft, EMPTY_FIELDS, queryDraft, writeDraft } from './draftStorage';
+import { markEventUsed, pickFrozenEvidenceFields, requireLocalRow } from './localWrites';
+import { queryPhotos } from './photos';
+import { checkLimit, requireFound } from './RecordError';
+
+/** @typedef {import('./draftStorage').Draft} Draft */
+
+const FIELD_NAMES = Object.keys(EMPTY_FIELDS);
+
+const mergeFields = (draft, changes) => {
+  const fields = { ...draft.fields, ...changes };
+  const isFrozen = !draft.isNew && 'locationSource' in changes;
+  const frozenFields = isFrozen ? pickFrozenEvidenceFields(draft.initialFields, changes) : {};
+  return { ...draft, fields: pickFields({ ...fields, ...frozenFields }, FIELD_NAMES) };
+};
+
+/** @param {import('../workspace').Context} context */
+export const createDrafts = ({ database, save, userId, createUuid, getTime, photoFiles }) => {
+  // Importing a photo spans file and database writes; a later save must wait for both.
+  const enqueueTask = createTaskQueue();
+
+  const requireDraft = async (connection, id) =>
+    requireFound(await queryDraft(connection, id), 'draft', id);
+
+  const createDraft = (properties, fields, photos) => ({
+    ...properties,
+    fields,
+    photos,
+    initialFields: fields,
+    initialPhotos: photos,
+    updatedAt: getTime(),
+  });
+
+  const createNewRecordDraft = async (connection, eventId, presetFields) => {
+    const { orgId } = await requireLocalRow(connection, 'event', eventId);
+    const fields = { ...EMPTY_FIELDS, capturedAt: getTime(), ...presetFields };
+    await markEventUsed(connection, eventId);
+    return createDraft(
+      { id: createUuid(), orgId, eventId, isNew: true, baseVersion: 0 },
+      fields,
+      [],
+    );
+  };
+
+  const createEditDraft = async (connection, id) => {
+    const row = await requireLocalRow(connection, 'evidence', id);
+    return createDraft(
+      { id, orgId: row.orgId, eventId: row.eventId, isNew: false, baseVersion: row.version },
+      pickFields(row, FIELD_NAMES),
+      await queryPhotos(connection, photoFiles, id),
+    );
+  };
+
+  /** Resolves with the transformed draft, or with null if it no longer exists. */
+  const transformDraft = (id, transform) =>
+    database.write(async (connection) => {
+      const draft = await queryDraft(connection, id);
+      return draft && writeDraft(connection, { ...transform(draft), updatedAt: getTime() });
+    });
+
+  const importPhoto = async (id, photoId, { sourceUri, ...metadata }) => {
+    const draft = await database.read((connection) => requireDraft(connection, id));
+    checkLimit('max_photos_per_record', draft.photos.length + 1, MAX_PHOTOS_PER_RECORD);
+    checkLimit('max_photo_pixels', metadata.width * metadata.height, MAX_PHOTO_PIXELS);
+    const fileFields = await photoFiles.importOriginal(photoId, sourceUri);
+    const photo = {
+      ...pickData('photo', { ...metadata, ...fileFields, evidenceId: id, deleted: false }),
+      id: photoId,
+      takenAt: metadata.takenAt ?? getTime(),
+      uploadedAt: null,
+      hasVariants: false,
+      localPath: photoFiles.getPath(photoId, 'original'),
+      uploadState: 'pending',
+      isNew: true,
+    };
+    await transformDraft(id, (current) => ({ ...current, photos: [...current.photos, photo] }));
+  };
+
+  return {
+    /**
+     * Resumes a draft, or starts one for a new record in `eventId` or for editing `evidenceId`.
+     *
+     * @param {{ eventId?: string, evidenceId?: string, draftId?: string, fields?: object }} options
+     *   `fields` presets a new record and does not count as content.
+     * @returns {Promise<Draft>}
+     */
+    openDraft: ({ eventId, evidenceId, draftId, fields }) =>
+      enqueueTask(() =>
+        database.write(async (connection) => {
+          const existing = await queryDraft(connection, draftId ?? evidenceId);
+          if (existing?.hasContent || existing?.isNew) {
+            return existing;
+          }
+          const editedId = evidenceId ?? existing?.id;
+          const draft = editedId
+            ? await createEditDraft(connection, editedId)
+            : await createNewRecordDraft(connection, eventId, fields);
+          return writeDraft(connection, draft);
+        }),
+      ),
+
+    /** @returns {Promise<Draft | null>} */
+    getDraft: (id) => database.read((connection) => queryDraft(connection, id)),
+
+    /**
+     * Lists the drafts that have content, newest first, each with its `eventTitle`.
+     *
+     * @param {{ orgId?: string, eventId?: string }} [scope]
+     */
+    listDrafts: async ({ orgId, eventId } = {}) => {
+      const rows = await database.read((connection) =>
+        connection.getAll(
+          `SELECT draft, events.local_row ->> 'title' AS event_title
+           FROM drafts JOIN events ON events.id = drafts.event_id
+           WHERE has_content AND drafts.org_id = coalesce($orgId, drafts.org_id)
+             AND event_id = coalesce($eventId, event_id)
+           ORDER BY drafts.rowid DESC`,
+          { orgId, eventId },
+        ),
+      );
+      return rows.map(({ draft, eventTitle }) => ({ ...JSON.parse(draft), eventTitle }));
+    },
+
+    /**
+     * Stores field changes without validating them. A GPS fix is not content, and is ignored for
+     * an existing record.
+     *
+     * @returns {Promise<Draft | null>} Null if the draft has been saved or discarded.
+     */
+    updateDraft: (id, changes) =>
+      enqueueTask(() => transformDraft(id, (draft) => mergeFields(draft, changes))),
+
+    /**
+     * Moves a JPEG into the documents directory and adds it to a draft.
+     *
+     * @param {string} id
+     * @param {{ sourceUri: string, width: number, height: number, takenAt?: string,
+     *   captureSource: 'camera' | 'gallery', lat?: number, lng?: number, accuracyM?: number }} photo
+     * @returns {Promise<string>} The photo's id.
+     */
+    addPhoto: (id, photo) =>
+      enqueueTask(async () => {
+        const photoId = createUuid();
+        try {
+          await importPhoto(id, photoId, photo);
+        } catch (error) {
+          await photoFiles.deletePhotoFiles([photoId]);
+          throw error;
+        }
+        return photoId;
+      }),
+
+    /** Sets a photo's caption or, for a photo added in this draft, its position. */
+    updatePhoto: (id, photoId, changes) =>
+      enqueueTask(() =>
+        transformDraft(id, (draft) => ({
+          ...draft,
+          photos: draft.photos.map((photo) =>
+            photo.id === photoId ? { ...photo, ...changes } : photo,
+          ),
+        })),
+      ),
+
+    /** Removes a photo from a draft. A saved photo is soft-deleted when the draft is saved. */
+    removePhoto: (id, photoId) =>
+      enqueueTask(async () => {
+        const draft = await transformDraft(id, (current) => ({
+          ...current,
+          photos: current.photos.filter((photo) => photo.id !== photoId),
+        }));
+        if (draft && !draft.initialPhotos.some((photo) => photo.id === photoId)) {
+          await photoFiles.deletePhotoFiles([photoId]);
+        }
+      }),
+
+    /**
+     * Writes the record, its photos and their mutations, and deletes the draft, in one transaction.
+     * The draft is unchanged if this rejects.
+     *
+     * @param {string} id
+     * @param {object} [changes] Final field values.
+     * @returns {Promise<string>} The evidence id.
+     */
+    saveDraft: (id, changes = {}) =>
+      enqueueTask(() =>
+        save(async (connection) => {
+          const draft = mergeFields(await requireDraft(connection, id), changes);
+          await commitDraft(connection, draft, userId);
+          return id;
+        }),
+      ),
+
+    /** Deletes a draft and the files of the photos that it added. */
+    discardDraft: (id) =>
+      enqueueTask(async () => {
+        const photoIds = await database.write((connection) => deleteDraft(connection, id));
+        await photoFiles.deletePhotoFiles(photoIds);
+      }),
+  };
+};

@@ -1,0 +1,16 @@
+/** Maximum text lengths in Unicode code points. The server enforces the same values. */
+export const MAX_LENGTHS = {
+  name: 120,
+  title: 120,
+  client: 120,
+  siteName: 120,
+  category: 60,
+  description: 5_000,
+  caption: 200,
+  displayName: 80,
+};
+
+export const MAX_PHOTOS_PER_RECORD = 50;
+export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 50_000_000;
+export const MAX_MUTATIONS_PER_REQUEST = 200;
