@@ -13,7 +13,7 @@ const MAX_PASSWORD_LENGTH = 128;
  */
 
 const createNameRule = (maxLength, requiredKey) => ({
-  normalize: (text) => cleanLine(text) ?? '',
+  normalize: cleanLine,
   validate: (name) => {
     if (name === '') return requiredKey;
     return countCharacters(name) > maxLength ? 'errors:fields.too_long' : null;

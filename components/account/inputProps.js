@@ -13,12 +13,8 @@ export const INPUT_PROPS = {
   displayName: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
 };
 
-/** Returns the props that make the return key focus the field of `nextFieldRef`. */
-export const getNextKeyProps = (nextFieldRef) => ({
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => nextFieldRef.current.focus(),
-});
+/** For a field whose `onSubmitEditing` focuses the next one, with the keyboard staying open. */
+export const NEXT_KEY_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' };
 
 /** Returns the props that make the return key submit `form`. */
 export const getSubmitKeyProps = (form) => ({ returnKeyType: 'go', onSubmitEditing: form.submit });

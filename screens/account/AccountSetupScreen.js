@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import AccountLayout from '../../components/account/AccountLayout';
 import FormError from '../../components/account/FormError';
 import {
-  getNextKeyProps,
   getSubmitKeyProps,
   INPUT_PROPS,
+  NEXT_KEY_PROPS,
 } from '../../components/account/inputProps';
 import SignOutLink from '../../components/account/SignOutLink';
 import Button from '../../components/Button';
@@ -44,7 +44,8 @@ const AccountSetupScreen = () => {
         characterLimit={MAX_LENGTHS.displayName}
         {...INPUT_PROPS.displayName}
         {...form.getFieldProps('displayName')}
-        {...getNextKeyProps(passwordRef)}
+        {...NEXT_KEY_PROPS}
+        onSubmitEditing={() => passwordRef.current.focus()}
       />
       <TextField
         ref={passwordRef}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import AccountLayout from '../../components/account/AccountLayout';
 import FormError from '../../components/account/FormError';
 import {
-  getNextKeyProps,
   getSubmitKeyProps,
   INPUT_PROPS,
+  NEXT_KEY_PROPS,
 } from '../../components/account/inputProps';
 import LockedBanner from '../../components/account/LockedBanner';
 import PromptLink from '../../components/account/PromptLink';
@@ -72,7 +72,8 @@ const SignInScreen = ({ navigation }) => {
           label={t('fields.email')}
           {...INPUT_PROPS.email}
           {...form.getFieldProps('email')}
-          {...getNextKeyProps(passwordRef)}
+          {...NEXT_KEY_PROPS}
+          onSubmitEditing={() => passwordRef.current.focus()}
         />
         <TextField
           ref={passwordRef}

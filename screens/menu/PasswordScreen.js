@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  getNextKeyProps,
   getSubmitKeyProps,
   INPUT_PROPS,
+  NEXT_KEY_PROPS,
 } from '../../components/account/inputProps';
 import Banner from '../../components/Banner';
 import SettingsForm from '../../components/menu/SettingsForm';
@@ -40,7 +40,8 @@ const PasswordScreen = () => {
           hint={t('password.forgottenHint')}
           {...INPUT_PROPS.existingPassword}
           {...form.getFieldProps('currentPassword')}
-          {...getNextKeyProps(newPasswordRef)}
+          {...NEXT_KEY_PROPS}
+          onSubmitEditing={() => newPasswordRef.current.focus()}
         />
       )}
       <TextField

@@ -5,49 +5,44 @@ const CACHE_KEY = 'account';
  * The response of `GET /me` with the selected organization's id.
  */
 
+const listOrgIds = ({ organizations }) => organizations.map(({ id }) => id);
+
 const selectOrgId = ({ organizations, orgId }) =>
   (organizations.find(({ id }) => id === orgId) ?? organizations[0])?.id ?? null;
 
 /**
- * Keeps the account in the workspace's cache and syncs its organizations.
+ * Keeps the account in `cache`, so that the app starts offline.
  *
  * @param {object} options
  * @param {(account: Account) => void} options.onChange
+ * @param {(orgIds: string[]) => void} options.onOrgIdsChange
  */
-export const createAccountService = ({ api, workspace, onChange }) => {
-  const syncedOrgIds = new Set();
+export const createAccountService = ({ api, cache, onChange, onOrgIdsChange }) => {
   let account = null;
   let revision = 0;
 
   const setAccount = (nextAccount) => {
+    const orgIds = listOrgIds(nextAccount);
+    if (!account || orgIds.join() !== listOrgIds(account).join()) {
+      onOrgIdsChange(orgIds);
+    }
     account = { ...nextAccount, orgId: selectOrgId(nextAccount) };
     revision += 1;
     onChange(account);
-
-    // A former organization stays in the set: its refusal is what marks unsent work as failed.
-    const newOrganizations = account.organizations.filter(({ id }) => !syncedOrgIds.has(id));
-    newOrganizations.forEach(({ id }) => syncedOrgIds.add(id));
-    if (newOrganizations.length > 0) {
-      workspace.sync.start([...syncedOrgIds]);
-    }
   };
 
   /** @param {Partial<Account>} changes */
   const updateAccount = (changes) => {
     setAccount({ ...account, ...changes });
-    return workspace.cache.setValue(CACHE_KEY, account);
+    return cache.setValue(CACHE_KEY, account);
   };
 
   return {
     updateAccount,
 
-    /** Publishes the cached account and starts syncing. Resolves with whether there is one. */
+    /** Publishes the cached account. Resolves with whether there is one. */
     restoreAccount: async () => {
-      const unsentItems = await workspace.unsent.listUnsent();
-      unsentItems.forEach(({ orgId }) => syncedOrgIds.add(orgId));
-      workspace.sync.start([...syncedOrgIds]);
-
-      const cachedAccount = await workspace.cache.getValue(CACHE_KEY);
+      const cachedAccount = await cache.getValue(CACHE_KEY);
       if (cachedAccount) {
         setAccount(cachedAccount);
       }

@@ -54,8 +54,9 @@ export const openSession = async ({
     email: credentials.email,
     account: createAccountService({
       api,
-      workspace,
+      cache: workspace.cache,
       onChange: (account) => isActive && onAccountChange(account),
+      onOrgIdsChange: (orgIds) => isActive && workspace.sync.start(orgIds),
     }),
     terms: createTermsService({ api, cache: workspace.cache }),
 
