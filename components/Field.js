@@ -1,17 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../theme';
 import AppText from './AppText';
 
 /** A label above a control, with its `error` (or `hint`) and `counter` below. */
-const Field = ({ label, error, hint, counter, style, children }) => {
+const Field = ({ label, isOptional = false, error, hint, counter, style, children }) => {
+  const { t } = useTranslation('common');
   const message = error || hint;
 
   return (
     <View style={[styles.field, style]}>
       {label ? (
         <AppText variant="label" color={colors.textOnTint}>
-          {label}
+          {isOptional ? t('field.optional', { label }) : label}
         </AppText>
       ) : null}
       {children}

@@ -21,6 +21,7 @@ const TextField = ({
   error,
   hint,
   hasFloatingLabel = false,
+  isOptional = false,
   isPassword = false,
   characterLimit,
   accessory,
@@ -60,6 +61,7 @@ const TextField = ({
   return (
     <Field
       label={hasFloatingLabel ? null : label}
+      isOptional={isOptional}
       error={error}
       hint={hint}
       counter={counter}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import useSession from '../../hooks/useSession';
+import { colors } from '../../theme';
+import { formatDateRange } from '../../utils/formatDate';
+import { joinDetails } from '../../utils/formatList';
+import AppText from '../AppText';
+import IconLabel from '../IconLabel';
+import PhotoCard from '../PhotoCard';
+import CountSummary from '../projects/CountSummary';
+import TitleRow from '../projects/TitleRow';
+import SyncBadge from '../SyncBadge';
+
+const EventCard = ({ event, onPress }) => {
+  const { t } = useTranslation('events');
+  const { user } = useSession();
+
+  const isSynced = event.syncState === 'synced' && !event.hasConflict;
+
+  return (
+    <PhotoCard
+      photo={event.coverPhoto}
+      icon="calendar-outline"
+      onPress={onPress}
+      footer={
+        <>
+          <CountSummary
+            text={t('recordCount', { count: event.evidenceCount })}
+            highSeverityCount={event.highSeverityCount}
+          />
+          {!isSynced && <SyncBadge syncState={event.syncState} hasConflict={event.hasConflict} />}
+          {isSynced && event.assigneeIds.includes(user.id) && (
+            <IconLabel variant="metaStrong" color={colors.primary} label={t('assignedToYou')} />
+          )}
+        </>
+      }
+    >
+      <TitleRow title={event.title} status={event.status} numberOfLines={2} />
+      <AppText color={colors.textSecondary} numberOfLines={1}>
+        {joinDetails([formatDateRange(event.startDate, event.endDate), event.siteName])}
+      </AppText>
+    </PhotoCard>
+  );
+};
+
+export default EventCard;

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../theme';
+import AppText from '../AppText';
+import TitleRow from './TitleRow';
+
+/** The top of a project or event screen. `children` are its facts: IconLabels and DetailLinks. */
+const DetailHeading = ({ title, status, description, children }) => (
+  <View style={styles.heading}>
+    <TitleRow variant="displaySmall" role="heading" numberOfLines={4} title={title} status={status} />
+    {description ? (
+      <AppText color={colors.textOnTint} numberOfLines={2}>
+        {description}
+      </AppText>
+    ) : null}
+    <View style={styles.facts}>{children}</View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  heading: {
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.card,
+  },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.lg },
+});
+
+export default DetailHeading;

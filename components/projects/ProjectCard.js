@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../theme';
+import { formatRelativeTime } from '../../utils/formatDate';
+import AppText from '../AppText';
+import IconLabel from '../IconLabel';
+import PhotoCard from '../PhotoCard';
+import SyncBadge from '../SyncBadge';
+import CountSummary from './CountSummary';
+import TitleRow from './TitleRow';
+
+const ProjectCard = ({ project, onPress }) => {
+  const { t } = useTranslation('projects');
+  const { syncState, hasConflict, lastSyncedAt } = project;
+  const isSynced = syncState === 'synced' && !hasConflict && lastSyncedAt;
+
+  return (
+    <PhotoCard
+      photo={project.coverPhoto}
+      icon="folder-outline"
+      onPress={onPress}
+      footer={
+        <>
+          <CountSummary
+            text={t('eventCount', { count: project.eventCount })}
+            highSeverityCount={project.highSeverityCount}
+          />
+          {isSynced ? (
+            <IconLabel variant="meta" icon="cloud-done-outline" label={formatRelativeTime(lastSyncedAt)} />
+          ) : (
+            <SyncBadge syncState={syncState} hasConflict={hasConflict} />
+          )}
+        </>
+      }
+    >
+      <TitleRow title={project.name} status={project.status} numberOfLines={2} />
+      {project.client ? (
+        <AppText color={colors.textSecondary} numberOfLines={1}>
+          {project.client}
+        </AppText>
+      ) : null}
+    </PhotoCard>
+  );
+};
+
+export default ProjectCard;

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '../../theme';
+import AppText from '../AppText';
+import BottomSheet from '../BottomSheet';
+import Field from '../Field';
+import IconLabel from '../IconLabel';
+import DetailHeading from './DetailHeading';
+import DetailLink from './DetailLink';
+import MemberRows from './MemberRows';
+
+/** The project's facts. A sheet holds its full description and its members. */
+const ProjectHeading = ({ project }) => {
+  const { t } = useTranslation('projects');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const { name, status, client, description, memberIds } = project;
+  const memberCountText = t('detail.memberCount', { count: memberIds.length });
+
+  return (
+    <>
+      <DetailHeading title={name} status={status} description={description}>
+        {client ? <IconLabel icon="business-outline" label={client} /> : null}
+        <DetailLink icon="people-outline" label={memberCountText} onPress={() => setIsSheetVisible(true)} />
+        {description ? (
+          <DetailLink icon="information-circle-outline" label={t('detail.about')} onPress={() => setIsSheetVisible(true)} />
+        ) : null}
+      </DetailHeading>
+      <BottomSheet isVisible={isSheetVisible} title={name} onClose={() => setIsSheetVisible(false)}>
+        {description ? (
+          <AppText variant="bodyLarge" color={colors.textOnTint} selectable>
+            {description}
+          </AppText>
+        ) : null}
+        <Field label={memberCountText}>
+          <MemberRows userIds={memberIds} />
+        </Field>
+      </BottomSheet>
+    </>
+  );
+};
+
+export default ProjectHeading;

@@ -1,0 +1,6 @@
+import useLocalQuery from './useLocalQuery';
+
+const useEventList = (projectId) =>
+  useLocalQuery(({ events }) => events.listEvents(projectId), [projectId]);
+
+export default useEventList;

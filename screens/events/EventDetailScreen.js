@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Button from '../../components/Button';
+import EventHeading from '../../components/events/EventHeading';
+import EventMenu from '../../components/events/EventMenu';
+import EvidenceList from '../../components/events/EvidenceList';
+import Header from '../../components/Header';
+import EvidenceMap from '../../components/map/EvidenceMap';
+import PendingScreen from '../../components/PendingScreen';
+import SyncNotice from '../../components/projects/SyncNotice';
+import Screen from '../../components/Screen';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import useEventOverview from '../../hooks/useEventOverview';
+import usePermissions from '../../hooks/usePermissions';
+import { getErrorText } from '../../utils/errorText';
+
+const TAB_NAMES = ['evidence', 'map'];
+
+const EventDetailScreen = ({ navigation, route }) => {
+  const { eventId } = route.params;
+  const { t } = useTranslation('events');
+  const insets = useSafeAreaInsets();
+  const { getDenialCode } = usePermissions();
+  const [tabName, setTabName] = useState('evidence');
+  const query = useEventOverview(eventId);
+
+  if (!query.data) return <PendingScreen query={query} missingTitle={t('detail.unavailable')} />;
+
+  const { event, counts, drafts } = query.data;
+  const denialCode = getDenialCode('evidence.create', { event });
+  const hasAddButton = tabName === 'evidence' && denialCode !== 'permission_denied';
+
+  const heading = (
+    <>
+      <EventHeading event={event} />
+      <SegmentedTabs
+        tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
+        value={tabName}
+        onChange={setTabName}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={event.project.name}
+          onBack={navigation.goBack}
+          right={<EventMenu event={event} deletedCount={counts.deleted} />}
+        />
+      }
+      actionNote={denialCode && getErrorText(denialCode)}
+      actions={
+        hasAddButton && (
+          <Button
+            icon="camera"
+            label={t('detail.addEvidence')}
+            isDisabled={denialCode !== null}
+            onPress={() => navigation.navigate('EvidenceEditor', { eventId })}
+          />
+        )
+      }
+    >
+      {tabName === 'evidence' && (
+        <EvidenceList
+          eventId={eventId}
+          counts={counts}
+          drafts={drafts}
+          canCreate={denialCode === null}
+          bottomInset={hasAddButton ? 0 : insets.bottom}
+          header={
+            <>
+              {heading}
+              <SyncNotice record={event} />
+            </>
+          }
+        />
+      )}
+      {tabName === 'map' && <EvidenceMap eventId={eventId} header={heading} bottomInset={insets.bottom} />}
+    </Screen>
+  );
+};
+
+export default EventDetailScreen;

@@ -1,0 +1,6 @@
+/** Returns the params of the EvidenceEditor route that resume `draft`. */
+export const createDraftParams = (draft) => ({
+  eventId: draft.eventId,
+  draftId: draft.id,
+  evidenceId: draft.isNew ? undefined : draft.id,
+});
