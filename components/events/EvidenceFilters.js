@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { SEVERITIES_DESCENDING } from '../../utils/severity';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import IconButton from '../IconButton';
 import PickerSheet from '../PickerSheet';
 import SearchField from '../SearchField';
-
-const SEVERITIES = ['high', 'medium', 'low'];
 
 /** Severity chips, and an expandable row for text and category. `onChange` gets changed filters. */
 const EvidenceFilters = ({ filters, counts, onChange }) => {
@@ -35,7 +34,7 @@ const EvidenceFilters = ({ filters, counts, onChange }) => {
     <View>
       <View style={styles.row}>
         <ChipRow role="radiogroup" aria-label={t('filters.severity')} style={styles.chips}>
-          {[null, ...SEVERITIES].map((severity) => (
+          {[null, ...SEVERITIES_DESCENDING].map((severity) => (
             <Chip
               key={String(severity)}
               role="radio"

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../components/EmptyState';
+import ErrorState from '../../components/ErrorState';
+import Header from '../../components/Header';
+import EvidenceMap from '../../components/map/EvidenceMap';
+import ScopeSelector from '../../components/map/ScopeSelector';
+import Screen from '../../components/Screen';
+import SkeletonList from '../../components/SkeletonList';
+import useMapScope from '../../hooks/useMapScope';
+
+const MapScreen = () => {
+  const { t } = useTranslation('map');
+  const { query, selectScope } = useMapScope();
+
+  const scope = query.data;
+
+  const renderPlaceholder = () => {
+    if (query.error) return <ErrorState onRetry={query.reload} />;
+    if (!scope) return <SkeletonList />;
+    return <EmptyState icon="map-outline" title={t('empty.title')} message={t('noProjects')} />;
+  };
+
+  if (query.error || !scope?.project) {
+    return <Screen header={<Header title={t('title')} />}>{renderPlaceholder()}</Screen>;
+  }
+
+  return (
+    <Screen>
+      <EvidenceMap
+        // A new scope starts with its own region and no selection.
+        key={scope.event?.id ?? scope.project.id}
+        projectId={scope.project.id}
+        eventId={scope.event?.id}
+        overlay={<ScopeSelector {...scope} onChange={selectScope} />}
+      />
+    </Screen>
+  );
+};
+
+export default MapScreen;
