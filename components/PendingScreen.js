@@ -15,15 +15,12 @@ const PendingScreen = ({ query, title, missingTitle }) => {
   const renderState = () => {
     if (query.error) return <ErrorState onRetry={query.reload} />;
     if (query.data === undefined) return <SkeletonList />;
-    return (
-      <NotPermittedState
-        title={missingTitle}
-        message={t('states.unavailableMessage')}
-      />
-    );
+    return <NotPermittedState title={missingTitle} message={t('states.unavailableMessage')} />;
   };
 
-  return <Screen header={<Header title={title} onBack={navigation.goBack} />}>{renderState()}</Screen>;
+  return (
+    <Screen header={<Header title={title} onBack={navigation.goBack} />}>{renderState()}</Screen>
+  );
 };
 
 export default PendingScreen;

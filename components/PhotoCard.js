@@ -13,7 +13,11 @@ const PhotoCard = ({ photo, icon, footer, style, children, ...cardProps }) => {
 
   return (
     <Card style={[styles.card, style]} {...cardProps}>
-      <PhotoThumbnail photo={photo} icon={icon} size={isNarrow ? sizes.mainAction : sizes.thumbnail} />
+      <PhotoThumbnail
+        photo={photo}
+        icon={icon}
+        size={isNarrow ? sizes.mainAction : sizes.thumbnail}
+      />
       <View style={styles.body}>
         {children}
         <View style={styles.footer}>{footer}</View>

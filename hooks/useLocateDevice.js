@@ -34,7 +34,12 @@ const useLocateDevice = (onLocated) => {
     { onError: showErrorToast },
   );
 
-  return { locate: action.run, isLocating: action.isRunning, isDenied, dismissDenial: () => setIsDenied(false) };
+  return {
+    locate: action.run,
+    isLocating: action.isRunning,
+    isDenied,
+    dismissDenial: () => setIsDenied(false),
+  };
 };
 
 export default useLocateDevice;

@@ -6,7 +6,8 @@ import useLocalQuery from './useLocalQuery';
 const useMapPins = ({ projectId, eventId }) => {
   // Serialized, so that a reload with the same pins keeps their identity and the map's clusters.
   const query = useLocalQuery(
-    async ({ evidence }) => JSON.stringify(await evidence.listMapPins(eventId ? { eventId } : { projectId })),
+    async ({ evidence }) =>
+      JSON.stringify(await evidence.listMapPins(eventId ? { eventId } : { projectId })),
     [projectId, eventId],
   );
   const data = useMemo(() => query.data && JSON.parse(query.data), [query.data]);

@@ -14,10 +14,16 @@ const useMapScope = () => {
   const query = useLocalQuery(
     async (workspace) => {
       const projects = await workspace.projects.listProjects(orgId);
-      const projectId = selection.projectId ?? (await workspace.events.getRecentEvent(orgId))?.projectId;
+      const projectId =
+        selection.projectId ?? (await workspace.events.getRecentEvent(orgId))?.projectId;
       const project = projects.find(({ id }) => id === projectId) ?? projects[0];
       const events = project ? await workspace.events.listEvents(project.id) : [];
-      return { projects, project, events, event: events.find(({ id }) => id === selection.eventId) };
+      return {
+        projects,
+        project,
+        events,
+        event: events.find(({ id }) => id === selection.eventId),
+      };
     },
     [orgId, selection],
   );

@@ -12,7 +12,9 @@ const listNearbyPoints = async ({ events, evidence }, eventId) => {
 const usePickerRegion = ({ eventId, initialCoordinate }) =>
   useLocalQuery(
     async (workspace) => {
-      const points = initialCoordinate ? [initialCoordinate] : await listNearbyPoints(workspace, eventId);
+      const points = initialCoordinate
+        ? [initialCoordinate]
+        : await listNearbyPoints(workspace, eventId);
       return points.length > 0 ? computeBoundingRegion(points, SITE_DELTA) : WORLD_REGION;
     },
     [eventId, initialCoordinate],

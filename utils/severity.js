@@ -2,5 +2,6 @@ export const SEVERITIES_DESCENDING = ['high', 'medium', 'low'];
 
 /** Returns the highest severity among `records`, or null when none has one. */
 export const findWorstSeverity = (records) =>
-  SEVERITIES_DESCENDING.find((severity) => records.some((record) => record.severity === severity)) ??
-  null;
+  SEVERITIES_DESCENDING.find((severity) =>
+    records.some((record) => record.severity === severity),
+  ) ?? null;

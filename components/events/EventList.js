@@ -19,7 +19,10 @@ const EventList = ({ projectId, canCreate, ...listProps }) => {
       items={query.data}
       ListHeaderComponentStyle={styles.header}
       renderCard={(event) => (
-        <EventCard event={event} onPress={() => navigation.navigate('EventDetail', { eventId: event.id })} />
+        <EventCard
+          event={event}
+          onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+        />
       )}
       emptyState={
         <EmptyState

@@ -25,7 +25,12 @@ const EvidenceList = ({ eventId, counts, drafts, canCreate, header, bottomInset 
     if (isFiltered) {
       return (
         <EmptyState icon="search-outline" title={t('noMatch.title')} message={t('noMatch.message')}>
-          <Button isCompact variant="tonal" label={t('filters.clear')} onPress={() => setFilters(NO_FILTERS)} />
+          <Button
+            isCompact
+            variant="tonal"
+            label={t('filters.clear')}
+            onPress={() => setFilters(NO_FILTERS)}
+          />
         </EmptyState>
       );
     }

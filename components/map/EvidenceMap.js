@@ -29,7 +29,11 @@ const EvidenceMap = ({ projectId, eventId, header, overlay, bottomInset = 0 }) =
   const { pins, unlocatedCount } = query.data ?? {};
   const hasMap = isMapAvailable && pins?.length > 0;
   const unlocatedBadge = unlocatedCount > 0 && (
-    <Badge icon="location-outline" label={t('unlocatedCount', { count: unlocatedCount })} style={styles.badge} />
+    <Badge
+      icon="location-outline"
+      label={t('unlocatedCount', { count: unlocatedCount })}
+      style={styles.badge}
+    />
   );
 
   if (hasMap && !prefersList) {
@@ -52,7 +56,9 @@ const EvidenceMap = ({ projectId, eventId, header, overlay, bottomInset = 0 }) =
         items={pins}
         renderCard={(pin) => <PinCard pin={pin} />}
         bottomInset={bottomInset}
-        emptyState={<EmptyState icon="map-outline" title={t('empty.title')} message={t('empty.message')} />}
+        emptyState={
+          <EmptyState icon="map-outline" title={t('empty.title')} message={t('empty.message')} />
+        }
         header={
           <>
             {header}
@@ -63,7 +69,13 @@ const EvidenceMap = ({ projectId, eventId, header, overlay, bottomInset = 0 }) =
                 <Banner icon="map-outline" message={t('notConfigured')} />
               )}
               {hasMap && (
-                <Button isCompact variant="tonal" icon="map-outline" label={t('showMap')} onPress={() => setPrefersList(false)} />
+                <Button
+                  isCompact
+                  variant="tonal"
+                  icon="map-outline"
+                  label={t('showMap')}
+                  onPress={() => setPrefersList(false)}
+                />
               )}
               {unlocatedBadge}
             </View>

@@ -18,7 +18,11 @@ const MapMarker = ({ pins, isSelected }) => {
     <View collapsable={false} style={styles.cluster}>
       <View style={[styles.halo, { backgroundColor }]} />
       <View style={[styles.disc, { backgroundColor }]}>
-        <AppText variant={pins.length < 1000 ? 'label' : 'metaStrong'} color={colors.card} allowFontScaling={false}>
+        <AppText
+          variant={pins.length < 1000 ? 'label' : 'metaStrong'}
+          color={colors.card}
+          allowFontScaling={false}
+        >
           {pins.length}
         </AppText>
       </View>

@@ -26,8 +26,16 @@ const PickerMap = ({ region, onRegionChange }) => {
         <MapPin isLarge color={colors.primary} icon="checkmark" />
       </View>
       <View style={styles.controls}>
-        <MapButton icon="add" label={t('zoomIn')} onPress={() => showRegion(scaleRegion(region, 1 / ZOOM_FACTOR))} />
-        <MapButton icon="remove" label={t('zoomOut')} onPress={() => showRegion(scaleRegion(region, ZOOM_FACTOR))} />
+        <MapButton
+          icon="add"
+          label={t('zoomIn')}
+          onPress={() => showRegion(scaleRegion(region, 1 / ZOOM_FACTOR))}
+        />
+        <MapButton
+          icon="remove"
+          label={t('zoomOut')}
+          onPress={() => showRegion(scaleRegion(region, ZOOM_FACTOR))}
+        />
         <LocateButton onLocated={(fix) => showRegion(computeBoundingRegion([fix], SITE_DELTA))} />
       </View>
     </View>
@@ -36,7 +44,12 @@ const PickerMap = ({ region, onRegionChange }) => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  upperHalf: { height: '50%', alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'none' },
+  upperHalf: {
+    height: '50%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
   controls: { position: 'absolute', right: spacing.gutter, bottom: spacing.lg, gap: spacing.sm },
 });
 

@@ -75,7 +75,9 @@ const PinMap = ({ pins, onShowList, children }) => {
             <LocateButton onLocated={handleLocated} />
           </View>
         )}
-        {selectedPins.length > 0 && <PinPreview pins={selectedPins} onClose={() => selectPins([])} />}
+        {selectedPins.length > 0 && (
+          <PinPreview pins={selectedPins} onClose={() => selectPins([])} />
+        )}
       </View>
     </View>
   );

@@ -19,7 +19,12 @@ const PinPreview = ({ pins, onClose }) => {
         <AppText variant="title" role="heading" style={styles.title}>
           {t('coincidentCount', { count: pins.length })}
         </AppText>
-        <IconButton icon="close" label={t('common:actions.close')} color={colors.textSecondary} onPress={onClose} />
+        <IconButton
+          icon="close"
+          label={t('common:actions.close')}
+          color={colors.textSecondary}
+          onPress={onClose}
+        />
       </View>
       {/* FlashList cannot take its height from its content. */}
       <FlatList

@@ -37,7 +37,11 @@ const ConflictSheet = ({ record, onClose }) => {
       onClose={onClose}
       actions={
         <>
-          <Button variant="secondary" label={t('notice.keepTheirs')} onPress={() => resolveConflict(dismissConflict)} />
+          <Button
+            variant="secondary"
+            label={t('notice.keepTheirs')}
+            onPress={() => resolveConflict(dismissConflict)}
+          />
           <Button label={t('notice.useMine')} onPress={() => resolveConflict(applyLocalVersion)} />
         </>
       }
@@ -45,7 +49,9 @@ const ConflictSheet = ({ record, onClose }) => {
       <AppText color={colors.textOnTint}>{t('notice.conflictQuestion')}</AppText>
       {conflict?.changedFields.map((fieldName) => (
         <Field key={fieldName} label={t(`fields.${fieldName}`)}>
-          <AppText>{t('notice.theirs', { value: formatValue(fieldName, record[fieldName]) })}</AppText>
+          <AppText>
+            {t('notice.theirs', { value: formatValue(fieldName, record[fieldName]) })}
+          </AppText>
           <AppText variant="bodyMedium" color={colors.onPrimaryTint}>
             {t('notice.mine', { value: formatValue(fieldName, conflict.localData[fieldName]) })}
           </AppText>

@@ -7,7 +7,13 @@ import TitleRow from './TitleRow';
 /** The top of a project or event screen. `children` are its facts: IconLabels and DetailLinks. */
 const DetailHeading = ({ title, status, description, children }) => (
   <View style={styles.heading}>
-    <TitleRow variant="displaySmall" role="heading" numberOfLines={4} title={title} status={status} />
+    <TitleRow
+      variant="displaySmall"
+      role="heading"
+      numberOfLines={4}
+      title={title}
+      status={status}
+    />
     {description ? (
       <AppText color={colors.textOnTint} numberOfLines={2}>
         {description}

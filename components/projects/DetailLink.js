@@ -5,7 +5,11 @@ import IconLabel from '../IconLabel';
 
 /** A tappable fact in a DetailHeading. */
 const DetailLink = ({ icon, label, onPress }) => (
-  <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.link, pressed && pressedStyle]}>
+  <Pressable
+    role="button"
+    onPress={onPress}
+    style={({ pressed }) => [styles.link, pressed && pressedStyle]}
+  >
     <IconLabel icon={icon} label={label} variant="bodyMedium" color={colors.primary} />
   </Pressable>
 );

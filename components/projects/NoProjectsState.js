@@ -37,7 +37,11 @@ const NoProjectsState = () => {
 
   if (isAllowed('project.create')) {
     return (
-      <EmptyState icon="folder-open-outline" title={t('empty.title')} message={t('empty.creatorMessage')}>
+      <EmptyState
+        icon="folder-open-outline"
+        title={t('empty.title')}
+        message={t('empty.creatorMessage')}
+      >
         <Button icon="add" label={t('create')} onPress={() => navigation.navigate('ProjectForm')} />
       </EmptyState>
     );

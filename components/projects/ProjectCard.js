@@ -26,7 +26,11 @@ const ProjectCard = ({ project, onPress }) => {
             highSeverityCount={project.highSeverityCount}
           />
           {isSynced ? (
-            <IconLabel variant="meta" icon="cloud-done-outline" label={formatRelativeTime(lastSyncedAt)} />
+            <IconLabel
+              variant="meta"
+              icon="cloud-done-outline"
+              label={formatRelativeTime(lastSyncedAt)}
+            />
           ) : (
             <SyncBadge syncState={syncState} hasConflict={hasConflict} />
           )}

@@ -22,9 +22,17 @@ const ProjectHeading = ({ project }) => {
     <>
       <DetailHeading title={name} status={status} description={description}>
         {client ? <IconLabel icon="business-outline" label={client} /> : null}
-        <DetailLink icon="people-outline" label={memberCountText} onPress={() => setIsSheetVisible(true)} />
+        <DetailLink
+          icon="people-outline"
+          label={memberCountText}
+          onPress={() => setIsSheetVisible(true)}
+        />
         {description ? (
-          <DetailLink icon="information-circle-outline" label={t('detail.about')} onPress={() => setIsSheetVisible(true)} />
+          <DetailLink
+            icon="information-circle-outline"
+            label={t('detail.about')}
+            onPress={() => setIsSheetVisible(true)}
+          />
         ) : null}
       </DetailHeading>
       <BottomSheet isVisible={isSheetVisible} title={name} onClose={() => setIsSheetVisible(false)}>

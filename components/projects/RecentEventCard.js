@@ -28,7 +28,10 @@ const RecentEventCard = ({ event }) => {
           {event.title}
         </AppText>
         <AppText variant="meta" color={colors.textSecondary} numberOfLines={2}>
-          {joinDetails([event.project.name, t('events:recordCount', { count: event.evidenceCount })])}
+          {joinDetails([
+            event.project.name,
+            t('events:recordCount', { count: event.evidenceCount }),
+          ])}
         </AppText>
       </Pressable>
       {isAllowed('evidence.create', { event }) && (

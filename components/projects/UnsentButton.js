@@ -17,7 +17,11 @@ const UnsentButton = () => {
 
   const content =
     errorCount > 0
-      ? { icon: 'alert-circle', color: colors.danger, label: t('refusedCount', { count: errorCount }) }
+      ? {
+          icon: 'alert-circle',
+          color: colors.danger,
+          label: t('refusedCount', { count: errorCount }),
+        }
       : {
           icon: 'cloud-upload-outline',
           color: colors.primary,

@@ -2,7 +2,12 @@ import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useSta
 import { Pressable, StyleSheet, View } from 'react-native';
 import Supercluster from 'supercluster';
 
-import { clampScale, convertCameraToRegion, convertRegionToCamera, projectPoint } from './mapProjection';
+import {
+  clampScale,
+  convertCameraToRegion,
+  convertRegionToCamera,
+  projectPoint,
+} from './mapProjection';
 import { createTileStyle } from './mapTile';
 
 const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: 21 };
@@ -20,7 +25,10 @@ const createClusterIndex = (pins = []) =>
   );
 
 const listVisibleMarkers = (clusterIndex, camera, size) => {
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = convertCameraToRegion(camera, size);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = convertCameraToRegion(
+    camera,
+    size,
+  );
   const bounds = [
     longitude - longitudeDelta / 2,
     latitude - latitudeDelta / 2,
@@ -32,7 +40,9 @@ const listVisibleMarkers = (clusterIndex, camera, size) => {
   return clusterIndex.getClusters(bounds, zoom).map((feature) => {
     const [lng, lat] = feature.geometry.coordinates;
     const { x, y } = projectPoint({ lat, lng });
-    const leaves = feature.properties.cluster ? clusterIndex.getLeaves(feature.id, Infinity) : [feature];
+    const leaves = feature.properties.cluster
+      ? clusterIndex.getLeaves(feature.id, Infinity)
+      : [feature];
     return {
       pins: leaves.map(({ properties }) => properties.pin),
       left: size.width / 2 + (x - camera.x) * camera.scale,
@@ -88,7 +98,10 @@ const MapSurface = ({
   };
 
   const handleWheel = ({ deltaY }) =>
-    setCamera({ ...camera, scale: clampScale(camera.scale * 2 ** (-deltaY / WHEEL_DISTANCE_PER_ZOOM_LEVEL)) });
+    setCamera({
+      ...camera,
+      scale: clampScale(camera.scale * 2 ** (-deltaY / WHEEL_DISTANCE_PER_ZOOM_LEVEL)),
+    });
 
   return (
     <View onWheel={handleWheel} style={StyleSheet.absoluteFill}>

@@ -15,8 +15,10 @@ const unprojectLatitude = (y) => (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) 
 
 export const convertRegionToCamera = (region, { width, height }) => {
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
-  const projectLatitude = (lat) => projectPoint({ lat: Math.min(Math.max(lat, -85), 85), lng: 0 }).y;
-  const ySpan = projectLatitude(latitude - latitudeDelta / 2) - projectLatitude(latitude + latitudeDelta / 2);
+  const projectLatitude = (lat) =>
+    projectPoint({ lat: Math.min(Math.max(lat, -85), 85), lng: 0 }).y;
+  const ySpan =
+    projectLatitude(latitude - latitudeDelta / 2) - projectLatitude(latitude + latitudeDelta / 2);
   const scale = Math.min((width * 360) / longitudeDelta, height / ySpan);
   return { ...projectPoint({ lat: latitude, lng: longitude }), scale: clampScale(scale) };
 };
@@ -24,6 +26,7 @@ export const convertRegionToCamera = (region, { width, height }) => {
 export const convertCameraToRegion = ({ x, y, scale }, { width, height }) => ({
   latitude: unprojectLatitude(y),
   longitude: (x - 0.5) * 360,
-  latitudeDelta: unprojectLatitude(y - height / scale / 2) - unprojectLatitude(y + height / scale / 2),
+  latitudeDelta:
+    unprojectLatitude(y - height / scale / 2) - unprojectLatitude(y + height / scale / 2),
   longitudeDelta: (width / scale) * 360,
 });

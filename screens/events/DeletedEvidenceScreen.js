@@ -34,7 +34,11 @@ const DeletedEvidenceScreen = ({ navigation, route }) => {
           ) : null
         }
         emptyState={
-          <EmptyState icon="trash-outline" title={t('deleted.emptyTitle')} message={t('deleted.emptyMessage')} />
+          <EmptyState
+            icon="trash-outline"
+            title={t('deleted.emptyTitle')}
+            message={t('deleted.emptyMessage')}
+          />
         }
       />
     </Screen>

@@ -79,7 +79,9 @@ const EventDetailScreen = ({ navigation, route }) => {
           }
         />
       )}
-      {tabName === 'map' && <EvidenceMap eventId={eventId} header={heading} bottomInset={insets.bottom} />}
+      {tabName === 'map' && (
+        <EvidenceMap eventId={eventId} header={heading} bottomInset={insets.bottom} />
+      )}
     </Screen>
   );
 };

@@ -28,7 +28,11 @@ const LocationPickerScreen = ({ navigation, route }) => {
   if (!isMapAvailable) {
     return (
       <Screen header={header}>
-        <EmptyState icon="cloud-offline-outline" title={t('offline')} message={t('picker.offlineMessage')} />
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('offline')}
+          message={t('picker.offlineMessage')}
+        />
       </Screen>
     );
   }

@@ -34,18 +34,22 @@ const ProjectDetailScreen = ({ navigation, route }) => {
   const heading = (
     <>
       <ProjectHeading project={project} />
-    <SegmentedTabs
-      tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
-      value={tabName}
-      onChange={setTabName}
-    />
+      <SegmentedTabs
+        tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
+        value={tabName}
+        onChange={setTabName}
+      />
     </>
   );
 
   return (
     <Screen
       header={
-        <Header title={t('detail.title')} onBack={navigation.goBack} right={<ProjectMenu project={project} />} />
+        <Header
+          title={t('detail.title')}
+          onBack={navigation.goBack}
+          right={<ProjectMenu project={project} />}
+        />
       }
       actionNote={denialCode && t('detail.archivedNote')}
       actions={

@@ -10,7 +10,13 @@ const ProjectFormScreen = ({ route }) => {
   const query = useProject(projectId);
 
   if (projectId && !query.data) {
-    return <PendingScreen query={query} title={t('form.editTitle')} missingTitle={t('detail.unavailable')} />;
+    return (
+      <PendingScreen
+        query={query}
+        title={t('form.editTitle')}
+        missingTitle={t('detail.unavailable')}
+      />
+    );
   }
 
   return <ProjectForm project={query.data ?? null} />;

@@ -89,7 +89,11 @@ const ProjectsScreen = ({ navigation }) => {
         )}
         emptyState={
           isFiltered ? (
-            <EmptyState icon="search-outline" title={t('noMatch.title')} message={t('noMatch.message')} />
+            <EmptyState
+              icon="search-outline"
+              title={t('noMatch.title')}
+              message={t('noMatch.message')}
+            />
           ) : (
             <NoProjectsState />
           )

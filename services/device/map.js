@@ -1,5 +1,13 @@
 import Constants from 'expo-constants';
-import { createContext, useContext, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -23,7 +31,10 @@ const PinMarker = ({ pins, coordinate }) => {
 
   // Google Maps rasterizes a marker on every frame while tracksViewChanges is true.
   useEffect(() => {
-    const timeoutId = setTimeout(() => setRasterizedKey(appearanceKey), MARKER_RASTERIZATION_DURATION_MS);
+    const timeoutId = setTimeout(
+      () => setRasterizedKey(appearanceKey),
+      MARKER_RASTERIZATION_DURATION_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [appearanceKey]);
 
@@ -66,7 +77,11 @@ const MapView = ({
   const markers = useMemo(
     () =>
       pins?.map((pin) => (
-        <PinMarker key={pin.id} pins={[pin]} coordinate={{ latitude: pin.lat, longitude: pin.lng }} />
+        <PinMarker
+          key={pin.id}
+          pins={[pin]}
+          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+        />
       )),
     [pins],
   );
@@ -75,7 +90,9 @@ const MapView = ({
   const renderCluster = ({ id, geometry }) => (
     <PinMarker
       key={`cluster-${id}`}
-      pins={clusterIndexRef.current.getLeaves(id, Infinity).flatMap(({ properties }) => properties.pins)}
+      pins={clusterIndexRef.current
+        .getLeaves(id, Infinity)
+        .flatMap(({ properties }) => properties.pins)}
       coordinate={{ latitude: geometry.coordinates[1], longitude: geometry.coordinates[0] }}
     />
   );
