@@ -12,6 +12,7 @@ import { gallery } from './services/device/gallery';
 import { haptics } from './services/device/haptics';
 import { images } from './services/device/images';
 import { location } from './services/device/location';
+import { map } from './services/device/map';
 import { network } from './services/device/network';
 import PdfViewer from './services/device/PdfViewer';
 import { secureStorage } from './services/device/secureStorage';
@@ -31,6 +32,7 @@ const adapters = {
   haptics,
   images,
   location,
+  map,
   network,
   PdfViewer,
   secureStorage,

@@ -14,6 +14,7 @@ import { crashReporter } from './adapters/crashReporter';
 import DatePicker from './adapters/DatePicker';
 import { files } from './adapters/files';
 import { location } from './adapters/location';
+import { map } from './adapters/map';
 import PdfViewer from './adapters/PdfViewer';
 import { secureStorage } from './adapters/secureStorage';
 import { sharing } from './adapters/sharing';
@@ -28,6 +29,7 @@ const fakeAdapters = {
   DatePicker,
   files,
   location,
+  map,
   PdfViewer,
   secureStorage,
   sharing,

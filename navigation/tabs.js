@@ -1,7 +1,23 @@
+import MapScreen from '../screens/map/MapScreen';
 import MenuScreen from '../screens/menu/MenuScreen';
+import ProjectsScreen from '../screens/projects/ProjectsScreen';
 
 /** The tabs in display order. `selectedIcon` replaces `icon` on the selected tab. */
 export default [
+  {
+    name: 'Projects',
+    component: ProjectsScreen,
+    labelKey: 'menu:tabs.projects',
+    icon: 'folder-outline',
+    selectedIcon: 'folder',
+  },
+  {
+    name: 'Map',
+    component: MapScreen,
+    labelKey: 'menu:tabs.map',
+    icon: 'map-outline',
+    selectedIcon: 'map',
+  },
   {
     name: 'Menu',
     component: MenuScreen,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import useSession from '../../hooks/useSession';
 import { colors } from '../../theme';
 import { formatDateRange } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
@@ -13,7 +12,6 @@ import SyncBadge from '../SyncBadge';
 
 const EventCard = ({ event, onPress }) => {
   const { t } = useTranslation('events');
-  const { user } = useSession();
 
   const isSynced = event.syncState === 'synced' && !event.hasConflict;
 
@@ -29,7 +27,7 @@ const EventCard = ({ event, onPress }) => {
             highSeverityCount={event.highSeverityCount}
           />
           {!isSynced && <SyncBadge syncState={event.syncState} hasConflict={event.hasConflict} />}
-          {isSynced && event.assigneeIds.includes(user.id) && (
+          {isSynced && event.isAssigned && (
             <IconLabel variant="metaStrong" color={colors.primary} label={t('assignedToYou')} />
           )}
         </>

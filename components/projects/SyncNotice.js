@@ -13,13 +13,15 @@ const SyncNotice = ({ record }) => {
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  if (record.syncState === 'error') {
+  const { isAccessible } = record.project ?? record;
+
+  if (record.syncState === 'error' || !isAccessible) {
     return (
       <Banner
         isFullWidth
         tone="danger"
         title={t('sync.error')}
-        message={getErrorText(record.errorCode ?? 'unknown')}
+        message={isAccessible ? getErrorText(record.errorCode) : t('notice.accessLost')}
         actionLabel={t('notice.review')}
         onAction={() => navigation.navigate('SyncStatus')}
       />
