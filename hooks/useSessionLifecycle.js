@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import useAdapters from './useAdapters';
 import useSessionStore from './useSessionStore';
 
-/** Restores the session at launch, and refreshes it on reconnect and on foreground. */
+/** Restores the session at launch, and refreshes it on reconnect, foreground and removal. */
 const useSessionLifecycle = () => {
   const { network } = useAdapters();
   const workspace = useSessionStore((state) => state.workspace);
@@ -37,6 +37,17 @@ const useSessionLifecycle = () => {
     });
     return () => subscription.remove();
   }, [refreshAccount, workspace]);
+
+  useEffect(
+    () =>
+      workspace?.sync.subscribe(() => {
+        const { isSyncing, errorCode } = workspace.sync.getStatus();
+        if (!isSyncing && errorCode === 'membership_required') {
+          refreshAccount();
+        }
+      }),
+    [refreshAccount, workspace],
+  );
 };
 
 export default useSessionLifecycle;
