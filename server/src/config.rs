@@ -10,6 +10,8 @@ use clap::{Args, Parser};
 use lettre::message::Mailbox;
 use reqwest::Url;
 
+use crate::storage::StorageConfig;
+
 #[derive(Args, Clone)]
 pub struct DatabaseConfig {
     /// PostgreSQL address. Its role owns the tables and needs CREATEROLE for the first migration.
@@ -55,9 +57,8 @@ pub struct Config {
     #[arg(long, env)]
     pub client_ip_header: Option<HeaderName>,
 
-    /// Directory for photos, logos and reports.
-    #[arg(long, env)]
-    pub storage_directory: Option<PathBuf>,
+    #[command(flatten)]
+    pub storage: StorageConfig,
 
     /// Directory of additional fonts for PDF files.
     #[arg(long, env)]

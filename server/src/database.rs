@@ -2,6 +2,7 @@
 
 use std::time::Duration;
 
+use apalis_postgres::PostgresStorage;
 use sqlx::postgres::PgPoolOptions;
 use sqlx::{PgPool, Postgres};
 
@@ -24,5 +25,6 @@ pub async fn connect(config: &DatabaseConfig) -> Result<PgPool, BoxError> {
 /// Applies pending migrations. An advisory lock serializes instances that start together.
 pub async fn migrate(pool: &PgPool) -> Result<(), BoxError> {
     sqlx::migrate!().run(pool).await?;
+    PostgresStorage::setup(pool).await?;
     Ok(())
 }

@@ -3,7 +3,7 @@ use std::process::ExitCode;
 use clap::Parser;
 use pinproof_server::config::{Config, DatabaseConfig};
 use pinproof_server::error::BoxError;
-use pinproof_server::{database, router, server};
+use pinproof_server::{database, router, server, sync};
 use tracing_subscriber::EnvFilter;
 
 /// The server of the Pinproof app.
@@ -16,6 +16,8 @@ enum Command {
     Migrate(DatabaseConfig),
     /// Write the OpenAPI document to standard output.
     PrintOpenapi,
+    /// Make every device download its data again. Run it after restoring a backup.
+    RotateSyncEpoch(DatabaseConfig),
 }
 
 #[tokio::main]
@@ -36,6 +38,10 @@ async fn run_command(command: Command) -> Result<(), BoxError> {
         Command::Serve(config) => server::serve(*config).await?,
         Command::Migrate(config) => database::migrate(&database::connect(&config).await?).await?,
         Command::PrintOpenapi => println!("{}", router::create_openapi().to_pretty_json()?),
+        Command::RotateSyncEpoch(config) => {
+            let epoch = sync::rotate_epoch(&database::connect(&config).await?).await?;
+            println!("sync epoch is now {epoch}");
+        }
     }
     Ok(())
 }

@@ -9,7 +9,11 @@ use crate::http::openapi::{ApiDocument, add_error_responses};
 use crate::state::AppState;
 
 fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::with_openapi(ApiDocument::openapi()).merge(crate::health::create_routes())
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(crate::health::create_routes())
+        .merge(crate::live_updates::create_routes())
+        .merge(crate::photos::create_routes())
+        .merge(crate::sync::create_routes())
 }
 
 pub fn create_router(state: AppState) -> Router {

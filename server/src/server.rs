@@ -12,7 +12,7 @@ use crate::config::Config;
 use crate::error::BoxError;
 use crate::mail::SmtpTransport;
 use crate::state::AppState;
-use crate::{database, router};
+use crate::{database, jobs, live_updates, router};
 
 /// Below the 30 seconds that container platforms allow between SIGTERM and SIGKILL.
 const DRAIN_TIMEOUT: Duration = Duration::from_secs(25);
@@ -46,6 +46,8 @@ pub async fn serve(config: Config) -> Result<(), BoxError> {
 fn start_services(state: &AppState) -> Services {
     let mut services = Services::new();
     services.spawn(serve_http(state.clone()));
+    services.spawn(jobs::run_workers(state.clone()));
+    services.spawn(live_updates::forward_notifications(state.clone()));
     services
 }
 

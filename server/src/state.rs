@@ -8,8 +8,10 @@ use tokio_util::sync::CancellationToken;
 use crate::auth::TokenKeys;
 use crate::config::Config;
 use crate::error::BoxError;
+use crate::live_updates::Subscriptions;
 use crate::mail::MailTransport;
 use crate::reports::pdf::FontLibrary;
+use crate::storage::Storage;
 
 #[derive(Clone)]
 pub struct AppState {
@@ -19,6 +21,8 @@ pub struct AppState {
     pub token_keys: Arc<TokenKeys>,
     pub mail_transport: Arc<dyn MailTransport>,
     pub fonts: FontLibrary,
+    pub storage: Storage,
+    pub subscriptions: Subscriptions,
     /// Cancelled when the server begins to shut down.
     pub shutdown: CancellationToken,
 }
@@ -34,6 +38,8 @@ impl AppState {
             mail_transport,
             fonts: FontLibrary::load(config.font_directory.as_deref())
                 .map_err(|error| format!("cannot read FONT_DIRECTORY: {error}"))?,
+            storage: Storage::connect(&config.storage).await?,
+            subscriptions: Subscriptions::default(),
             shutdown: CancellationToken::new(),
             pool,
             config: Arc::new(config),

@@ -1,0 +1,39 @@
+use std::time::Duration;
+
+use sqlx::postgres::PgListener;
+
+use crate::error::BoxError;
+use crate::state::AppState;
+
+/// Each payload is the id of a changed organization, or of a user whose access may have ended.
+const CHANNEL: &str = "live_updates";
+const RECONNECT_DELAY: Duration = Duration::from_secs(1);
+
+/// Passes PostgreSQL notifications to this instance's sockets until shutdown.
+pub async fn forward_notifications(state: AppState) -> Result<(), BoxError> {
+    let forward_forever = async {
+        loop {
+            if let Err(error) = forward_until_disconnected(&state).await {
+                tracing::warn!(%error, "live update listener failed");
+            }
+            tokio::time::sleep(RECONNECT_DELAY).await;
+        }
+    };
+    state.shutdown.run_until_cancelled(forward_forever).await;
+    Ok(())
+}
+
+async fn forward_until_disconnected(state: &AppState) -> sqlx::Result<()> {
+    let mut listener = PgListener::connect_with(&state.pool).await?;
+    listener.eager_reconnect(false);
+    listener.listen(CHANNEL).await?;
+    // Notifications that were sent while nothing listened are lost.
+    state.subscriptions.signal_all();
+
+    while let Some(notification) = listener.try_recv().await? {
+        if let Ok(id) = notification.payload().parse() {
+            state.subscriptions.signal(id);
+        }
+    }
+    Ok(())
+}

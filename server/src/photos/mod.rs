@@ -1,0 +1,10 @@
+//! Photo files: upload, derived variants and download. Their metadata travels through `sync`.
+
+mod limits;
+mod routes;
+mod upload;
+mod variants;
+
+pub use limits::check_photo_size;
+pub use routes::create_routes;
+pub use variants::{CreateVariantsJob, PhotoVariant, get_variant_key, store_variants};
