@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import { PDF_BYTES } from './accountRoutes';
+import { requireValue } from './FakeApiError';
+import { getActor, getRow, listRows } from './mutations';
+
+const DAILY_SUGGESTION_QUOTA = 50;
+
+/** Reports are queued when created and done at the first poll. Suggestions fix only the capital and full stop. */
+export const createReportRoutes = (accounts) => {
+  const reports = new Map();
+  const suggestionCounts = new Map();
+
+  const requireReport = ({ id }) => requireValue(reports.get(id), 'not_found');
+
+  return {
+    'POST /reports': ({ user, orgId, body: { eventId, format, filters } }) => {
+      const organization = accounts.requireOrganization(orgId, user.id);
+      const { permissions } = getActor(organization, user.id);
+      requireValue(permissions.includes('report.export'), 'permission_denied');
+      const event = requireValue(getRow(organization, 'event', eventId), 'not_found');
+      const evidenceIds = listRows(organization, 'evidence')
+        .filter((row) => row.eventId === eventId && !row.deleted)
+        .map((row) => row.id);
+      const photos = listRows(organization, 'photo').filter(
+        (row) => evidenceIds.includes(row.evidenceId) && !row.deleted,
+      );
+      const report = {
+        id: randomUUID(),
+        eventId,
+        projectId: event.projectId,
+        format,
+        templateName: 'Default',
+        filters,
+        status: 'queued',
+        progress: 0,
+        errorCode: null,
+        warnings: [],
+        fileName: `${event.title}.${format}`,
+        byteSize: null,
+        recordCount: requireValue(evidenceIds.length, 'empty_report'),
+        photoCount: photos.length,
+        requestedBy: user.id,
+        createdAt: new Date().toISOString(),
+      };
+      reports.set(report.id, report);
+      return report;
+    },
+
+    'GET /reports/{id}': (request) =>
+      Object.assign(requireReport(request), {
+        status: 'done',
+        progress: 1,
+        byteSize: PDF_BYTES.length,
+      }),
+
+    'GET /reports/{id}/file': (request) =>
+      requireReport(request) && { contentType: 'application/pdf', bytes: PDF_BYTES },
+
+    'POST /ai/improve': ({ user, body: { text } }) => {
+      const usedCount = (suggestionCounts.get(user.id) ?? 0) + 1;
+      requireValue(usedCount <= DAILY_SUGGESTION_QUOTA, 'quota_exceeded');
+      suggestionCounts.set(user.id, usedCount);
+      const suggestion = text.replace(/^./, (letter) => letter.toUpperCase()).replace(/\.?$/, '.');
+      return {
+        suggestion,
+        changed: suggestion !== text,
+        engine: 'builtIn',
+        remainingCount: DAILY_SUGGESTION_QUOTA - usedCount,
+      };
+    },
+  };
+};
