@@ -13,7 +13,7 @@ const COUNTER_THRESHOLD_RATIO = 0.8;
 /**
  * A labelled TextInput; `ref` and unlisted props go to the input.
  * `characterLimit` shows a counter near the limit and never truncates: the form validates it.
- * `accessory` is a row of controls inside the outline, below the text.
+ * Inside the outline, `right` is a control beside the text and `accessory` a row below it.
  */
 const TextField = ({
   label,
@@ -24,6 +24,7 @@ const TextField = ({
   isOptional = false,
   isPassword = false,
   characterLimit,
+  right,
   accessory,
   multiline = false,
   onFocus,
@@ -99,6 +100,7 @@ const TextField = ({
             {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
             {...inputProps}
           />
+          {right}
           {isPassword && (
             <IconButton
               icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
