@@ -1,5 +1,5 @@
-export const FIX_TIMEOUT_MS = 10_000;
-const MAX_FIX_AGE_MS = 30_000;
+const FIX_TIMEOUT_MS = 10_000;
+export const MAX_FIX_AGE_MS = 30_000;
 const MAX_PRECISE_ACCURACY_M = 50;
 
 /** @typedef {{ lat: number, lng: number, accuracyM: number | null }} Fix */
@@ -84,7 +84,3 @@ export const searchBestFix = (location, { initialFix = null, onFix, onEnd }) => 
 
   return cancelSearch;
 };
-
-/** Returns the latest fix if it was received recently enough to tag a photo, else null. */
-export const selectCurrentFix = (latestFix, receivedAtMs) =>
-  Date.now() - receivedAtMs <= MAX_FIX_AGE_MS ? latestFix : null;

@@ -11,14 +11,6 @@ const NO_FIX = { lat: null, lng: null, accuracyM: null };
  * @property {import('./locationFix').Fix | null} fix
  */
 
-/** @returns {PhotoSource} */
-export const createCameraSource = (uri, takenAt, fix) => ({
-  uri,
-  captureSource: 'camera',
-  takenAt,
-  fix,
-});
-
 /**
  * A gallery photo keeps its own time and position, and is never given the device's position.
  *
@@ -31,14 +23,6 @@ export const createGallerySource = ({ uri, exif }) => ({
   fix: parseExifFix(exif),
 });
 
-/** A source file that cannot be decoded or re-encoded. */
-export class ImageConversionError extends Error {
-  constructor(cause) {
-    super(`image conversion failed: ${cause?.message}`, { cause });
-    this.name = 'ImageConversionError';
-  }
-}
-
 /**
  * Converts `source` to the stored JPEG format and adds it to the draft. The source file is deleted
  * only on success, so that a failed import can be retried.
@@ -47,11 +31,7 @@ export class ImageConversionError extends Error {
  * @returns {Promise<string>} The photo id.
  */
 export const importPhoto = async ({ adapters, drafts, reportError }, draftId, source) => {
-  const { uri, width, height } = await adapters.images
-    .convertToJpeg(source.uri, MAX_PHOTO_EDGE_PX)
-    .catch((error) => {
-      throw new ImageConversionError(error);
-    });
+  const { uri, width, height } = await adapters.images.convertToJpeg(source.uri, MAX_PHOTO_EDGE_PX);
   const photoId = await drafts.addPhoto(draftId, {
     sourceUri: uri,
     width,

@@ -37,13 +37,13 @@ describe('sqlite', () => {
 
 describe('secureStorage', () => {
   it.each([
-    ['getItem', 'getItemAsync', ['session']],
-    ['setItem', 'setItemAsync', ['session', 'secret']],
-    ['deleteItem', 'deleteItemAsync', ['session']],
+    ['getItem', SecureStore.getItemAsync, ['session']],
+    ['setItem', SecureStore.setItemAsync, ['session', 'secret']],
+    ['deleteItem', SecureStore.deleteItemAsync, ['session']],
   ])('%s uses items that never leave the device', async (method, libraryMethod, parameters) => {
     await secureStorage[method](...parameters);
 
-    expect(SecureStore[libraryMethod]).toHaveBeenCalledWith(...parameters, {
+    expect(libraryMethod).toHaveBeenCalledWith(...parameters, {
       keychainAccessible: 'thisDeviceOnly',
     });
   });

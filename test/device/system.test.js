@@ -60,13 +60,13 @@ describe('systemSettings', () => {
 
 describe('haptics', () => {
   it.each([
-    ['playImpact', 'impactAsync', 'medium'],
-    ['playSuccess', 'notificationAsync', 'success'],
+    ['playImpact', Haptics.impactAsync, 'medium'],
+    ['playSuccess', Haptics.notificationAsync, 'success'],
   ])('%s resolves on a device without a motor', async (method, libraryMethod, expectedStyle) => {
-    Haptics[libraryMethod].mockRejectedValue(new Error('unavailable'));
+    libraryMethod.mockRejectedValue(new Error('unavailable'));
 
     await expect(haptics[method]()).resolves.toBeUndefined();
 
-    expect(Haptics[libraryMethod]).toHaveBeenCalledWith(expectedStyle);
+    expect(libraryMethod).toHaveBeenCalledWith(expectedStyle);
   });
 });

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import useAdapters from '../../hooks/useAdapters';
+import useAsyncAction from '../../hooks/useAsyncAction';
+import { getLanguageName } from '../../services/capture/dictation';
+import { showToast } from '../../utils/toast';
+import AppText from '../AppText';
+import PickerSheet from '../PickerSheet';
+import Notice from './Notice';
+
+/** The live transcript while listening, or why the last session failed, with the language choice. */
+const DictationStatus = ({ dictation, language }) => {
+  const { t } = useTranslation('evidence');
+  const { speech } = useAdapters();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { isListening, partialTranscript, problem } = dictation;
+  const languageName = getLanguageName(language.languageTag);
+
+  const download = useAsyncAction(
+    async () => {
+      await speech.downloadModel(language.languageTag);
+      dictation.dismissProblem();
+      showToast(t('dictation.downloadStarted', { language: languageName }), 'info');
+    },
+    { onError: () => showToast(t('dictation.downloadFailed'), 'error') },
+  );
+
+  const languageAction = {
+    icon: 'language',
+    label: languageName,
+    accessibilityLabel: t('dictation.languageLabel', { language: languageName }),
+    onPress: () => {
+      dictation.finishListening();
+      setIsPickerVisible(true);
+    },
+  };
+
+  const downloadAction = problem === 'missingModel' &&
+    speech.canDownloadModel() && {
+      icon: 'download-outline',
+      label: t('dictation.download'),
+      onPress: () => download.run(),
+    };
+
+  const handleLanguageChange = (languageTag) => {
+    dictation.dismissProblem();
+    language.setLanguageTag(languageTag);
+  };
+
+  return (
+    <>
+      {isListening && (
+        <Notice
+          tone="primary"
+          icon="mic"
+          title={t('dictation.listening')}
+          actions={[languageAction]}
+        >
+          {partialTranscript ? <AppText variant="bodyLarge">{partialTranscript}</AppText> : null}
+        </Notice>
+      )}
+      {problem && (
+        <Notice
+          tone="warning"
+          icon="mic-off"
+          message={t(`dictation.problems.${problem}`, {
+            language: languageName,
+            context: speech.canDownloadModel() ? undefined : 'manual',
+          })}
+          actions={[downloadAction, languageAction]}
+        />
+      )}
+      <PickerSheet
+        isVisible={isPickerVisible}
+        title={t('dictation.language')}
+        options={language.languageTags.map((tag) => ({ value: tag, label: getLanguageName(tag) }))}
+        value={language.languageTag}
+        onChange={handleLanguageChange}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+};
+
+export default DictationStatus;

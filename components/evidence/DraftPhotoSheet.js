@@ -1,0 +1,102 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import useAsyncAction from '../../hooks/useAsyncAction';
+import usePhotoUri from '../../hooks/usePhotoUri';
+import useWorkspace from '../../hooks/useWorkspace';
+import { colors, radii } from '../../theme';
+import { MAX_LENGTHS } from '../../utils/limits';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+import TextField from '../TextField';
+import PhotoFacts from './PhotoFacts';
+
+/** Captions or removes one photo of a draft. The caption is stored on each keystroke. */
+const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
+  const { t } = useTranslation('evidence');
+  const { drafts } = useWorkspace();
+  const uri = usePhotoUri(photo, 'original');
+  const [caption, setCaption] = useState(photo.caption ?? '');
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const removal = useAsyncAction(() => drafts.removePhoto(draftId, photo.id));
+
+  const handleCaptionChange = (text) => {
+    setCaption(text);
+    drafts.updatePhoto(draftId, photo.id, { caption: text }).then(
+      () => setHasWriteFailed(false),
+      () => setHasWriteFailed(true),
+    );
+  };
+
+  const preview = <Image source={uri} contentFit="contain" alt={title} style={styles.preview} />;
+
+  if (isConfirmingRemoval) {
+    return (
+      <BottomSheet
+        isVisible
+        title={t('photos.removeTitle')}
+        onClose={onClose}
+        actions={
+          <>
+            <Button
+              variant="secondary"
+              label={t('common:actions.cancel')}
+              onPress={() => setIsConfirmingRemoval(false)}
+            />
+            <Button variant="danger" label={t('photos.confirmRemove')} onPress={removal.run} />
+          </>
+        }
+      >
+        {preview}
+        <AppText variant="bodyLarge" color={colors.textOnTint}>
+          {t('photos.removeMessage')}
+        </AppText>
+        {removal.error ? <Banner tone="danger" message={removal.errorText} /> : null}
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="dangerText"
+            icon="trash-outline"
+            label={t('photos.remove')}
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+          <Button label={t('common:actions.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <TextField
+        label={t('fields.caption')}
+        placeholder={t('photos.captionPlaceholder')}
+        value={caption}
+        error={hasWriteFailed ? t('editor.draftWriteFailed') : undefined}
+        characterLimit={MAX_LENGTHS.caption}
+        maxLength={MAX_LENGTHS.caption}
+        returnKeyType="done"
+        onChangeText={handleCaptionChange}
+        onSubmitEditing={onClose}
+      />
+      {preview}
+      <PhotoFacts photo={photo} color={colors.textSecondary} />
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  preview: { aspectRatio: 4 / 3, borderRadius: radii.card, backgroundColor: colors.dark },
+});
+
+export default DraftPhotoSheet;

@@ -1,0 +1,137 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { MAX_LENGTHS } from '../../utils/limits';
+import { countCharacters } from '../../utils/text';
+import Button from '../Button';
+import TextField from '../TextField';
+import CategoryField from './CategoryField';
+import DictationButton from './DictationButton';
+import DictationStatus from './DictationStatus';
+import SeverityField from './SeverityField';
+import SuggestionSheet from './SuggestionSheet';
+
+const MIN_SUGGESTION_CHARACTER_COUNT = 10;
+
+/** The editor's inputs. The microphone is shown in `dictationFieldName`, which it appends to. */
+const EvidenceFields = ({
+  fields,
+  getFields,
+  categories,
+  dictation,
+  language,
+  dictationFieldName,
+  onDictationFieldChange,
+  onChange,
+}) => {
+  const { t } = useTranslation('evidence');
+  const descriptionRef = useRef(null);
+  const [textToImprove, setTextToImprove] = useState(null);
+  const [tooShortText, setTooShortText] = useState(null);
+
+  // A permission prompt also hides the keyboard, so the microphone stays while it is in use.
+  useEffect(() => {
+    if (dictation.isActive) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      onDictationFieldChange('description'),
+    );
+    return () => subscription.remove();
+  }, [dictation.isActive, onDictationFieldChange]);
+
+  const handleChoice = (changes) => {
+    Keyboard.dismiss();
+    if (!dictation.isActive) onDictationFieldChange('description');
+    onChange(changes);
+  };
+
+  const handleImprove = () => {
+    dictation.finishListening();
+    const { description } = getFields();
+    const characterCount = countCharacters(description.trim());
+    if (characterCount < MIN_SUGGESTION_CHARACTER_COUNT) setTooShortText(description);
+    else if (characterCount <= MAX_LENGTHS.description) setTextToImprove(description);
+  };
+
+  const handleAccept = (suggestion) => {
+    onChange({
+      description: suggestion,
+      aiImproved: true,
+      aiOriginalText: fields.aiOriginalText ?? textToImprove,
+    });
+    setTextToImprove(null);
+  };
+
+  const getTextFieldProps = (fieldName) => {
+    const excessCount = countCharacters(fields[fieldName].trim()) - MAX_LENGTHS[fieldName];
+    return {
+      label: t(`fields.${fieldName}`),
+      placeholder: t(`editor.${fieldName}Placeholder`),
+      value: fields[fieldName],
+      characterLimit: MAX_LENGTHS[fieldName],
+      error: excessCount > 0 ? t('editor.overLimit', { count: excessCount }) : undefined,
+      onFocus: () => onDictationFieldChange(fieldName),
+      onChangeText: (text) => onChange({ [fieldName]: text }),
+    };
+  };
+
+  const isDictatingTitle = dictationFieldName === 'title';
+  const dictationStatus = <DictationStatus dictation={dictation} language={language} />;
+
+  return (
+    <>
+      <TextField
+        {...getTextFieldProps('title')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => descriptionRef.current.focus()}
+        right={isDictatingTitle && <DictationButton isCompact dictation={dictation} />}
+      />
+      {isDictatingTitle && dictationStatus}
+      <CategoryField
+        categories={categories}
+        value={fields.category}
+        onChange={(category) => handleChoice({ category })}
+      />
+      <SeverityField value={fields.severity} onChange={(severity) => handleChoice({ severity })} />
+      <TextField
+        {...getTextFieldProps('description')}
+        ref={descriptionRef}
+        multiline
+        hint={
+          tooShortText === fields.description
+            ? t('suggestion.tooShort', { count: MIN_SUGGESTION_CHARACTER_COUNT })
+            : undefined
+        }
+        inputStyle={styles.description}
+        accessory={
+          <>
+            {!isDictatingTitle && dictationStatus}
+            <Button
+              isCompact
+              variant="tonal"
+              icon="sparkles"
+              label={t('suggestion.improve')}
+              onPress={handleImprove}
+            />
+            {!isDictatingTitle && <DictationButton dictation={dictation} />}
+          </>
+        }
+      />
+      {textToImprove !== null && (
+        <SuggestionSheet
+          text={textToImprove}
+          languageTag={language.languageTag}
+          onAccept={handleAccept}
+          onClose={() => setTextToImprove(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  description: { minHeight: 90, maxHeight: 220 },
+});
+
+export default EvidenceFields;

@@ -1,0 +1,158 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import useDictation from '../../hooks/useDictation';
+import useDictationLanguage from '../../hooks/useDictationLanguage';
+import useDiscardGuard from '../../hooks/useDiscardGuard';
+import useDraftFields from '../../hooks/useDraftFields';
+import useDraftLocation from '../../hooks/useDraftLocation';
+import useDraftPhotos from '../../hooks/useDraftPhotos';
+import useSaveDraft from '../../hooks/useSaveDraft';
+import { appendTranscript } from '../../services/capture/dictation';
+import { colors, spacing } from '../../theme';
+import { getErrorText } from '../../utils/errorText';
+import Banner from '../Banner';
+import Button from '../Button';
+import FormScrollView from '../FormScrollView';
+import Screen from '../Screen';
+import EvidenceFields from './EvidenceFields';
+import FailedImportsNotice from './FailedImportsNotice';
+import LeaveDraftSheet from './LeaveDraftSheet';
+import LocationChip from './LocationChip';
+import PermissionSheet from './PermissionSheet';
+import PhotoStrip from './PhotoStrip';
+
+/**
+ * The editor for an opened `draft`. `denialCode` is why the server would now refuse the record, or
+ * null; work in progress can still be saved on the device.
+ */
+const EvidenceForm = ({
+  draft,
+  header,
+  categories,
+  denialCode,
+  startsWithCamera,
+  pickedCoordinate,
+}) => {
+  const { t } = useTranslation('evidence');
+  const navigation = useNavigation();
+  const [dictationFieldName, setDictationFieldName] = useState('description');
+  const { fields, getFields, updateFields, hasWriteFailed } = useDraftFields(draft);
+  const draftPhotos = useDraftPhotos(draft.id);
+  const { photos } = draftPhotos;
+  const location = useDraftLocation({ draft, fields, updateFields, photos, pickedCoordinate });
+  const saving = useSaveDraft({ draftId: draft.id, getFields });
+  const language = useDictationLanguage();
+
+  const handleChange = (changes) => {
+    saving.clearError();
+    updateFields(changes);
+  };
+
+  const dictation = useDictation({
+    languageTag: language.languageTag,
+    onUtterance: (transcript) =>
+      handleChange({
+        [dictationFieldName]: appendTranscript(getFields()[dictationFieldName], transcript),
+      }),
+  });
+
+  const guard = useDiscardGuard(
+    draftPhotos.hasDraftContent || hasWriteFailed || Boolean(dictation.partialTranscript),
+  );
+
+  const handleOpenCamera = () => {
+    Keyboard.dismiss();
+    saving.clearError();
+    navigation.navigate('Camera', { draftId: draft.id });
+  };
+
+  const handleMount = useEffectEvent(() => {
+    if (startsWithCamera) navigation.navigate('Camera', { draftId: draft.id });
+  });
+  useEffect(() => handleMount(), []);
+
+  const saveAndLeave = (leaveScreen) => {
+    dictation.finishListening();
+    saving.save(() => {
+      guard.allowRemoval();
+      leaveScreen();
+    });
+  };
+
+  const handleSave = () => saveAndLeave(() => navigation.goBack());
+
+  const handleSaveAndNext = () =>
+    saveAndLeave(() =>
+      navigation.replace('EvidenceEditor', {
+        eventId: draft.eventId,
+        category: fields.category,
+        startsWithCamera,
+      }),
+    );
+
+  const handleDropPin = () =>
+    navigation.navigate('LocationPicker', {
+      eventId: draft.eventId,
+      initialCoordinate: fields.lat === null ? null : { lat: fields.lat, lng: fields.lng },
+    });
+
+  const actions = (
+    <>
+      {draft.isNew && !denialCode && (
+        <Button variant="secondary" label={t('editor.saveAndNext')} onPress={handleSaveAndNext} />
+      )}
+      <Button label={t('common:actions.save')} isLoading={saving.isSaving} onPress={handleSave} />
+    </>
+  );
+
+  return (
+    <Screen header={header} actions={actions} backgroundColor={colors.card}>
+      {saving.errorText ? (
+        <Banner isFullWidth tone="danger" title={t('editor.notSaved')} message={saving.errorText} />
+      ) : (
+        hasWriteFailed && (
+          <Banner isFullWidth tone="danger" message={t('editor.draftWriteFailed')} />
+        )
+      )}
+      <FormScrollView contentContainerStyle={styles.content}>
+        {denialCode && (
+          <Banner
+            tone="warning"
+            title={getErrorText(denialCode)}
+            message={t('editor.heldOnPhone')}
+          />
+        )}
+        <PhotoStrip draftId={draft.id} draftPhotos={draftPhotos} onOpenCamera={handleOpenCamera} />
+        <FailedImportsNotice draftPhotos={draftPhotos} />
+        <LocationChip
+          fields={fields}
+          isNew={draft.isNew}
+          location={location}
+          onDropPin={handleDropPin}
+        />
+        <EvidenceFields
+          fields={fields}
+          getFields={getFields}
+          categories={categories}
+          dictation={dictation}
+          language={language}
+          dictationFieldName={dictationFieldName}
+          onDictationFieldChange={setDictationFieldName}
+          onChange={handleChange}
+        />
+      </FormScrollView>
+      <PermissionSheet name="gallery" permission={draftPhotos.galleryPermission} />
+      <PermissionSheet name="speech" permission={dictation.permission} />
+      <LeaveDraftSheet draftId={draft.id} guard={guard} onBeforeLeave={dictation.finishListening} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+});
+
+export default EvidenceForm;

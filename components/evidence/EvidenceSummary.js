@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../theme';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import IconLabel from '../IconLabel';
+import SeverityBadge from '../SeverityBadge';
+import SyncBadge from '../SyncBadge';
+
+/** A record's badges, title and description. */
+const EvidenceSummary = ({ evidence }) => {
+  const { t } = useTranslation('evidence');
+  const { recordNumber, title, category, description } = evidence;
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.badges}>
+        <SeverityBadge severity={evidence.severity} />
+        {category ? <Badge label={category} /> : null}
+        <View style={styles.syncBadge}>
+          <SyncBadge
+            syncState={evidence.syncState}
+            photoCount={evidence.photoCount}
+            uploadedPhotoCount={evidence.uploadedPhotoCount}
+          />
+        </View>
+      </View>
+      <AppText variant="displaySmall" role="heading" selectable>
+        {recordNumber === null ? title : t('detail.numberedTitle', { recordNumber, title })}
+      </AppText>
+      {description ? (
+        <AppText variant="bodyLarge" color={colors.textOnTint} selectable>
+          {description}
+        </AppText>
+      ) : null}
+      {evidence.aiImproved && (
+        <IconLabel variant="meta" icon="sparkles-outline" label={t('detail.aiImproved')} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm + 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  syncBadge: { marginLeft: 'auto' },
+});
+
+export default EvidenceSummary;

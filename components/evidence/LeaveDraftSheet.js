@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import useAsyncAction from '../../hooks/useAsyncAction';
+import useWorkspace from '../../hooks/useWorkspace';
+import { waitForPhotoImports } from '../../stores/photoImportStore';
+import { colors } from '../../theme';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+
+/** Asks whether to keep or discard the draft when `guard` (see useDiscardGuard) blocks leaving. */
+const LeaveDraftSheet = ({ draftId, guard, onBeforeLeave }) => {
+  const { t } = useTranslation('evidence');
+  const { drafts } = useWorkspace();
+  const { isVisible, onClose, onConfirm } = guard.sheetProps;
+
+  const leave = useAsyncAction(async ({ discardsDraft }) => {
+    onBeforeLeave();
+    if (discardsDraft) {
+      await waitForPhotoImports(draftId);
+      await drafts.discardDraft(draftId);
+    }
+    onConfirm();
+  });
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('editor.leaveTitle')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="dangerText"
+            icon="trash-outline"
+            label={t('editor.discardDraft')}
+            onPress={() => leave.run({ discardsDraft: true })}
+          />
+          <Button
+            label={t('editor.keepDraft')}
+            onPress={() => leave.run({ discardsDraft: false })}
+          />
+        </>
+      }
+    >
+      <AppText variant="bodyLarge" color={colors.textOnTint}>
+        {t('editor.leaveMessage')}
+      </AppText>
+      {leave.error ? <Banner tone="danger" message={leave.errorText} /> : null}
+    </BottomSheet>
+  );
+};
+
+export default LeaveDraftSheet;

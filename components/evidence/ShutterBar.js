@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, pressedStyle, radii, sizes, spacing } from '../../theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import PhotoThumbnail from '../PhotoThumbnail';
+
+const SHUTTER_SIZE = 80;
+
+const ShutterBar = ({ lastPhoto, photoCount, isShutterDisabled, onShutter, onDone }) => {
+  const { t } = useTranslation('evidence');
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {photoCount > 0 && (
+          <View
+            accessible
+            role="img"
+            aria-live="polite"
+            aria-label={t('camera.photoCount', { count: photoCount })}
+            style={styles.lastPhoto}
+          >
+            <PhotoThumbnail photo={lastPhoto} size={sizes.mainAction} style={styles.thumbnail} />
+            <View style={styles.count}>
+              <AppText variant="metaStrong" color={colors.onPrimary} maxFontSizeMultiplier={1.5}>
+                {photoCount}
+              </AppText>
+            </View>
+          </View>
+        )}
+      </View>
+      <Pressable
+        role="button"
+        aria-label={t('camera.shutter')}
+        disabled={isShutterDisabled}
+        onPress={onShutter}
+        style={({ pressed }) => [styles.shutter, (pressed || isShutterDisabled) && pressedStyle]}
+      >
+        <View style={styles.shutterDisc} />
+      </Pressable>
+      <View style={styles.side}>
+        <Button label={t('common:actions.done')} onPress={onDone} style={styles.doneButton} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+  side: { flex: 1 },
+  lastPhoto: { alignSelf: 'flex-start', marginLeft: spacing.sm },
+  thumbnail: { borderWidth: 2, borderColor: colors.onDark, borderRadius: radii.card },
+  count: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: -spacing.sm,
+    alignItems: 'center',
+    minWidth: spacing.xl,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  shutter: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: spacing.xs,
+    borderWidth: 4,
+    borderColor: colors.onDark,
+    borderRadius: radii.pill,
+  },
+  shutterDisc: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.onDark },
+  doneButton: { alignSelf: 'flex-end', minWidth: 88 },
+});
+
+export default ShutterBar;

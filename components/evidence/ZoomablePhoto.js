@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import usePhotoUri from '../../hooks/usePhotoUri';
+import usePhotoZoom from '../../hooks/usePhotoZoom';
+import { colors, spacing } from '../../theme';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+
+/** A photo that fills its parent. The buttons and a tap are the alternatives to pinch and pan. */
+const ZoomablePhoto = ({ photo, label }) => {
+  const { t } = useTranslation('evidence');
+  const uri = usePhotoUri(photo, 'original');
+  const { gesture, animatedStyle, handleLayout, zoomBy } = usePhotoZoom(photo.width / photo.height);
+
+  return (
+    <View style={styles.viewport} onLayout={handleLayout}>
+      {uri ? (
+        <>
+          <GestureDetector gesture={gesture}>
+            <View style={StyleSheet.absoluteFill}>
+              <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+                <Image
+                  source={uri}
+                  alt={label}
+                  contentFit="contain"
+                  allowDownscaling={false}
+                  style={styles.image}
+                />
+              </Animated.View>
+            </View>
+          </GestureDetector>
+          <View style={styles.controls}>
+            <IconButton
+              variant="dark"
+              icon="remove"
+              label={t('photos.zoomOut')}
+              onPress={() => zoomBy(0.5)}
+            />
+            <IconButton
+              variant="dark"
+              icon="add"
+              label={t('photos.zoomIn')}
+              onPress={() => zoomBy(2)}
+            />
+          </View>
+        </>
+      ) : (
+        <AppText variant="bodyLarge" color={colors.onDark} align="center">
+          {t('photos.unavailable')}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  image: { flex: 1, pointerEvents: 'none' },
+  controls: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+});
+
+export default ZoomablePhoto;

@@ -1,0 +1,96 @@
+import { searchBestFix } from '../services/capture/locationFix';
+import { createGallerySource, importPhoto } from '../services/capture/photoImport';
+import {
+  enqueuePhotoImport,
+  removePhotoImport,
+  usePhotoImportStore,
+} from '../stores/photoImportStore';
+import { MAX_PHOTOS_PER_RECORD } from '../utils/limits';
+import { showErrorToast } from '../utils/toast';
+import useAdapters from './useAdapters';
+import useDevicePermission from './useDevicePermission';
+import useLocalQuery from './useLocalQuery';
+import useReportError from './useReportError';
+import useWorkspace from './useWorkspace';
+
+/** The stored, pending and failed photos of a draft, and the actions that add to them. */
+const useDraftPhotos = (draftId) => {
+  const adapters = useAdapters();
+  const { drafts } = useWorkspace();
+  const reportError = useReportError();
+  const galleryPermission = useDevicePermission(adapters.gallery);
+  const { data: draft } = useLocalQuery(
+    (workspace) => workspace.drafts.getDraft(draftId),
+    [draftId],
+  );
+  const imports = usePhotoImportStore((state) => state.imports).filter(
+    (entry) => entry.draftId === draftId,
+  );
+
+  const photos = draft?.photos ?? [];
+  const failedImports = imports.filter(({ error }) => error);
+  const pendingCount = imports.length - failedImports.length;
+  const remainingCount = MAX_PHOTOS_PER_RECORD - photos.length - imports.length;
+
+  /** With `refinesFix`, the photo receives each better fix of a search that starts now. */
+  const addPhoto = (source, { refinesFix = false } = {}) => {
+    let photoId = null;
+    let bestFix = source.fix;
+    const storeBestFix = () => {
+      if (photoId && bestFix !== source.fix) {
+        drafts.updatePhoto(draftId, photoId, bestFix).catch(reportError);
+      }
+    };
+
+    if (refinesFix) {
+      searchBestFix(adapters.location, {
+        initialFix: source.fix,
+        onFix: (fix) => {
+          bestFix = fix;
+          storeBestFix();
+        },
+      });
+    }
+
+    enqueuePhotoImport({ draftId, source }, async () => {
+      photoId = await importPhoto({ adapters, drafts, reportError }, draftId, source);
+      storeBestFix();
+    });
+  };
+
+  /** Resolves to whether the user selected any photo. */
+  const importFromGallery = async () => {
+    if (!(await galleryPermission.requestPermission())) return false;
+    try {
+      const images = await adapters.gallery.selectImages({ maxCount: remainingCount });
+      images.forEach((image) => addPhoto(createGallerySource(image)));
+      return images.length > 0;
+    } catch (error) {
+      reportError(error);
+      showErrorToast(error);
+      return false;
+    }
+  };
+
+  const dismissFailedImports = () => failedImports.forEach(({ id }) => removePhotoImport(id));
+
+  const retryFailedImports = () => {
+    dismissFailedImports();
+    failedImports.forEach(({ source }) => addPhoto(source));
+  };
+
+  return {
+    photos,
+    pendingCount,
+    failedImports,
+    isFull: remainingCount <= 0,
+    hasDraftContent: Boolean(draft?.hasContent) || imports.length > 0,
+    galleryPermission,
+    addPhoto,
+    importFromGallery,
+    retryFailedImports,
+    dismissFailedImports,
+  };
+};
+
+export default useDraftPhotos;

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showToast } from '../utils/toast';
+import useAsyncAction from './useAsyncAction';
+import useWorkspace from './useWorkspace';
+
+/** The writes of the evidence detail screen. Each confirms or reports its outcome in a toast. */
+const useEvidenceActions = (evidenceId) => {
+  const { t } = useTranslation('evidence');
+  const { evidence, conflicts, unsent } = useWorkspace();
+
+  const { run } = useAsyncAction(
+    async (write, successKey) => {
+      await write(evidenceId);
+      if (successKey) showToast(t(successKey));
+    },
+    { onError: showErrorToast },
+  );
+
+  return {
+    deleteEvidence: () => run(evidence.deleteEvidence, 'detail.deletedToast'),
+    restoreEvidence: () => run(evidence.restoreEvidence, 'detail.restoredToast'),
+    applyLocalVersion: () => run(conflicts.applyLocalVersion, 'conflict.appliedToast'),
+    dismissConflict: () => run(conflicts.dismissConflict),
+    retrySync: () => run(unsent.retryItem),
+  };
+};
+
+export default useEvidenceActions;

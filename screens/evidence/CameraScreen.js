@@ -1,0 +1,147 @@
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Banner from '../../components/Banner';
+import CameraPill from '../../components/evidence/CameraPill';
+import CameraPreview from '../../components/evidence/CameraPreview';
+import CameraTopBar from '../../components/evidence/CameraTopBar';
+import CameraUnavailable from '../../components/evidence/CameraUnavailable';
+import FailedImportsNotice from '../../components/evidence/FailedImportsNotice';
+import PermissionSheet from '../../components/evidence/PermissionSheet';
+import ShutterBar from '../../components/evidence/ShutterBar';
+import useAdapters from '../../hooks/useAdapters';
+import useAsyncAction from '../../hooks/useAsyncAction';
+import useCameraSettings from '../../hooks/useCameraSettings';
+import useDevicePermission from '../../hooks/useDevicePermission';
+import useDraftPhotos from '../../hooks/useDraftPhotos';
+import useLiveFix from '../../hooks/useLiveFix';
+import { colors, spacing } from '../../theme';
+import { MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
+import { showToast } from '../../utils/toast';
+
+const CameraScreen = ({ navigation, route }) => {
+  const { t } = useTranslation('evidence');
+  const insets = useSafeAreaInsets();
+  const { camera, haptics } = useAdapters();
+  const permission = useDevicePermission(camera, { onMount: 'request' });
+  const draftPhotos = useDraftPhotos(route.params.draftId);
+  const liveFix = useLiveFix();
+  const settings = useCameraSettings();
+  const [status, setStatus] = useState('starting');
+  const cameraRef = useRef(null);
+  const lastCaptureRef = useRef(null);
+
+  const capture = useAsyncAction(
+    async () => {
+      haptics.playImpact();
+      const takenAt = new Date().toISOString();
+      const { uri } = await cameraRef.current.takePictureAsync();
+      draftPhotos.addPhoto(
+        { uri, captureSource: 'camera', takenAt, fix: liveFix.fix },
+        { refinesFix: liveFix.isGranted },
+      );
+    },
+    { onError: () => showToast(t('camera.captureFailed'), 'error') },
+  );
+
+  const handleShutter = () => {
+    lastCaptureRef.current = Promise.all([lastCaptureRef.current, capture.run()]);
+  };
+
+  // Unmounting the preview would abort a shot in progress.
+  const handleDone = async () => {
+    await lastCaptureRef.current;
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  const gallerySheet = (
+    <PermissionSheet name="gallery" permission={draftPhotos.galleryPermission} />
+  );
+
+  if (permission.isDenied || status === 'failed') {
+    const handleGallery = async () => {
+      if (await draftPhotos.importFromGallery()) handleDone();
+    };
+    return (
+      <CameraUnavailable
+        isDenied={permission.isDenied}
+        onRetry={() => setStatus('starting')}
+        onGallery={handleGallery}
+        onClose={handleDone}
+      >
+        {gallerySheet}
+      </CameraUnavailable>
+    );
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <StatusBar style="light" />
+      <CameraTopBar fix={liveFix.fix} settings={settings} onClose={handleDone} />
+      <View style={styles.stage}>
+        {permission.isGranted && (
+          <CameraPreview
+            ref={cameraRef}
+            settings={settings}
+            onCameraReady={() => setStatus('ready')}
+            onMountError={() => setStatus('failed')}
+          />
+        )}
+        <View style={styles.notices}>
+          <FailedImportsNotice draftPhotos={draftPhotos} />
+          {draftPhotos.isFull && (
+            <Banner tone="warning" message={t('photos.full', { count: MAX_PHOTOS_PER_RECORD })} />
+          )}
+        </View>
+      </View>
+      <View style={styles.tools}>
+        <CameraPill
+          role="switch"
+          icon="flashlight-outline"
+          label={t('camera.torch')}
+          isActive={settings.isTorchOn}
+          onPress={settings.toggleTorch}
+        />
+        <CameraPill
+          label={t(settings.zoomLevel ? 'camera.zoomLevel' : 'camera.zoom', {
+            level: settings.zoomLevel,
+          })}
+          isActive={settings.zoomLevel > 0}
+          onPress={settings.cycleZoom}
+        />
+        <CameraPill
+          icon="images-outline"
+          label={t('photos.gallery')}
+          disabled={draftPhotos.isFull}
+          onPress={draftPhotos.importFromGallery}
+        />
+      </View>
+      <ShutterBar
+        lastPhoto={draftPhotos.photos.at(-1) ?? null}
+        photoCount={draftPhotos.photos.length + draftPhotos.pendingCount}
+        isShutterDisabled={status !== 'ready' || capture.isRunning || draftPhotos.isFull}
+        onShutter={handleShutter}
+        onDone={handleDone}
+      />
+      {gallerySheet}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.dark },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  notices: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
+});
+
+export default CameraScreen;

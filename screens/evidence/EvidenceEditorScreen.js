@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ErrorState from '../../components/ErrorState';
+import EvidenceForm from '../../components/evidence/EvidenceForm';
+import Header from '../../components/Header';
+import NotPermittedState from '../../components/NotPermittedState';
+import Screen from '../../components/Screen';
+import SkeletonList from '../../components/SkeletonList';
+import useLocalQuery from '../../hooks/useLocalQuery';
+import useOpenedDraft from '../../hooks/useOpenedDraft';
+import usePermissions from '../../hooks/usePermissions';
+import useSession from '../../hooks/useSession';
+import { colors } from '../../theme';
+import { getErrorText } from '../../utils/errorText';
+
+const EvidenceEditorScreen = ({ navigation, route }) => {
+  const { eventId, evidenceId, startsWithCamera, pickedCoordinate } = route.params;
+  const { t } = useTranslation('evidence');
+  const { orgId } = useSession();
+  const { getDenialCode } = usePermissions();
+  const [isEditing, setIsEditing] = useState(false);
+  const { draft, error: openError, retry } = useOpenedDraft(route.params);
+  const context = useLocalQuery(
+    async ({ events, evidence, directory }) => ({
+      event: await events.getEvent(eventId),
+      evidence: draft ? await evidence.getEvidenceSummary(draft.id) : undefined,
+      organization: await directory.getOrganization(orgId),
+    }),
+    [eventId, orgId, draft],
+  );
+
+  const isNew = draft?.isNew ?? !evidenceId;
+  const header = (
+    <Header
+      title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      onClose={() => navigation.goBack()}
+    />
+  );
+  const renderState = (state) => (
+    <Screen header={header} backgroundColor={colors.card}>
+      {state}
+    </Screen>
+  );
+
+  if (openError) {
+    const message = openError.code === 'not_found' ? getErrorText(openError) : undefined;
+    return renderState(<ErrorState message={message} onRetry={retry} />);
+  }
+  if (context.data?.evidence === undefined) {
+    return renderState(context.error ? <ErrorState onRetry={context.reload} /> : <SkeletonList />);
+  }
+
+  const { event, evidence, organization } = context.data;
+  const denialCode = event
+    ? getDenialCode(isNew ? 'evidence.create' : 'evidence.edit', { event, evidence })
+    : 'not_found';
+
+  // Losing access in the middle of a capture must not close the form.
+  if (!isEditing) {
+    if (denialCode && !draft.hasContent && evidence?.syncState !== 'error') {
+      return renderState(
+        <NotPermittedState title={t('editor.notPermitted')} message={getErrorText(denialCode)} />,
+      );
+    }
+    setIsEditing(true);
+  }
+
+  return (
+    <EvidenceForm
+      draft={draft}
+      header={header}
+      categories={organization?.categories ?? []}
+      denialCode={denialCode}
+      startsWithCamera={startsWithCamera}
+      pickedCoordinate={pickedCoordinate}
+    />
+  );
+};
+
+export default EvidenceEditorScreen;

@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+
+/**
+ * Photos between the shutter or gallery and the draft, shared by the camera and the editor:
+ * `[{ id, draftId, source, error }]`. An entry leaves when it is stored or dismissed.
+ */
+export const usePhotoImportStore = create(() => ({ imports: [] }));
+
+let lastImportId = 0;
+let queueTail = Promise.resolve();
+
+const updateImports = (update) =>
+  usePhotoImportStore.setState(({ imports }) => ({ imports: update(imports) }));
+
+export const removePhotoImport = (importId) =>
+  updateImports((imports) => imports.filter(({ id }) => id !== importId));
+
+/** Queues `runImport`. Imports run one at a time, because each decodes a full-size bitmap. */
+export const enqueuePhotoImport = ({ draftId, source }, runImport) => {
+  lastImportId += 1;
+  const id = lastImportId;
+  updateImports((imports) => [...imports, { id, draftId, source, error: null }]);
+  queueTail = queueTail.then(runImport).then(
+    () => removePhotoImport(id),
+    (error) =>
+      updateImports((imports) =>
+        imports.map((entry) => (entry.id === id ? { ...entry, error } : entry)),
+      ),
+  );
+};
+
+/** Waits for every queued import, and resolves to whether all of the draft's were stored. */
+export const waitForPhotoImports = async (draftId) => {
+  await queueTail;
+  return usePhotoImportStore.getState().imports.every((entry) => entry.draftId !== draftId);
+};
