@@ -88,7 +88,7 @@ const UnsentItemCard = ({ item, onRemedy }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginTop: spacing.md, padding: spacing.lg },
+  card: { gap: spacing.md, padding: spacing.lg },
   summary: { gap: spacing.xs },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   remedies: { gap: spacing.sm },

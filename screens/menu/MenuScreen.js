@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SignOutSheet from '../../components/account/SignOutSheet';
 import Hero from '../../components/Hero';
+import HeroScreen from '../../components/HeroScreen';
 import IconButton from '../../components/IconButton';
 import AccountCard from '../../components/menu/AccountCard';
 import AdministrationGroup from '../../components/menu/AdministrationGroup';
@@ -13,7 +14,6 @@ import OrganizationSheet from '../../components/menu/OrganizationSheet';
 import SyncSummaryRow from '../../components/menu/SyncSummaryRow';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
-import Screen from '../../components/Screen';
 import useSession from '../../hooks/useSession';
 import useSessionStore from '../../hooks/useSessionStore';
 import useSyncNow from '../../hooks/useSyncNow';
@@ -51,8 +51,8 @@ const MenuScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen>
-      <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+    <HeroScreen>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
         <Hero
           eyebrow={organization?.name}
           title={t('title')}
@@ -120,7 +120,6 @@ const MenuScreen = ({ navigation }) => {
           </RowGroup>
         </View>
       </ScrollView>
-      <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <OrganizationSheet
         isVisible={openSheet === 'organizations'}
         onAdd={createOpener('OrganizationSetup')}
@@ -131,19 +130,13 @@ const MenuScreen = ({ navigation }) => {
         onReviewUnsent={createOpener('SyncStatus')}
         onClose={closeSheet}
       />
-    </Screen>
+    </HeroScreen>
   );
 };
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, backgroundColor: colors.page },
   groups: { gap: spacing.gutter, padding: spacing.gutter },
-  statusBarBackground: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    backgroundColor: colors.primary,
-  },
 });
 
 export default MenuScreen;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
 import Header from '../../components/Header';
 import DiscardItemSheet from '../../components/menu/DiscardItemSheet';
 import MoveEvidenceSheet from '../../components/menu/MoveEvidenceSheet';
@@ -17,7 +16,6 @@ import UnsentItemCard from '../../components/menu/UnsentItemCard';
 import OfflineBanner from '../../components/OfflineBanner';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
-import SkeletonList from '../../components/SkeletonList';
 import useSyncNow from '../../hooks/useSyncNow';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import useUnsentItems from '../../hooks/useUnsentItems';
@@ -56,33 +54,14 @@ const SyncStatusScreen = ({ navigation }) => {
     </View>
   );
 
-  const renderContent = () => {
-    if (query.error) return <ErrorState onRetry={query.reload} />;
-    if (!query.data) return <SkeletonList hasThumbnail={false} />;
-    if (query.data.length === 0) {
-      return (
-        <EmptyState
-          icon="cloud-done-outline"
-          tone="success"
-          title={t('sync.emptyTitle')}
-          message={
-            lastSyncedAt && t('sync.lastSynced', { time: formatShortDateTime(lastSyncedAt) })
-          }
-        />
-      );
-    }
-    return (
-      <FlashList
-        data={query.data}
-        keyExtractor={({ entity, id }) => `${entity}:${id}`}
-        renderItem={({ item }) => <UnsentItemCard item={item} onRemedy={handleRemedy} />}
-        ListHeaderComponent={listHeader}
-        contentContainerStyle={styles.list}
-        refreshing={manualSync.isRunning}
-        onRefresh={manualSync.run}
-      />
-    );
-  };
+  const emptyState = (
+    <EmptyState
+      icon="cloud-done-outline"
+      tone="success"
+      title={t('sync.summary.synced')}
+      message={lastSyncedAt && t('sync.lastSynced', { time: formatShortDateTime(lastSyncedAt) })}
+    />
+  );
 
   return (
     <Screen
@@ -105,15 +84,21 @@ const SyncStatusScreen = ({ navigation }) => {
       {isOnline && errorCode && (
         <Banner isFullWidth tone="warning" message={getErrorText(errorCode)} />
       )}
-      {renderContent()}
+      <CardList
+        query={query}
+        items={query.data}
+        keyExtractor={({ entity, id }) => `${entity}:${id}`}
+        renderCard={(item) => <UnsentItemCard item={item} onRemedy={handleRemedy} />}
+        header={query.data?.length > 0 ? listHeader : null}
+        emptyState={emptyState}
+      />
       {RemedySheet && <RemedySheet item={selection.item} onClose={() => setSelection(null)} />}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.gutter },
-  listHeader: { gap: spacing.gutter },
+  listHeader: { gap: spacing.gutter, padding: spacing.gutter, paddingBottom: 0 },
 });
 
 export default SyncStatusScreen;

@@ -1,0 +1,46 @@
+import { captureEmailedCode } from '../../dev/support/inbox.mjs';
+import { expect, test } from './support/fixtures.mjs';
+import { createTestEmail } from './support/testData.mjs';
+
+test('a new user signs in, accepts the terms and administers an empty organization', async ({
+  openDevice,
+}) => {
+  const email = createTestEmail();
+  const page = await openDevice();
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  const code = await captureEmailedCode(process.env.E2E_INBOX_URL, email, () =>
+    page.getByRole('button', { name: 'Email me a sign-in link' }).click(),
+  );
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Ana Souza');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('textbox', { name: 'Organization name' }).fill('Harbour Inspections');
+  await page.getByRole('button', { name: 'Create organization' }).click();
+
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await expect(page.getByText('Administrator', { exact: true })).toBeVisible();
+});
+
+test('a new terms version gates the next launch, and declining signs out', async ({
+  organization,
+  openSignedInDevice,
+}) => {
+  const { administrator } = organization;
+  await administrator.sendRequest('POST', '/terms', { version: 'v1', body: 'Wear a helmet.' });
+  await administrator.acceptCurrentTerms();
+  const page = await openSignedInDevice(administrator);
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+
+  await administrator.sendRequest('POST', '/terms', { version: 'v2', body: 'Wear a harness.' });
+  await page.reload();
+
+  await expect(page.getByText('Version v2')).toBeVisible();
+  await expect(page.getByText('Wear a harness.')).toBeVisible();
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await page.getByRole('button', { name: 'Decline and sign out' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in', exact: true })).toBeVisible();
+});
