@@ -3,11 +3,11 @@
 use std::time::Duration;
 
 use apalis_postgres::PostgresStorage;
-use sqlx::postgres::PgPoolOptions;
+use sqlx::postgres::{PgPoolOptions, PgQueryResult};
 use sqlx::{PgPool, Postgres};
 
 use crate::config::DatabaseConfig;
-use crate::error::BoxError;
+use crate::error::{ApiError, ApiResult, BoxError};
 
 pub type Transaction = sqlx::Transaction<'static, Postgres>;
 
@@ -27,4 +27,12 @@ pub async fn migrate(pool: &PgPool) -> Result<(), BoxError> {
     sqlx::migrate!().run(pool).await?;
     PostgresStorage::setup(pool).await?;
     Ok(())
+}
+
+/// Fails with `NotFound` if a write matched no row, which is also how a policy filters one.
+pub fn require_affected_row(result: PgQueryResult) -> ApiResult<()> {
+    match result.rows_affected() {
+        0 => Err(ApiError::NotFound),
+        _ => Ok(()),
+    }
 }

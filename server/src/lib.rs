@@ -1,6 +1,7 @@
 //! The Pinproof server: one module per feature, and the modules that support them.
 
 pub mod auth;
+pub mod cleanup;
 pub mod config;
 pub mod database;
 pub mod error;
@@ -12,9 +13,11 @@ pub mod live_updates;
 pub mod mail;
 pub mod organizations;
 pub mod photos;
+pub mod rate_limits;
 pub mod reports;
 pub mod router;
 pub mod server;
 pub mod state;
 pub mod storage;
 pub mod sync;
+pub mod terms;

@@ -5,15 +5,19 @@ use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::http::middleware::apply_middleware;
-use crate::http::openapi::{ApiDocument, add_error_responses};
+use crate::http::openapi::{ApiDocument, complete_responses};
 use crate::state::AppState;
 
 fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(crate::auth::create_routes())
         .merge(crate::health::create_routes())
         .merge(crate::live_updates::create_routes())
+        .merge(crate::mail::create_routes())
+        .merge(crate::organizations::create_routes())
         .merge(crate::photos::create_routes())
         .merge(crate::sync::create_routes())
+        .merge(crate::terms::create_routes())
 }
 
 pub fn create_router(state: AppState) -> Router {
@@ -22,6 +26,6 @@ pub fn create_router(state: AppState) -> Router {
 
 pub fn create_openapi() -> utoipa::openapi::OpenApi {
     let mut document = create_routes().into_openapi();
-    add_error_responses(&mut document);
+    complete_responses(&mut document);
     document
 }

@@ -12,7 +12,7 @@ use crate::config::Config;
 use crate::error::BoxError;
 use crate::mail::SmtpTransport;
 use crate::state::AppState;
-use crate::{database, jobs, live_updates, router};
+use crate::{cleanup, database, jobs, live_updates, router};
 
 /// Below the 30 seconds that container platforms allow between SIGTERM and SIGKILL.
 const DRAIN_TIMEOUT: Duration = Duration::from_secs(25);
@@ -48,6 +48,7 @@ fn start_services(state: &AppState) -> Services {
     services.spawn(serve_http(state.clone()));
     services.spawn(jobs::run_workers(state.clone()));
     services.spawn(live_updates::forward_notifications(state.clone()));
+    services.spawn(cleanup::run_cleanup_schedule(state.clone()));
     services
 }
 

@@ -1,10 +1,12 @@
 //! Request handling that every feature shares.
 
+mod client_address;
 mod json;
 pub mod middleware;
 pub mod openapi;
 pub mod text;
 mod validation;
 
+pub use client_address::ClientAddress;
 pub use json::ValidatedJson;
 pub use validation::deserialize_and_validate;

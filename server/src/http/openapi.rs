@@ -1,8 +1,8 @@
 //! The parts of the OpenAPI document that all routes share.
 
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
-use utoipa::openapi::{Content, Ref, ResponseBuilder};
-use utoipa::{Modify, OpenApi};
+use utoipa::openapi::{Content, Ref, RefOr, ResponseBuilder};
+use utoipa::{Modify, OpenApi, ToSchema};
 
 use crate::error::ErrorBody;
 
@@ -15,6 +15,11 @@ use crate::error::ErrorBody;
     modifiers(&BearerScheme),
 )]
 pub struct ApiDocument;
+
+/// The bytes of a file.
+#[derive(ToSchema)]
+#[schema(value_type = String, format = Binary)]
+pub struct BinaryFile(pub Vec<u8>);
 
 struct BearerScheme;
 
@@ -30,8 +35,9 @@ impl Modify for BearerScheme {
     }
 }
 
-/// Declares the error body as the default response of every operation.
-pub fn add_error_responses(document: &mut utoipa::openapi::OpenApi) {
+/// Declares the error body as the default response of every operation, and gives each response
+/// the description that OpenAPI 3.1 requires.
+pub fn complete_responses(document: &mut utoipa::openapi::OpenApi) {
     let error_response = ResponseBuilder::new()
         .description("The request failed.")
         .content(
@@ -49,6 +55,13 @@ pub fn add_error_responses(document: &mut utoipa::openapi::OpenApi) {
         ];
         for operation in operations.into_iter().flatten() {
             let responses = &mut operation.responses.responses;
+            for response in responses.values_mut() {
+                if let RefOr::T(response) = response
+                    && response.description.is_empty()
+                {
+                    response.description = "The request succeeded.".to_owned();
+                }
+            }
             responses.insert("default".to_owned(), error_response.clone().into());
         }
     }

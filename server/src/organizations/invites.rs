@@ -1,0 +1,221 @@
+//! Invites. Each is single-use, and bound to an email address, a profile and projects.
+
+use std::collections::HashSet;
+
+use axum::Json;
+use axum::extract::{Path, State};
+use axum::http::StatusCode;
+use futures_util::future::join_all;
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::members::load_member;
+use super::profiles::validate_profile_id;
+use super::{MemberStatus, Permission, load_organization, require_permission};
+use crate::auth::{Tenant, TenantHeader, TypedCode};
+use crate::database::Transaction;
+use crate::error::{ApiError, ApiResult, FieldCode};
+use crate::http::ValidatedJson;
+use crate::mail::{EmailAddress, InviteEmail};
+use crate::rate_limits::INVITES;
+use crate::state::AppState;
+
+const INVITE_LIFETIME_DAYS: i32 = 14;
+const MAX_CONCURRENT_EMAILS: usize = 5;
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+#[garde(allow_unvalidated)]
+pub struct InviteRequest {
+    #[garde(length(min = 1, max = 100))]
+    emails: Vec<EmailAddress>,
+    profile_id: Uuid,
+    /// The projects to which a joining member is added. The sender must be able to see them.
+    #[garde(length(max = 1000))]
+    project_ids: Vec<Uuid>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct InviteResult {
+    email: EmailAddress,
+    outcome: InviteOutcome,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum InviteOutcome {
+    Sent,
+    AlreadyMember,
+}
+
+/// Emails an invite to each address, replacing any earlier one. Needs `member.manage`.
+#[utoipa::path(
+    post, path = "/invites", tag = "members", params(TenantHeader),
+    request_body = InviteRequest,
+    responses((status = OK, body = Vec<InviteResult>)),
+)]
+pub async fn send_invites(
+    State(state): State<AppState>,
+    tenant: Tenant,
+    ValidatedJson(mut request): ValidatedJson<InviteRequest>,
+) -> ApiResult<Json<Vec<InviteResult>>> {
+    let mut distinct_emails = HashSet::new();
+    request
+        .emails
+        .retain(|email| distinct_emails.insert(email.clone()));
+
+    let transaction = begin_inviting(&state, &tenant, request.emails.len()).await?;
+    issue_invites(&state, transaction, &request).await.map(Json)
+}
+
+/// Emails an invite again, with a new code and expiry. Needs `member.manage`.
+#[utoipa::path(
+    post, path = "/invites/{id}/resend", tag = "members", params(TenantHeader),
+    responses((status = NO_CONTENT)),
+)]
+pub async fn resend_invite(
+    State(state): State<AppState>,
+    tenant: Tenant,
+    Path(id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
+    let mut transaction = begin_inviting(&state, &tenant, 1).await?;
+    let invite = load_member(&mut transaction, id).await?;
+    let (MemberStatus::Invited, Some(email), Some(profile_id)) =
+        (invite.status, invite.email, invite.profile_id)
+    else {
+        return Err(ApiError::NotFound);
+    };
+
+    let request = InviteRequest {
+        emails: vec![email.try_into().map_err(ApiError::internal)?],
+        profile_id,
+        project_ids: invite.project_ids,
+    };
+    issue_invites(&state, transaction, &request).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+async fn begin_inviting(
+    state: &AppState,
+    tenant: &Tenant,
+    invite_count: usize,
+) -> ApiResult<Transaction> {
+    INVITES
+        .select_counter(tenant.user_id)
+        .add_attempts(&state.pool, invite_count as i32)
+        .await?;
+    let mut transaction = tenant.begin_write().await?;
+    require_permission(&mut transaction, Permission::MemberManage).await?;
+    Ok(transaction)
+}
+
+async fn issue_invites(
+    state: &AppState,
+    mut transaction: Transaction,
+    request: &InviteRequest,
+) -> ApiResult<Vec<InviteResult>> {
+    validate_profile_id(&mut transaction, request.profile_id).await?;
+    validate_project_ids(&mut transaction, &request.project_ids).await?;
+
+    let mut results = Vec::new();
+    let mut invites = Vec::new();
+    for email in &request.emails {
+        let code = TypedCode::generate();
+        let code_hash = state.token_keys.hash_secret(code.as_str());
+        let outcome = store_invite(&mut transaction, request, email, &code_hash).await?;
+        if let InviteOutcome::Sent = outcome {
+            invites.push((email, code));
+        }
+        results.push(InviteResult {
+            email: email.clone(),
+            outcome,
+        });
+    }
+    commit_and_email_invites(state, transaction, &invites).await?;
+    Ok(results)
+}
+
+/// Nobody grants access to a project that they cannot see.
+async fn validate_project_ids(
+    transaction: &mut PgConnection,
+    project_ids: &[Uuid],
+) -> ApiResult<()> {
+    sqlx::query_scalar!(
+        r#"SELECT $1 <@ ARRAY(SELECT list_visible_project_ids()) AS "are_visible!""#,
+        project_ids,
+    )
+    .fetch_one(transaction)
+    .await?
+    .then_some(())
+    .ok_or_else(|| ApiError::invalid_field("projectIds", FieldCode::Invalid))
+}
+
+async fn store_invite(
+    transaction: &mut PgConnection,
+    request: &InviteRequest,
+    email: &EmailAddress,
+    code_hash: &[u8],
+) -> ApiResult<InviteOutcome> {
+    let result = sqlx::query!(
+        "INSERT INTO memberships (org_id, status, invited_by, invited_email, profile_id,
+                                  invite_project_ids, invite_code_hash, invite_expires_at)
+         SELECT get_current_org_id(), 'invited', get_current_user_id(), $1, $2, $3, $4,
+                now() + make_interval(days => $5)
+         WHERE NOT EXISTS (
+             SELECT FROM memberships JOIN users ON users.id = memberships.user_id
+             WHERE users.email = $1 AND memberships.status = 'active'
+         )
+         ON CONFLICT (invited_email, org_id) DO UPDATE
+         SET invited_by = excluded.invited_by, profile_id = $2, invite_project_ids = $3,
+             invite_code_hash = $4, invite_expires_at = excluded.invite_expires_at",
+        email.as_str(),
+        request.profile_id,
+        &request.project_ids,
+        code_hash,
+        INVITE_LIFETIME_DAYS,
+    )
+    .execute(transaction)
+    .await?;
+    Ok(match result.rows_affected() {
+        0 => InviteOutcome::AlreadyMember,
+        _ => InviteOutcome::Sent,
+    })
+}
+
+/// Commits first, so that the organization's lock is not held during SMTP. If sending fails, the
+/// invites remain listed and can be resent.
+async fn commit_and_email_invites(
+    state: &AppState,
+    mut transaction: Transaction,
+    invites: &[(&EmailAddress, TypedCode)],
+) -> ApiResult<()> {
+    let organization = load_organization(&mut transaction).await?;
+    let sender_name = sqlx::query_scalar!(
+        r#"SELECT coalesce(display_name, email) AS "name!" FROM users
+           WHERE id = get_current_user_id()"#,
+    )
+    .fetch_one(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
+
+    for batch in invites.chunks(MAX_CONCURRENT_EMAILS) {
+        let deliveries = batch.iter().map(|(recipient, code)| {
+            let email = InviteEmail {
+                language: organization.report_language,
+                sender_name: &sender_name,
+                organization_name: &organization.name,
+                code,
+                lifetime_days: INVITE_LIFETIME_DAYS,
+            };
+            async move { email.send(state, recipient).await }
+        });
+        join_all(deliveries)
+            .await
+            .into_iter()
+            .collect::<ApiResult<()>>()?;
+    }
+    Ok(())
+}
