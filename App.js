@@ -5,19 +5,10 @@ import { Raleway_700Bold } from '@expo-google-fonts/raleway/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as ExpoSplash from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import ErrorBoundary from './components/ErrorBoundary';
-import ToastHost from './components/ToastHost';
-import AppContext from './hooks/AppContext';
-import i18next from './locales';
+import AppProviders from './components/AppProviders';
 import RootNavigator from './navigation/RootNavigator';
-import { createErrorReporter } from './services/errorReporter';
 import { createSessionStore } from './stores/sessionStore';
 
 const FONTS = {
@@ -32,10 +23,7 @@ ExpoSplash.preventAutoHideAsync();
 
 /** `adapters` are the device capabilities that the entry point chose; see index.js. */
 const App = ({ adapters, apiUrl }) => {
-  const [context] = useState(() => ({
-    adapters,
-    sessionStore: createSessionStore({ adapters, apiUrl }),
-  }));
+  const [sessionStore] = useState(() => createSessionStore({ adapters, apiUrl }));
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -50,21 +38,9 @@ const App = ({ adapters, apiUrl }) => {
   }
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <I18nextProvider i18n={i18next}>
-            <AppContext value={context}>
-              <StatusBar style="dark" />
-              <ErrorBoundary onError={createErrorReporter(adapters.crashReporter)}>
-                <RootNavigator />
-              </ErrorBoundary>
-              <ToastHost />
-            </AppContext>
-          </I18nextProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppProviders adapters={adapters} sessionStore={sessionStore}>
+      <RootNavigator />
+    </AppProviders>
   );
 };
 
