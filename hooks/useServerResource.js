@@ -16,7 +16,7 @@ const INITIAL_STATE = { data: null, error: null, isFetching: true };
  * @param {(string | number | boolean | object | null)[]} [dependencies] Compared as JSON.
  */
 const useServerResource = (cacheKey, load, dependencies = []) => {
-  const { cache } = useWorkspace();
+  const { cache, isClosed } = useWorkspace();
   const reportError = useReportError();
   const isOnline = useIsOnline();
   const resourceKey = JSON.stringify([cacheKey, dependencies]);
@@ -50,10 +50,12 @@ const useServerResource = (cacheKey, load, dependencies = []) => {
       }
       updateState({ data, error: null, isFetching: false });
     } catch (error) {
-      reportError(error);
-      updateState({ error, isFetching: false });
+      if (!isClosed()) {
+        reportError(error);
+        updateState({ error, isFetching: false });
+      }
     }
-  }, [cache, cacheKey, reportError, resourceKey]);
+  }, [cache, cacheKey, isClosed, reportError, resourceKey]);
 
   useEffect(() => {
     reload();

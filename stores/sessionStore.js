@@ -52,13 +52,6 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       return workspaceRelease;
     };
 
-    const refreshFromServer = async () => {
-      const { account, terms } = session;
-      await account.refreshAccount();
-      const orgIds = new Set([get().orgId, ...get().organizations.map(({ id }) => id)]);
-      await Promise.all([...orgIds].map(terms.refreshTerms));
-    };
-
     const startSession = async (credentials) => {
       // The previous workspace must be closed before its file can be opened again.
       await closeSession('starting', (previous) =>
@@ -74,7 +67,7 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
         onAccountChange: set,
         onRevoked: () => set({ status: 'locked' }),
       });
-      const { api, workspace, email, account, terms } = session;
+      const { api, workspace, email, account, terms, refreshCache, handleError } = session;
       set({ api, workspace, email });
       if (!credentials.tokens) {
         set({ status: 'locked' });
@@ -82,9 +75,7 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       }
 
       const isCached = await account.restoreAccount();
-      await (isCached
-        ? waitWithTimeout(refreshFromServer().catch(reportError))
-        : refreshFromServer());
+      await (isCached ? waitWithTimeout(refreshCache().catch(handleError)) : refreshCache());
       const unacceptedTerms = await terms.getUnacceptedTerms(get().orgId);
       if (get().status === 'starting') {
         set({ status: 'signedIn', unacceptedTerms });
@@ -110,8 +101,8 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
     };
 
     const enterOrganization = async (accountChanges) => {
-      const { account, terms } = session;
-      await waitWithTimeout(terms.refreshTerms(accountChanges.orgId).catch(reportError));
+      const { account, terms, handleError } = session;
+      await waitWithTimeout(terms.refreshTerms(accountChanges.orgId).catch(handleError));
       set({ unacceptedTerms: await terms.getUnacceptedTerms(accountChanges.orgId) });
       await account.updateAccount(accountChanges);
     };
@@ -166,14 +157,14 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       /** Updates the cached account and terms. It never rejects and never opens the terms gate. */
       refreshAccount: async () => {
         if (get().status === 'signedIn') {
-          await refreshFromServer().catch(reportError);
+          await session.refreshCache().catch(session.handleError);
         }
       },
 
       acceptTerms: async () => {
         await session.terms.queueAcceptance(get().unacceptedTerms.id);
         set({ unacceptedTerms: null });
-        session.terms.refreshTerms(get().orgId).catch(reportError);
+        session.terms.refreshTerms(get().orgId).catch(session.handleError);
       },
 
       updateDisplayName: async (displayName) => {

@@ -4,11 +4,11 @@
 export const createOrganizationsApi = ({ requestJson }) => ({
   /**
    * @param {{ name: string, timeZone: string, reportLanguage?: string }} data
-   * @returns {Promise<Schemas['OrganizationSummary']>}
+   * @returns {Promise<Schemas['OwnOrganization']>}
    */
   createOrganization: (data) => requestJson({ method: 'post', url: '/orgs', data }),
 
-  /** @returns {Promise<Schemas['OrganizationSummary']>} */
+  /** @returns {Promise<Schemas['OwnOrganization']>} */
   joinOrganization: (code) => requestJson({ method: 'post', url: '/orgs/join', data: { code } }),
 
   /** @returns {Promise<Schemas['Organization']>} */

@@ -2,7 +2,7 @@
 
 /** @param {import('./client').Client} client */
 export const createPhotosApi = ({ uploadFile, downloadBytes }) => ({
-  /** @returns {Promise<Schemas['PhotoRow']>} */
+  /** @returns {Promise<Schemas['Photo']>} */
   uploadPhoto: (orgId, photoId, uploadPart) =>
     uploadFile({ url: `/photos/${photoId}`, orgId }, uploadPart),
 

@@ -40,6 +40,8 @@ export const createAccountService = ({ api, cache, onChange, onOrgIdsChange }) =
   return {
     updateAccount,
 
+    listOrgIds: () => listOrgIds(account),
+
     /** Publishes the cached account. Resolves with whether there is one. */
     restoreAccount: async () => {
       const cachedAccount = await cache.getValue(CACHE_KEY);

@@ -46,19 +46,35 @@ export const openSession = async ({
     onSessionRevoked: handleSessionRevoked,
   });
   const workspace = await openWorkspace({ userId: credentials.userId, adapters, api, reportError });
+  const terms = createTermsService({ api, cache: workspace.cache });
+  const account = createAccountService({
+    api,
+    cache: workspace.cache,
+    onChange: (nextAccount) => isActive && onAccountChange(nextAccount),
+    onOrgIdsChange: (orgIds) => isActive && workspace.sync.start(orgIds),
+  });
 
   return {
     api,
     workspace,
     userId: credentials.userId,
     email: credentials.email,
-    account: createAccountService({
-      api,
-      cache: workspace.cache,
-      onChange: (account) => isActive && onAccountChange(account),
-      onOrgIdsChange: (orgIds) => isActive && workspace.sync.start(orgIds),
-    }),
-    terms: createTermsService({ api, cache: workspace.cache }),
+    account,
+    terms,
+
+    /** Loads the account, and the terms of each of its organizations, into the cache. */
+    refreshCache: async () => {
+      await account.refreshAccount();
+      const orgIds = account.listOrgIds();
+      await Promise.all((orgIds.length > 0 ? orgIds : [null]).map(terms.refreshTerms));
+    },
+
+    /** Reports the failure of background work, unless the workspace closed while it ran. */
+    handleError: (error) => {
+      if (!workspace.isClosed()) {
+        reportError(error);
+      }
+    },
 
     /** Forgets the credentials. It works offline, where the server's session is left to expire. */
     signOut: async () => {
