@@ -16,6 +16,7 @@ fn create_routes() -> OpenApiRouter<AppState> {
         .merge(crate::mail::create_routes())
         .merge(crate::organizations::create_routes())
         .merge(crate::photos::create_routes())
+        .merge(crate::reports::create_routes())
         .merge(crate::sync::create_routes())
         .merge(crate::terms::create_routes())
 }

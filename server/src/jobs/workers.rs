@@ -10,6 +10,7 @@ use uuid::Uuid;
 use super::{Job, JobError};
 use crate::error::BoxError;
 use crate::photos::CreateVariantsJob;
+use crate::reports::RenderReportJob;
 use crate::state::AppState;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -32,6 +33,7 @@ pub async fn run_workers(state: AppState) -> Result<(), BoxError> {
 fn create_monitor(state: &AppState) -> Monitor {
     let mut monitor = Monitor::new();
     monitor = register_worker::<CreateVariantsJob>(monitor, state);
+    monitor = register_worker::<RenderReportJob>(monitor, state);
     // A database outage ends a worker, and without a restart the monitor with it.
     monitor
         .shutdown_timeout(SHUTDOWN_TIMEOUT)

@@ -2,3 +2,5 @@
 
 mod fixtures;
 mod model;
+mod pdf;
+mod pdf_reader;

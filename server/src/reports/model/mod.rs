@@ -1,6 +1,7 @@
 //! The format-neutral content of a report, and the rules that all formats share.
 
 mod color;
+mod filters;
 mod labels;
 mod location_plot;
 mod render;
@@ -12,7 +13,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 pub use crate::organizations::PaperSize;
+pub use crate::sync::rows::Severity;
 pub use color::{Color, SeverityColors};
+pub use filters::ReportFilters;
 pub use labels::Labels;
 pub use location_plot::{LocationPlot, PlotMarker, PlotPoint};
 pub use render::{PhotoSize, PhotoSource, RenderContext, RenderError, ReportWarning};
@@ -97,18 +100,6 @@ pub struct Photo {
     pub caption: Option<String>,
 }
 
-/// Which of the event's records a report holds. An empty list or a null date restricts nothing.
-#[derive(Debug, Clone, Default, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase", default)]
-pub struct ReportFilters {
-    /// First day, inclusive, in the organization's time zone.
-    pub start_date: Option<NaiveDate>,
-    /// Last day, inclusive, in the organization's time zone.
-    pub end_date: Option<NaiveDate>,
-    pub categories: Vec<String>,
-    pub severities: Vec<Severity>,
-}
-
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "text", rename_all = "camelCase")]
@@ -137,15 +128,6 @@ impl TemplateField {
         Self::Author,
         Self::CapturedAt,
     ];
-}
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "lowercase")]
-#[sqlx(type_name = "severity", rename_all = "lowercase")]
-pub enum Severity {
-    Low,
-    Medium,
-    High,
 }
 
 impl Report {

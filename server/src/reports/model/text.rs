@@ -2,6 +2,9 @@
 
 use super::{Entry, Report, TemplateField};
 
+/// A longer list of categories is abbreviated, so that it fits on the cover.
+const MAX_LISTED_CATEGORIES: usize = 6;
+
 /// A labelled value, such as "Client" and "City Works Department".
 #[derive(Debug, Clone, PartialEq, Eq)]
 pub struct Fact {
@@ -115,7 +118,12 @@ impl Report {
         let severities: Vec<_> = (filters.severities.iter())
             .map(|&severity| labels.get_severity_name(severity))
             .collect();
-        let text = join_parts([dates, filters.categories.join(", "), severities.join(", ")]);
+        let mut categories = filters.categories.clone();
+        if categories.len() > MAX_LISTED_CATEGORIES {
+            categories.truncate(MAX_LISTED_CATEGORIES);
+            categories.push("…".to_owned());
+        }
+        let text = join_parts([dates, categories.join(", "), severities.join(", ")]);
         Some(text).filter(|text| !text.is_empty())
     }
 }

@@ -23,9 +23,9 @@ impl<'a> ReportLayout<'a> {
             Some(row) => vec![row],
             None => self.create_body_rows(entry, &body_fields, self.width),
         };
-        if let Some(last_row) = rows.last_mut() {
-            last_row.height -= GAP;
-        }
+        // The last two rows stay together, so that no page continues an entry with one row of facts.
+        let last_rows = rows.split_off(rows.len().saturating_sub(2));
+        rows.push(Block::stack_blocks(last_rows).with_space_below(-GAP));
 
         paginator.keep_together(heading.height + rows.iter().map(|row| row.height).sum::<f32>());
         let positions = paginator.add_table(heading, rows, || {

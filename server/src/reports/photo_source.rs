@@ -1,0 +1,69 @@
+//! Supplies a renderer with photos from storage.
+
+use std::collections::HashSet;
+use std::io;
+
+use bytes::Bytes;
+use futures_util::{StreamExt, stream};
+use tokio::runtime::Handle;
+use uuid::Uuid;
+
+use super::model::{Photo, PhotoSize, PhotoSource};
+use super::types::PhotoQuality;
+use crate::jobs::{Job, JobError};
+use crate::photos::{CreateVariantsJob, PhotoVariant, get_variant_key};
+use crate::state::AppState;
+use crate::storage::Storage;
+
+pub struct StoredPhotoSource {
+    pub storage: Storage,
+    pub runtime: Handle,
+    pub org_id: Uuid,
+    pub quality: PhotoQuality,
+}
+
+impl PhotoSource for StoredPhotoSource {
+    fn read_jpeg(&self, photo: &Photo, size: PhotoSize) -> io::Result<Bytes> {
+        let variant = match (size, self.quality) {
+            (PhotoSize::Thumbnail, _) => PhotoVariant::Thumbnail,
+            (PhotoSize::Full, PhotoQuality::Email) => PhotoVariant::Email,
+            (PhotoSize::Full, PhotoQuality::Print) => PhotoVariant::Print,
+        };
+        let key = get_variant_key(self.org_id, photo.id, variant);
+        let bytes = self.runtime.block_on(self.storage.get_bytes(&key));
+        bytes.map_err(io::Error::other)
+    }
+}
+
+/// Derives the variants of `photo_ids` now, instead of waiting for their queued jobs.
+/// Returns the ids of the photos that cannot be decoded.
+pub async fn derive_variants(
+    state: &AppState,
+    org_id: Uuid,
+    photo_ids: Vec<Uuid>,
+    on_progress: impl Fn(f32),
+) -> Result<HashSet<Uuid>, JobError> {
+    let photo_count = photo_ids.len() as f32;
+    let mut results = stream::iter(photo_ids)
+        .map(|photo_id| async move {
+            (
+                photo_id,
+                CreateVariantsJob { org_id, photo_id }.run(state).await,
+            )
+        })
+        .buffer_unordered(CreateVariantsJob::CONCURRENCY)
+        .enumerate();
+
+    let mut unreadable_ids = HashSet::new();
+    while let Some((index, (photo_id, result))) = results.next().await {
+        match result {
+            Err(JobError::Permanent(error)) => {
+                tracing::warn!(%photo_id, %error, "report omits a photo that cannot be decoded");
+                unreadable_ids.insert(photo_id);
+            }
+            result => result?,
+        }
+        on_progress((index + 1) as f32 / photo_count);
+    }
+    Ok(unreadable_ids)
+}
