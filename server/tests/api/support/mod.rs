@@ -5,8 +5,12 @@ mod builders;
 mod mailbox;
 mod request;
 mod response;
+mod sync_builders;
+mod wait;
 
 pub use app::TestApp;
 pub use builders::{ADMINISTRATOR, FIELD_AGENT, MANAGER, TestOrganization, TestUser, VIEWER};
 pub use request::TestRequest;
 pub use response::TestResponse;
+pub use sync_builders::{EventFixture, TestMutation, collect_field, create_jpeg};
+pub use wait::wait_until;

@@ -1,0 +1,6 @@
+mod audit;
+mod changes;
+mod conflicts;
+mod membership;
+mod mutations;
+mod validation;
