@@ -24,6 +24,7 @@ CREATE TABLE mutation_results (
     created_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (mutation_id, entity, row_id)
 );
+CREATE INDEX mutation_results_by_age ON mutation_results (created_at);
 ALTER TABLE mutation_results ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT (mutation_id, entity, row_id, is_conflict, server_row)
     ON mutation_results TO pinproof_tenant;

@@ -6,7 +6,7 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::error::BoxError;
 use crate::state::AppState;
-use crate::{jobs, sync};
+use crate::{jobs, storage, sync};
 
 /// Hourly. The six fields start with seconds.
 const SCHEDULE: &str = "0 17 * * * *";
@@ -38,6 +38,7 @@ pub async fn run_cleanup(state: &AppState) -> Result<(), BoxError> {
     delete_expired_rows(&state.pool).await?;
     jobs::delete_finished_jobs(&state.pool).await?;
     sync::delete_expired_mutation_results(&state.pool).await?;
+    storage::delete_orphaned_files(state).await?;
     Ok(())
 }
 

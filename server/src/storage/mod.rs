@@ -4,6 +4,7 @@
 
 mod config;
 mod directory;
+mod orphaned_files;
 mod s3;
 
 use std::io;
@@ -15,6 +16,7 @@ use tempfile::{NamedTempFile, TempPath};
 
 pub use config::{S3Config, StorageConfig};
 use directory::DirectoryStore;
+pub use orphaned_files::delete_orphaned_files;
 use s3::S3Store;
 
 use crate::error::{ApiError, BoxError};
