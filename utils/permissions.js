@@ -7,24 +7,22 @@
  * @property {{ authorId: string }} [evidence]
  */
 
-/** Any one of the listed permissions allows the action. `own` adds those for the author. */
+const IN_PROJECT = { needsActiveProject: true };
+const IN_EVENT = { ...IN_PROJECT, needsOpenEvent: true };
+
+/** Any one of the permissions in `any` allows the action. `own` adds those for the author. */
 const ACTION_RULES = {
   'project.create': { any: ['project.manage'] },
   'project.edit': { any: ['project.manage'] },
-  'event.create': { any: ['event.manage'], needsActiveProject: true },
-  'event.edit': { any: ['event.manage'], needsActiveProject: true },
-  'evidence.create': { any: ['evidence.create'], needsActiveProject: true, needsOpenEvent: true },
-  'evidence.edit': {
+  'event.create': { any: ['event.manage'], ...IN_PROJECT },
+  'event.edit': { any: ['event.manage'], ...IN_PROJECT },
+  'evidence.create': { any: ['evidence.create'], ...IN_EVENT },
+  'evidence.edit': { any: ['evidence.editAny'], own: ['evidence.editOwn'], ...IN_EVENT },
+  'evidence.delete': { any: ['evidence.delete'], own: ['evidence.editOwn'], ...IN_EVENT },
+  'photo.create': {
     any: ['evidence.editAny'],
-    own: ['evidence.editOwn'],
-    needsActiveProject: true,
-    needsOpenEvent: true,
-  },
-  'evidence.delete': {
-    any: ['evidence.delete'],
-    own: ['evidence.editOwn'],
-    needsActiveProject: true,
-    needsOpenEvent: true,
+    own: ['evidence.create', 'evidence.editOwn'],
+    ...IN_EVENT,
   },
 };
 

@@ -11,10 +11,9 @@ import { checkLimit, requireFound } from './RecordError';
 const FIELD_NAMES = Object.keys(EMPTY_FIELDS);
 
 const mergeFields = (draft, changes) => {
-  const fields = { ...draft.fields, ...changes };
-  const isFrozen = !draft.isNew && 'locationSource' in changes;
-  const frozenFields = isFrozen ? pickFrozenEvidenceFields(draft.initialFields, changes) : {};
-  return { ...draft, fields: pickFields({ ...fields, ...frozenFields }, FIELD_NAMES) };
+  const frozenFields = draft.isNew ? {} : pickFrozenEvidenceFields(draft.fields, changes);
+  const fields = pickFields({ ...draft.fields, ...changes, ...frozenFields }, FIELD_NAMES);
+  return { ...draft, fields };
 };
 
 /** @param {import('../workspace').Context} context */

@@ -89,10 +89,10 @@ export const createUnsent = ({ database, save, photoFiles }, drafts) => ({
   },
 
   /** Sends an item's refused mutations and failed photos again. */
-  retryItem: (id) => save((connection) => retryFailedWork(connection, { recordId: id })),
+  retryItem: (id) => save((connection) => retryFailedWork(connection, id)),
 
   /** Sends all refused mutations and failed photos again. */
-  retryAll: () => save((connection) => retryFailedWork(connection, {})),
+  retryAll: () => save((connection) => retryFailedWork(connection)),
 
   /** Moves an item that has `canMove` to another event of its organization. */
   moveEvidence: (id, eventId) => save((connection) => moveEvidenceRows(connection, id, eventId)),

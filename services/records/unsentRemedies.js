@@ -38,7 +38,7 @@ export const moveEvidenceRows = async (connection, id, eventId) => {
      WHERE row_id = $id`,
     { id, eventId },
   );
-  await retryFailedWork(connection, { recordId: id });
+  await retryFailedWork(connection, id);
 };
 
 const deleteUnsentWork = async (connection, id) => {

@@ -2,6 +2,7 @@ import { createEmitter } from '../../utils/createEmitter';
 import { ApiError } from '../api/ApiError';
 import { createWorker, WorkerStoppedError } from './createWorker';
 import { createPhotoUploads, SESSION_ERROR_CODES } from './photoUploads';
+import { transferDuePhotos } from './photoTransfers';
 import { MEMBERSHIP_REQUIRED } from './serverChanges';
 import { syncOrganization } from './syncOrganization';
 
@@ -67,20 +68,24 @@ export const createSyncEngine = (context, photoDownloads) => {
     return code;
   };
 
+  // An organization that has synced before is included, so that leaving it removes its rows.
   const listOrgIds = async () => {
     const rows = await database.read((connection) =>
-      connection.getAll('SELECT DISTINCT org_id FROM unsent_work WHERE error_code IS NULL'),
+      connection.getAll(
+        `SELECT org_id FROM unsent_work WHERE error_code IS NULL
+         UNION SELECT id FROM organizations WHERE cursor IS NOT NULL`,
+      ),
     );
-    return new Set([...rows.map((row) => row.orgId), ...(startedOrgIds ?? [])]);
+    return new Set([...(startedOrgIds ?? []), ...rows.map((row) => row.orgId)]);
   };
 
-  const syncRecords = async (waitUnlessStopped) => {
+  const syncRecords = async (runUnlessStopped) => {
     syncRetryTimer.cancel();
     setStatus({ isSyncing: true });
     const outcome = { isSyncing: false, errorCode: null };
     try {
       for (const orgId of await listOrgIds()) {
-        await syncOrganization(context, orgId, waitUnlessStopped).then(
+        await syncOrganization(context, orgId, runUnlessStopped).then(
           () => Object.assign(outcome, { isOnline: true }),
           (error) => Object.assign(outcome, { errorCode: handleFailure(error) }),
         );
@@ -94,53 +99,29 @@ export const createSyncEngine = (context, photoDownloads) => {
     }
   };
 
-  /** Transfers one file, uploads first. Resolves with whether there was one to transfer. */
-  const transferNextPhoto = async (pass, waitUnlessStopped) => {
-    const upload = await photoUploads.getDueUpload();
-    if (upload) {
-      const isConfirmed = await photoUploads.attemptUpload(upload, waitUnlessStopped);
-      pass.hasUploaded ||= isConfirmed;
-      return true;
-    }
-    const photo = await photoDownloads.getPhotoWithoutFile(pass.refusedPhotoIds);
-    if (photo) {
-      await waitUnlessStopped(photoDownloads.downloadFile(photo, 'thumbnail')).catch((error) => {
-        if (![403, 404].includes(error.status)) {
-          throw error;
-        }
-        pass.refusedPhotoIds.push(photo.id);
-      });
-    }
-    return photo !== null;
-  };
-
-  const transferPhotos = async (waitUnlessStopped) => {
-    const pass = { hasUploaded: false, refusedPhotoIds: [] };
+  const transferPhotos = async (runUnlessStopped) => {
     try {
-      let hasMore = true;
-      while (hasMore) {
-        hasMore = await transferNextPhoto(pass, waitUnlessStopped);
+      await transferDuePhotos({ photoUploads, photoDownloads, requestSync }, runUnlessStopped);
+      const delayMs = await photoUploads.getRetryDelayMs();
+      if (delayMs !== null && startedOrgIds) {
+        uploadRetryTimer.schedule(delayMs);
       }
-      failureCount = status.errorCode ? failureCount : 0;
+      if (status.errorCode === null) {
+        failureCount = 0;
+      }
     } catch (error) {
       handleFailure(error);
-    }
-    const delayMs = await photoUploads.getRetryDelayMs();
-    if (delayMs > 0 && startedOrgIds) {
-      uploadRetryTimer.schedule(delayMs);
-    }
-    // The next page delivers the receipt time of each confirmed photo.
-    if (pass.hasUploaded) {
-      requestSync();
     }
   };
 
   const recordWorker = createWorker(syncRecords, reportError);
   const photoWorker = createWorker(transferPhotos, reportError);
 
+  // A change from one network to another can also end a failure, such as a captive portal.
   const handleNetworkChange = (isOnline) => {
+    const wasFailing = !status.isOnline || status.errorCode !== null;
     setStatus({ isOnline });
-    if (isOnline) {
+    if (isOnline && wasFailing) {
       requestSync();
     }
   };
@@ -157,7 +138,7 @@ export const createSyncEngine = (context, photoDownloads) => {
 
   return {
     /**
-     * Syncs `orgIds`, and any other organization with unsent work, now and on every save,
+     * Syncs `orgIds`, and any other organization with data on the device, now and on every save,
      * reconnection and live notification. A later call replaces the list.
      *
      * @param {string[]} orgIds

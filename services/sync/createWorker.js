@@ -1,7 +1,8 @@
 /**
- * Awaits a request, or rejects with `WorkerStoppedError` as soon as the worker stops.
+ * Sends a request unless the worker is stopping, and rejects with `WorkerStoppedError` as soon as
+ * it stops.
  *
- * @typedef {<T>(request: Promise<T>) => Promise<T>} WaitUnlessStopped
+ * @typedef {<T>(sendRequest: () => Promise<T>) => Promise<T>} RunUnlessStopped
  */
 
 export class WorkerStoppedError extends Error {}
@@ -9,7 +10,7 @@ export class WorkerStoppedError extends Error {}
 /**
  * Runs `task` on request, never concurrently. Requests during a run cause one more run.
  *
- * @param {(waitUnlessStopped: WaitUnlessStopped) => Promise<void>} task
+ * @param {(runUnlessStopped: RunUnlessStopped) => Promise<void>} task
  * @param {(error: Error) => void} reportError Receives the rejections of `task`.
  */
 export const createWorker = (task, reportError) => {
@@ -18,12 +19,13 @@ export const createWorker = (task, reportError) => {
   let isStopping = false;
   let rejectRequest = null;
 
-  const waitUnlessStopped = (request) =>
+  const runUnlessStopped = (sendRequest) =>
     new Promise((resolve, reject) => {
       rejectRequest = () => reject(new WorkerStoppedError('worker stopped during a request'));
-      request.then(resolve, reject);
       if (isStopping) {
         rejectRequest();
+      } else {
+        sendRequest().then(resolve, reject);
       }
     });
 
@@ -31,7 +33,7 @@ export const createWorker = (task, reportError) => {
     while (isRequested) {
       isRequested = false;
       isStopping = false;
-      await task(waitUnlessStopped).catch((error) => {
+      await task(runUnlessStopped).catch((error) => {
         if (!(error instanceof WorkerStoppedError)) {
           reportError(error);
         }

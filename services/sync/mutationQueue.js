@@ -16,23 +16,38 @@ const BATCH_LENGTH_THRESHOLD = 200_000;
 /** Refusals of the data itself, which a resend cannot overcome. */
 const INVALID_DATA_CODES = ['validation_failed', 'limit_exceeded'];
 
+/** Upload failures that a change of access can resolve. The others wait for the user. */
+const ACCESS_ERROR_CODES = ['membership_required', 'permission_denied', 'not_found'];
+
+const clearErrors = async (connection, table, condition, parameters) => {
+  const scheduleReset = table === 'photo_uploads' ? ', attempt_count = 0, next_attempt_at = 0' : '';
+  await connection.run(
+    `UPDATE ${table} SET error_code = NULL ${scheduleReset}
+     WHERE error_code IS NOT NULL AND ${condition}`,
+    parameters,
+  );
+};
+
 /**
- * Makes refused mutations and failed uploads due again.
+ * Makes refused mutations and failed uploads due again, at the user's request.
  *
  * @param {Connection} connection
- * @param {{ orgId?: string, recordId?: string }} scope Empty for all.
+ * @param {string} [recordId] Omitted for all records.
  */
-export const retryFailedWork = async (connection, scope) => {
-  const condition = [
-    'error_code IS NOT NULL',
-    ...(scope.orgId ? ['org_id = $orgId'] : []),
-    ...(scope.recordId ? ['record_id = $recordId'] : []),
-  ].join(' AND ');
-  await connection.run(`UPDATE mutation_queue SET error_code = NULL WHERE ${condition}`, scope);
-  await connection.run(
-    `UPDATE photo_uploads SET error_code = NULL, attempt_count = 0, next_attempt_at = 0
-     WHERE ${condition}`,
-    scope,
+export const retryFailedWork = async (connection, recordId) => {
+  const [condition, parameters] = recordId ? ['record_id = $recordId', { recordId }] : ['true'];
+  await clearErrors(connection, 'mutation_queue', condition, parameters);
+  await clearErrors(connection, 'photo_uploads', condition, parameters);
+};
+
+/** Makes an organization's refused work due again, after a change that can affect access. */
+export const retryRefusedWork = async (connection, orgId) => {
+  await clearErrors(connection, 'mutation_queue', 'org_id = $orgId', { orgId });
+  await clearErrors(
+    connection,
+    'photo_uploads',
+    'org_id = $orgId AND error_code IN (SELECT value FROM json_each($codes))',
+    { orgId, codes: ACCESS_ERROR_CODES },
   );
 };
 
@@ -74,7 +89,7 @@ export const enqueueMutation = async (connection, entity, row, data) => {
       { orgId, entity, rowId, recordId, version, data },
     );
   }
-  await retryFailedWork(connection, { recordId });
+  await retryFailedWork(connection, recordId);
 };
 
 /** Lists the oldest mutations of the rows that have no refused mutation. */

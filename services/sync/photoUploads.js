@@ -105,11 +105,11 @@ export const createPhotoUploads = (context, isOnline) => {
      *
      * @returns {Promise<boolean>} Whether the server confirmed the photo.
      */
-    attemptUpload: async (upload, waitUnlessStopped) => {
+    attemptUpload: async (upload, runUnlessStopped) => {
       const { photoId } = upload;
       await updateUpload(photoId, 'is_uploading = 1');
       try {
-        await waitUnlessStopped(sendFile(upload));
+        await runUnlessStopped(() => sendFile(upload));
       } catch (error) {
         await handleFailure(upload, error);
         return false;

@@ -5,7 +5,7 @@ import {
   writeOrganizationState,
 } from '../database/organizations';
 import { writeServerRows } from '../database/rows';
-import { retryFailedWork } from './mutationQueue';
+import { retryRefusedWork } from './mutationQueue';
 import { applyResults } from './mutationResults';
 import { applyProjectAccess } from './projectAccess';
 import { beginRestore, finishRestore, reconcileRestoredRows } from './serverRestore';
@@ -56,7 +56,7 @@ export const applySyncResponse = async (connection, { orgId, userId, time }, res
     await finishRestore(connection, orgId, userId);
   }
   if (previous.cursor === null || mayAffectAccess(changes, previous.directory, userId)) {
-    await retryFailedWork(connection, { orgId });
+    await retryRefusedWork(connection, orgId);
   }
 
   await writeOrganizationState(connection, orgId, {

@@ -3,7 +3,7 @@ import { listSendableMutations, prepareBatch } from './mutationQueue';
 import { applyMembershipLoss, applySyncResponse, MEMBERSHIP_REQUIRED } from './serverChanges';
 
 /** Sends one request and stores its response. Resolves with whether another is needed. */
-const exchangePage = async (context, orgId, waitUnlessStopped) => {
+const exchangePage = async (context, orgId, runUnlessStopped) => {
   const { database, api, userId, createUuid, getTime, photoFiles } = context;
   const request = await database.write(async (connection) => ({
     orgId,
@@ -11,7 +11,7 @@ const exchangePage = async (context, orgId, waitUnlessStopped) => {
     mutations: await prepareBatch(connection, orgId, createUuid),
   }));
 
-  const response = await waitUnlessStopped(api.sync.sendSyncRequest(request));
+  const response = await runUnlessStopped(() => api.sync.sendSyncRequest(request));
 
   const removedPhotoIds = await database.write((connection) =>
     applySyncResponse(connection, { orgId, userId, time: getTime() }, response),
@@ -28,13 +28,13 @@ const exchangePage = async (context, orgId, waitUnlessStopped) => {
  *
  * @param {import('../workspace').Context} context
  * @param {string} orgId
- * @param {import('./createWorker').WaitUnlessStopped} waitUnlessStopped
+ * @param {import('./createWorker').RunUnlessStopped} runUnlessStopped
  */
-export const syncOrganization = async (context, orgId, waitUnlessStopped) => {
+export const syncOrganization = async (context, orgId, runUnlessStopped) => {
   try {
     let hasMore = true;
     while (hasMore) {
-      hasMore = await exchangePage(context, orgId, waitUnlessStopped);
+      hasMore = await exchangePage(context, orgId, runUnlessStopped);
     }
   } catch (error) {
     if (error.code === MEMBERSHIP_REQUIRED) {

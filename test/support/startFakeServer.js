@@ -5,6 +5,7 @@ import { createAccountRoutes } from './fakeServer/accountRoutes';
 import { createAccounts } from './fakeServer/accounts';
 import { FakeApiError, requireValue } from './fakeServer/FakeApiError';
 import { createFaults } from './fakeServer/faults';
+import { validateResponse } from './fakeServer/openApi';
 import { createRecordControls } from './fakeServer/records';
 import { createReportRoutes } from './fakeServer/reportRoutes';
 import { createSyncRoutes, getSyncStatus } from './fakeServer/syncRoutes';
@@ -97,6 +98,7 @@ export const startFakeServer = async ({ pageSize = 1_000 } = {}) => {
       outgoing.destroy();
     } else if (fault !== 'timeout') {
       const response = runHandler(request, fault);
+      validateResponse(request.route, response);
       hold?.notifyProcessed();
       await hold?.released;
       writeResponse(outgoing, response);
@@ -123,7 +125,7 @@ export const startFakeServer = async ({ pageSize = 1_000 } = {}) => {
     routes,
     requests,
 
-    /** Rejects if a handler threw an unexpected error. */
+    /** Rejects if a handler threw, or if a response did not match `server/openapi.json`. */
     stop: async () => {
       server.closeAllConnections();
       await new Promise((resolve) => server.close(resolve));

@@ -40,16 +40,14 @@ const findAncestors = (organization, entity, row) => {
   return { ...findAncestors(organization, parent.entity, parentRow), [parent.entity]: parentRow };
 };
 
-const getAction = (entity, current, data, { evidence }, userId) => {
-  if (entity === 'photo') {
-    return !current && evidence.authorId === userId ? 'evidence.create' : 'evidence.edit';
-  }
+const getAction = (entity, current, data) => {
   if (!current) {
     return `${entity}.create`;
   }
-  return entity === 'evidence' && data.deleted !== current.deleted
-    ? 'evidence.delete'
-    : `${entity}.edit`;
+  if (entity === 'evidence' && data.deleted !== current.deleted) {
+    return 'evidence.delete';
+  }
+  return entity === 'photo' ? 'evidence.edit' : `${entity}.edit`;
 };
 
 const createServerFields = (organization, entity, { project, evidence }, userId) => {
@@ -108,7 +106,7 @@ const executeMutation = (organization, userId, mutation) => {
   requireValue(!/\\u0000|\\ud[89a-f]/.test(JSON.stringify(data)), 'validation_failed');
 
   const target = { ...findAncestors(organization, entity, data), [entity]: current };
-  const action = getAction(entity, current, data, target, userId);
+  const action = getAction(entity, current, data);
   const denialCode = getDenialCode(getActor(organization, userId), action, target);
   requireValue(denialCode === null, denialCode);
 

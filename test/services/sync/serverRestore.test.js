@@ -1,0 +1,134 @@
+import { setUpSyncScenario } from '../../support/setUpSyncScenario';
+
+const scenario = setUpSyncScenario({ pageSize: 3 });
+
+const createBackup = () => scenario.server.createBackup(scenario.orgId);
+
+it("resends the user's record and photo that the backup lacks", async () => {
+  const { device, eventId } = scenario;
+  const restoreBackup = createBackup();
+  const id = await device.captureEvidence(eventId, { photoCount: 1 });
+  await device.syncOnce();
+  restoreBackup();
+
+  await device.connect();
+
+  expect(scenario.listServerRows('evidence')).toMatchObject([{ id }]);
+  expect(scenario.listServerRows('photo')).toMatchObject([{ uploadedAt: expect.any(String) }]);
+});
+
+it('resends a lost project and event before their record', async () => {
+  const device = await scenario.openDevice(scenario.administrator);
+  const { projects, events } = device.workspace;
+  const restoreBackup = createBackup();
+  const projectId = await projects.createProject(scenario.orgId, { name: 'New pier' });
+  const eventId = await events.createEvent(projectId, { title: 'Dive', startDate: '2026-01-09' });
+  await device.captureEvidence(eventId);
+  await device.syncOnce();
+  restoreBackup();
+
+  await device.connect();
+
+  expect(scenario.listServerRows('evidence')).toMatchObject([{ projectId, eventId }]);
+});
+
+it('uploads a photo again whose metadata is in the backup and whose file is not', async () => {
+  const { server, device, eventId } = scenario;
+  await device.captureEvidence(eventId, { photoCount: 1 });
+  server.failNext('disconnect', { route: 'PUT /photos/{id}' });
+  await device.connect();
+  const restoreBackup = createBackup();
+  await device.advanceClock(30_000);
+  restoreBackup();
+
+  await device.notifyChange();
+
+  expect(scenario.listServerRows('photo')).toMatchObject([{ uploadedAt: expect.any(String) }]);
+});
+
+it('sends an edit that was queued for a lost record', async () => {
+  const { device, eventId } = scenario;
+  const restoreBackup = createBackup();
+  const id = await device.captureEvidence(eventId);
+  await device.syncOnce();
+  await device.editEvidence(id, { title: 'Edited offline' });
+  restoreBackup();
+
+  await device.connect();
+
+  expect(scenario.listServerRows('evidence')).toMatchObject([{ title: 'Edited offline' }]);
+});
+
+it("keeps another user's lost record without resending it", async () => {
+  const { device, eventId } = scenario;
+  const restoreBackup = createBackup();
+  const { id } = scenario.createServerRow('evidence', { eventId });
+  await device.syncOnce();
+  restoreBackup();
+
+  await device.connect();
+
+  expect(await device.getEvidence(id)).toMatchObject({ id });
+  expect(scenario.listServerRows('evidence')).toEqual([]);
+});
+
+it('keeps a project that the restore made invisible', async () => {
+  const { device, agent } = scenario;
+  const restoreBackup = createBackup();
+  const { id } = scenario.createServerRow('project', { memberIds: [agent.id] });
+  await device.syncOnce();
+  restoreBackup();
+
+  await device.connect();
+
+  expect(await device.workspace.projects.getProject(id)).toMatchObject({ id });
+});
+
+it('completes after a restart in the middle of the pull', async () => {
+  const { server, device, eventId } = scenario;
+  scenario.createServerRow('evidence', { eventId });
+  const restoreBackup = createBackup();
+  await device.captureEvidence(eventId);
+  await device.syncOnce();
+  restoreBackup();
+  server.failNext('disconnect', { skipCount: 1 });
+  await device.syncOnce();
+  await device.restart();
+
+  await device.connect();
+
+  expect(scenario.listServerRows('evidence')).toHaveLength(2);
+});
+
+describe('an edit that the restore undid', () => {
+  let id;
+
+  beforeEach(async () => {
+    const { device, eventId } = scenario;
+    id = await device.captureEvidence(eventId);
+    await device.syncOnce();
+    const restoreBackup = createBackup();
+    await device.editEvidence(id, { title: 'Edited after the backup' });
+    await device.syncOnce();
+    restoreBackup();
+  });
+
+  it('is sent again', async () => {
+    await scenario.device.connect();
+
+    expect(scenario.listServerRows('evidence')).toMatchObject([
+      { title: 'Edited after the backup' },
+    ]);
+  });
+
+  it('becomes a conflict if the record was edited after the restore', async () => {
+    scenario.updateServerRow('evidence', id, { title: 'Edited after the restore' });
+
+    await scenario.device.connect();
+
+    expect(await scenario.device.getEvidence(id)).toMatchObject({
+      title: 'Edited after the restore',
+      conflict: { localData: { title: 'Edited after the backup' } },
+    });
+  });
+});
