@@ -1,0 +1,106 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+
+import { enterText, navigateTo, pressButton } from '../../support/renderApp';
+import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
+
+const scenario = setUpBrowseScenario();
+
+const DatePicker = ({ onChange }) => <TextInput aria-label="Date picker" onChangeText={onChange} />;
+
+const chooseDate = async (fieldName, date) => {
+  await pressButton(fieldName);
+  await enterText('Date picker', date);
+};
+
+const chooseMember = async (fieldName, memberName) => {
+  await pressButton(fieldName);
+  fireEvent.press(await screen.findByRole('checkbox', { name: memberName }));
+  await pressButton('Done');
+};
+
+const expectServerRow = (entity, fields) =>
+  waitFor(() => expect(scenario.listRows(entity)).toContainEqual(expect.objectContaining(fields)));
+
+describe('Project form', () => {
+  beforeEach(async () => {
+    await scenario.renderApp({ user: scenario.administrator });
+    await pressButton('New project');
+  });
+
+  it('creates a project with its creator and the chosen members', async () => {
+    await enterText('Project name', ' Ward 7 Roads ');
+    await chooseMember(/^Members/, /Dana Reyes/);
+
+    await pressButton('Create project');
+
+    await screen.findByText('No events yet');
+    await expectServerRow('project', {
+      name: 'Ward 7 Roads',
+      memberIds: expect.arrayContaining([scenario.administrator.id, scenario.agent.id]),
+    });
+  });
+
+  it('requires a name', async () => {
+    await enterText('Project name', '   ');
+
+    await pressButton('Create project');
+
+    expect(await screen.findByText('Fill this in.')).toBeVisible();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await enterText('Project name', 'Ward 7');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Project name')).toHaveDisplayValue('Ward 7');
+  });
+});
+
+describe('Event form', () => {
+  const getLaunchOptions = () => ({ user: scenario.administrator, adapters: { DatePicker } });
+
+  it('creates an event with its dates and assignees', async () => {
+    await scenario.renderApp(getLaunchOptions());
+    await navigateTo('EventForm', { projectId: scenario.projectId });
+    await enterText('Event title', 'Roof inspection');
+    await chooseDate(/^Start date/, '2027-02-01');
+    await chooseMember(/^Assigned agents/, /Dana Reyes/);
+
+    await pressButton('Create event');
+
+    await screen.findByText('No evidence yet');
+    await expectServerRow('event', {
+      title: 'Roof inspection',
+      startDate: '2027-02-01',
+      assigneeIds: [scenario.agent.id],
+    });
+  });
+
+  it('refuses an end date before the start date', async () => {
+    await scenario.openRoute('EventForm', getLaunchOptions());
+    await chooseDate(/^End date/, '2026-01-07');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose a date on or after the start date.')).toBeVisible();
+  });
+
+  it('lets the user restore an edit that lost to a change made while the form was open', async () => {
+    await scenario.openRoute('EventDetail', getLaunchOptions());
+    await pressButton('More actions');
+    await pressButton('Edit event');
+    await enterText('Event title', 'My title');
+    scenario.updateRow('event', scenario.eventId, { title: 'Their title' });
+    await scenario.sync();
+    await pressButton('Save');
+
+    await pressButton('Review');
+    await screen.findByText('Theirs: Their title');
+    await pressButton('Use my version');
+
+    await expectServerRow('event', { title: 'My title' });
+  });
+});
