@@ -6,12 +6,13 @@ import { colors, spacing } from '../theme';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 
-/** Buttons pinned above the home indicator, or above the keyboard while it is open. */
-const ActionBar = ({ note, children }) => {
+/** Buttons pinned above the home indicator, or above the open keyboard if `followsKeyboard`. */
+const ActionBar = ({ note, followsKeyboard, children }) => {
   const insets = useSafeAreaInsets();
 
   return (
     <KeyboardStickyView
+      enabled={followsKeyboard}
       offset={{ opened: insets.bottom }}
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
     >

@@ -24,34 +24,36 @@ const Banner = ({
       style={[styles.banner, isFullWidth && styles.strip, { backgroundColor: background }, style]}
     >
       <Icon name={icon} color={foreground} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        style={[styles.texts, isFullWidth && styles.stripTexts]}
-      >
-        {title ? (
-          <AppText variant="label" color={foreground}>
-            {title}
-          </AppText>
-        ) : null}
-        {message ? (
-          <AppText variant={title ? 'body' : 'bodyMedium'} color={foreground}>
-            {message}
-          </AppText>
-        ) : null}
-      </View>
-      {onAction && (
-        <Pressable
-          role="button"
-          onPress={onAction}
-          style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+      <View style={styles.body}>
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          style={[styles.texts, isFullWidth && styles.stripTexts]}
         >
-          <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
-            {actionLabel}
-          </AppText>
-        </Pressable>
-      )}
+          {title ? (
+            <AppText variant="label" color={foreground}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant={title ? 'body' : 'bodyMedium'} color={foreground}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {onAction && (
+          <Pressable
+            role="button"
+            onPress={onAction}
+            style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+          >
+            <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
+              {actionLabel}
+            </AppText>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 };
@@ -65,12 +67,20 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   strip: { paddingHorizontal: spacing.gutter, borderRadius: 0 },
-  texts: { flex: 1, paddingVertical: spacing.md },
+  // The action wraps below the text when it needs more than the remaining width.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.md },
   stripTexts: { paddingVertical: spacing.sm + 2 },
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
   actionLabel: { textDecorationLine: 'underline' },

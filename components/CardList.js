@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import useWorkspace from '../hooks/useWorkspace';
 import { colors, spacing } from '../theme';
+import { showErrorToast } from '../utils/toast';
 import ErrorState from './ErrorState';
 import SkeletonList from './SkeletonList';
 
@@ -31,8 +32,9 @@ const CardList = ({
 
   const handleRefresh = async () => {
     setIsRefreshing(true);
-    await sync.syncNow();
+    const { errorCode } = await sync.syncNow();
     setIsRefreshing(false);
+    if (errorCode) showErrorToast(errorCode);
   };
 
   const renderPlaceholder = () => {
@@ -50,7 +52,7 @@ const CardList = ({
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -7,11 +7,22 @@ import ActionBar from './ActionBar';
  * The frame of a screen. `header` is a Header or null, `actions` are the buttons pinned at the
  * bottom, and `actionNote` is a sentence above them, such as the reason that one is disabled.
  */
-const Screen = ({ header, actions, actionNote, backgroundColor = colors.page, children }) => (
+const Screen = ({
+  header,
+  actions,
+  actionNote,
+  actionsFollowKeyboard = true,
+  backgroundColor = colors.page,
+  children,
+}) => (
   <View style={[styles.screen, { backgroundColor }]}>
     {header}
     <View style={styles.content}>{children}</View>
-    {actions ? <ActionBar note={actionNote}>{actions}</ActionBar> : null}
+    {actions ? (
+      <ActionBar note={actionNote} followsKeyboard={actionsFollowKeyboard}>
+        {actions}
+      </ActionBar>
+    ) : null}
   </View>
 );
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { shadows, sizes, spacing } from '../theme';
+import { shadows, spacing } from '../theme';
 import Banner from './Banner';
 
 const renderToast = (tone, { text1, isVisible }) =>
@@ -14,15 +14,20 @@ const TOAST_CONFIG = {
   error: (toast) => renderToast('danger', toast),
 };
 
-/** Displays the toasts of utils/toast.js below the header. Mount it once, after the navigator. */
+/** Displays the toasts of utils/toast.js over the header, without blocking its buttons. */
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.mainAction} />;
+  return <Toast config={TOAST_CONFIG} swipeable={false} topOffset={insets.top + spacing.xs} />;
 };
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: spacing.gutter, ...shadows.raised },
+  toast: {
+    alignSelf: 'stretch',
+    pointerEvents: 'none',
+    marginHorizontal: spacing.gutter,
+    ...shadows.raised,
+  },
 });
 
 export default ToastHost;

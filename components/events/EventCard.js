@@ -27,7 +27,7 @@ const EventCard = ({ event, onPress }) => {
             highSeverityCount={event.highSeverityCount}
           />
           {!isSynced && <SyncBadge syncState={event.syncState} hasConflict={event.hasConflict} />}
-          {isSynced && event.isAssigned && (
+          {isSynced && event.isAssigned && event.status === 'open' && (
             <IconLabel variant="metaStrong" color={colors.primary} label={t('assignedToYou')} />
           )}
         </>

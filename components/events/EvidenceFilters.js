@@ -45,7 +45,7 @@ const EvidenceFilters = ({ filters, counts, onChange }) => {
           ))}
         </ChipRow>
         <IconButton
-          icon={isExpanded ? 'close' : 'search-outline'}
+          icon={isExpanded ? 'chevron-up' : 'search-outline'}
           label={t(isExpanded ? 'filters.hide' : 'filters.show')}
           onPress={handleToggle}
           style={styles.toggle}

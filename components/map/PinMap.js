@@ -42,7 +42,7 @@ const PinMap = ({ pins, onShowList, children }) => {
 
   const handleMarkerPress = (markerPins) => {
     if (canSeparatePins(markerPins, regionRef.current)) showPins(markerPins);
-    else selectPins(markerPins);
+    else selectPins(selectedIds.has(markerPins[0].id) ? [] : markerPins);
   };
 
   const handleLocated = (fix) => {
@@ -68,15 +68,14 @@ const PinMap = ({ pins, onShowList, children }) => {
       />
       {children}
       <View aria-live="polite" style={styles.bottomOverlay}>
-        {selectedPins.length <= 1 && (
+        {selectedPins.length > 0 ? (
+          <PinPreview pins={selectedPins} onClose={() => selectPins([])} />
+        ) : (
           <View style={styles.controls}>
             <MapButton icon="list" label={t('showList')} onPress={onShowList} />
             <MapButton icon="scan-outline" label={t('showAll')} onPress={() => showPins(pins)} />
             <LocateButton onLocated={handleLocated} />
           </View>
-        )}
-        {selectedPins.length > 0 && (
-          <PinPreview pins={selectedPins} onClose={() => selectPins([])} />
         )}
       </View>
     </View>

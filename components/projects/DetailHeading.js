@@ -1,23 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../theme';
+import { colors, pressedStyle, spacing } from '../../theme';
 import AppText from '../AppText';
 import TitleRow from './TitleRow';
 
 /** The top of a project or event screen. `children` are its facts: IconLabels and DetailLinks. */
-const DetailHeading = ({ title, status, description, children }) => (
+const DetailHeading = ({ title, status, description, onDescriptionPress, children }) => (
   <View style={styles.heading}>
-    <TitleRow
-      variant="displaySmall"
-      role="heading"
-      numberOfLines={4}
-      title={title}
-      status={status}
-    />
+    <TitleRow variant="displaySmall" role="heading" title={title} status={status} />
     {description ? (
-      <AppText color={colors.textOnTint} numberOfLines={2}>
-        {description}
-      </AppText>
+      <Pressable
+        role="button"
+        hitSlop={spacing.sm}
+        onPress={onDescriptionPress}
+        style={({ pressed }) => pressed && pressedStyle}
+      >
+        <AppText color={colors.textOnTint} numberOfLines={2}>
+          {description}
+        </AppText>
+      </Pressable>
     ) : null}
     <View style={styles.facts}>{children}</View>
   </View>

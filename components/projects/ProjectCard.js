@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import useRelativeTime from '../../hooks/useRelativeTime';
 import { colors } from '../../theme';
-import { formatRelativeTime } from '../../utils/formatDate';
 import AppText from '../AppText';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
@@ -12,6 +12,7 @@ import TitleRow from './TitleRow';
 const ProjectCard = ({ project, onPress }) => {
   const { t } = useTranslation('projects');
   const { syncState, hasConflict, lastSyncedAt } = project;
+  const lastSyncText = useRelativeTime(lastSyncedAt);
   const isSynced = syncState === 'synced' && !hasConflict && lastSyncedAt;
 
   return (
@@ -26,11 +27,7 @@ const ProjectCard = ({ project, onPress }) => {
             highSeverityCount={project.highSeverityCount}
           />
           {isSynced ? (
-            <IconLabel
-              variant="meta"
-              icon="cloud-done-outline"
-              label={formatRelativeTime(lastSyncedAt)}
-            />
+            <IconLabel variant="meta" icon="cloud-done-outline" label={lastSyncText} />
           ) : (
             <SyncBadge syncState={syncState} hasConflict={hasConflict} />
           )}

@@ -18,22 +18,18 @@ const ProjectHeading = ({ project }) => {
   const { name, status, client, description, memberIds } = project;
   const memberCountText = t('detail.memberCount', { count: memberIds.length });
 
+  const showSheet = () => setIsSheetVisible(true);
+
   return (
     <>
-      <DetailHeading title={name} status={status} description={description}>
+      <DetailHeading
+        title={name}
+        status={status}
+        description={description}
+        onDescriptionPress={showSheet}
+      >
         {client ? <IconLabel icon="business-outline" label={client} /> : null}
-        <DetailLink
-          icon="people-outline"
-          label={memberCountText}
-          onPress={() => setIsSheetVisible(true)}
-        />
-        {description ? (
-          <DetailLink
-            icon="information-circle-outline"
-            label={t('detail.about')}
-            onPress={() => setIsSheetVisible(true)}
-          />
-        ) : null}
+        <DetailLink icon="people-outline" label={memberCountText} onPress={showSheet} />
       </DetailHeading>
       <BottomSheet isVisible={isSheetVisible} title={name} onClose={() => setIsSheetVisible(false)}>
         {description ? (

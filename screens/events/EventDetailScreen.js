@@ -9,9 +9,9 @@ import EvidenceList from '../../components/events/EvidenceList';
 import Header from '../../components/Header';
 import EvidenceMap from '../../components/map/EvidenceMap';
 import PendingScreen from '../../components/PendingScreen';
+import DetailTabs from '../../components/projects/DetailTabs';
 import SyncNotice from '../../components/projects/SyncNotice';
 import Screen from '../../components/Screen';
-import SegmentedTabs from '../../components/SegmentedTabs';
 import useEventOverview from '../../hooks/useEventOverview';
 import usePermissions from '../../hooks/usePermissions';
 import { getErrorText } from '../../utils/errorText';
@@ -33,14 +33,12 @@ const EventDetailScreen = ({ navigation, route }) => {
   const hasAddButton = tabName === 'evidence' && denialCode !== 'permission_denied';
 
   const heading = (
-    <>
-      <EventHeading event={event} />
-      <SegmentedTabs
-        tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
-        value={tabName}
-        onChange={setTabName}
-      />
-    </>
+    <DetailTabs
+      heading={<EventHeading event={event} />}
+      tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
+      value={tabName}
+      onChange={setTabName}
+    />
   );
 
   return (
@@ -52,6 +50,7 @@ const EventDetailScreen = ({ navigation, route }) => {
           right={<EventMenu event={event} deletedCount={counts.deleted} />}
         />
       }
+      actionsFollowKeyboard={false}
       actionNote={denialCode && getErrorText(denialCode)}
       actions={
         hasAddButton && (

@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import Header from '../../components/Header';
 import EvidenceMap from '../../components/map/EvidenceMap';
-import ScopeSelector from '../../components/map/ScopeSelector';
+import ScopeCard from '../../components/map/ScopeCard';
+import ScopeSheet from '../../components/map/ScopeSheet';
 import Screen from '../../components/Screen';
 import SkeletonList from '../../components/SkeletonList';
 import useMapScope from '../../hooks/useMapScope';
@@ -12,6 +14,7 @@ import useMapScope from '../../hooks/useMapScope';
 const MapScreen = () => {
   const { t } = useTranslation('map');
   const { query, selectScope } = useMapScope();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const scope = query.data;
 
@@ -32,7 +35,13 @@ const MapScreen = () => {
         key={scope.event?.id ?? scope.project.id}
         projectId={scope.project.id}
         eventId={scope.event?.id}
-        overlay={<ScopeSelector {...scope} onChange={selectScope} />}
+        overlay={<ScopeCard {...scope} onPress={() => setIsSheetVisible(true)} />}
+      />
+      <ScopeSheet
+        {...scope}
+        isVisible={isSheetVisible}
+        onChange={selectScope}
+        onClose={() => setIsSheetVisible(false)}
       />
     </Screen>
   );

@@ -7,11 +7,11 @@ import EventList from '../../components/events/EventList';
 import Header from '../../components/Header';
 import EvidenceMap from '../../components/map/EvidenceMap';
 import PendingScreen from '../../components/PendingScreen';
+import DetailTabs from '../../components/projects/DetailTabs';
 import ProjectHeading from '../../components/projects/ProjectHeading';
 import ProjectMenu from '../../components/projects/ProjectMenu';
 import SyncNotice from '../../components/projects/SyncNotice';
 import Screen from '../../components/Screen';
-import SegmentedTabs from '../../components/SegmentedTabs';
 import usePermissions from '../../hooks/usePermissions';
 import useProject from '../../hooks/useProject';
 
@@ -32,14 +32,12 @@ const ProjectDetailScreen = ({ navigation, route }) => {
   const hasAddButton = tabName === 'events' && denialCode !== 'permission_denied';
 
   const heading = (
-    <>
-      <ProjectHeading project={project} />
-      <SegmentedTabs
-        tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
-        value={tabName}
-        onChange={setTabName}
-      />
-    </>
+    <DetailTabs
+      heading={<ProjectHeading project={project} />}
+      tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
+      value={tabName}
+      onChange={setTabName}
+    />
   );
 
   return (
