@@ -20,4 +20,5 @@ pub mod server;
 pub mod state;
 pub mod storage;
 pub mod sync;
+pub mod templates;
 pub mod terms;

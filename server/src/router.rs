@@ -12,6 +12,7 @@ fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(crate::auth::create_routes())
         .merge(crate::health::create_routes())
+        .merge(crate::templates::create_routes())
         .merge(crate::live_updates::create_routes())
         .merge(crate::mail::create_routes())
         .merge(crate::organizations::create_routes())

@@ -9,3 +9,5 @@ mod photos;
 mod storage;
 mod support;
 mod sync;
+mod template_logos;
+mod templates;
