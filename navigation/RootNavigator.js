@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 
 import useIncomingLinks from '../hooks/useIncomingLinks';
+import useRemovalNotice from '../hooks/useRemovalNotice';
 import useSessionLifecycle from '../hooks/useSessionLifecycle';
 import useSessionStore from '../hooks/useSessionStore';
 import { colors } from '../theme';
@@ -22,6 +23,7 @@ const RootNavigator = () => {
 
   useSessionLifecycle();
   useIncomingLinks();
+  useRemovalNotice();
 
   // The key unmounts every screen at once, so none outlives its workspace or organization.
   return (

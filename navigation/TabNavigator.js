@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,6 +33,14 @@ const TabNavigator = ({ navigation }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const inviteCode = useSessionStore((state) => state.inviteCode);
+  const setIsTermsGateDeferred = useSessionStore((state) => state.setIsTermsGateDeferred);
+  const isFocused = useIsFocused();
+
+  // The launch's terms check can finish late. It must not close a capture or form above the tabs.
+  useEffect(() => {
+    setIsTermsGateDeferred(!isFocused);
+    return () => setIsTermsGateDeferred(false);
+  }, [isFocused, setIsTermsGateDeferred]);
 
   useEffect(() => {
     if (inviteCode) {

@@ -52,11 +52,12 @@ export const ROUTES_BY_STAGE = {
 };
 
 /** Returns the key of ROUTES_BY_STAGE for a state of the session store. */
-export const selectStage = ({ status, user, orgId, unacceptedTerms, isResettingPassword }) => {
+export const selectStage = (state) => {
+  const { status, user, orgId, unacceptedTerms, isTermsGateDeferred, isResettingPassword } = state;
   if (status !== 'signedIn') return status;
   // This comes first because the server allows a reset only shortly after the link is redeemed.
   if (isResettingPassword && user.displayName) return 'passwordReset';
-  if (unacceptedTerms) return 'termsGate';
+  if (unacceptedTerms && !isTermsGateDeferred) return 'termsGate';
   if (!user.displayName) return 'accountSetup';
   return orgId ? 'main' : 'organizationSetup';
 };

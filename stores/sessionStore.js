@@ -5,18 +5,6 @@ import { createErrorReporter } from '../services/errorReporter';
 import { loadCredentials, saveCredentials } from '../services/session/credentials';
 import { openSession } from '../services/session/session';
 
-// A weak signal delays the launch by at most this long. Terms that arrive later gate the next one.
-const SERVER_CHECK_TIMEOUT_MS = 2_000;
-
-const waitWithTimeout = (promise) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, SERVER_CHECK_TIMEOUT_MS);
-    promise.finally(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-
 /**
  * Creates the store of who is signed in. `status` is `starting`, `signedOut`, `signedIn`, `locked`
  * (the session was revoked and its workspace is kept) or `failed` (with `startError`).
@@ -52,6 +40,13 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       return workspaceRelease;
     };
 
+    const publishSession = async (openedSession) => {
+      const unacceptedTerms = await openedSession.terms.getUnacceptedTerms(get().orgId);
+      if (session === openedSession && get().status !== 'locked') {
+        set({ status: 'signedIn', unacceptedTerms });
+      }
+    };
+
     const startSession = async (credentials) => {
       // The previous workspace must be closed before its file can be opened again.
       await closeSession('starting', (previous) =>
@@ -67,18 +62,21 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
         onAccountChange: set,
         onRevoked: () => set({ status: 'locked' }),
       });
-      const { api, workspace, email, account, terms, refreshCache, handleError } = session;
+      const openedSession = session;
+      const { api, workspace, email, account, refreshCache, handleError } = openedSession;
       set({ api, workspace, email });
       if (!credentials.tokens) {
         set({ status: 'locked' });
         return;
       }
 
-      const isCached = await account.restoreAccount();
-      await (isCached ? waitWithTimeout(refreshCache().catch(handleError)) : refreshCache());
-      const unacceptedTerms = await terms.getUnacceptedTerms(get().orgId);
-      if (get().status === 'starting') {
-        set({ status: 'signedIn', unacceptedTerms });
+      const refreshSession = () => refreshCache().then(() => publishSession(openedSession));
+      if (await account.restoreAccount()) {
+        // The launch does not wait for the server, which a weak signal could delay for a long time.
+        await publishSession(openedSession);
+        await refreshSession().catch(handleError);
+      } else {
+        await refreshSession();
       }
     };
 
@@ -100,21 +98,23 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       await startSession(credentials).catch(handleStartError);
     };
 
-    const enterOrganization = async (accountChanges) => {
-      const { account, terms, handleError } = session;
-      await waitWithTimeout(terms.refreshTerms(accountChanges.orgId).catch(handleError));
-      set({ unacceptedTerms: await terms.getUnacceptedTerms(accountChanges.orgId) });
+    const enterOrganization = async ({ account, terms }, accountChanges) => {
+      const unacceptedTerms = await terms.getUnacceptedTerms(accountChanges.orgId);
+      set({ unacceptedTerms, isTermsGateDeferred: false });
       await account.updateAccount(accountChanges);
     };
 
-    const addOrganization = (organization) =>
-      enterOrganization({
-        organizations: [
-          ...get().organizations.filter(({ id }) => id !== organization.id),
-          organization,
-        ],
+    const addOrganization = async (requestOrganization) => {
+      const currentSession = session;
+      const organization = await requestOrganization(currentSession.api.organizations);
+      await currentSession.terms.refreshTerms(organization.id).catch(currentSession.handleError);
+      const otherOrganizations = get().organizations.filter(({ id }) => id !== organization.id);
+      set({ inviteCode: null });
+      await enterOrganization(currentSession, {
+        organizations: [...otherOrganizations, organization],
         orgId: organization.id,
       });
+    };
 
     const endSession = async (release) => {
       await session?.signOut();
@@ -127,15 +127,17 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
       status: 'starting',
       isOnline: true,
       isResettingPassword: false,
+      isTermsGateDeferred: false,
       signInToken: null,
       inviteCode: null,
 
       setIsOnline: (isOnline) => set({ isOnline }),
       setIsResettingPassword: (isResettingPassword) => set({ isResettingPassword }),
+      setIsTermsGateDeferred: (isTermsGateDeferred) => set({ isTermsGateDeferred }),
       setSignInToken: (signInToken) => set({ signInToken }),
       setInviteCode: (inviteCode) => set({ inviteCode }),
 
-      /** Resumes the stored session, from cached data when the server cannot be reached. */
+      /** Resumes the stored session from cached data. Resolves after the server is checked too. */
       restoreSession: () => {
         set({ status: 'starting' });
         return loadCredentials(adapters.secureStorage)
@@ -180,18 +182,14 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
         await account.updateAccount({ user: { ...get().user, hasPassword: true } });
       },
 
-      selectOrganization: (orgId) => enterOrganization({ orgId }),
+      selectOrganization: (orgId) => enterOrganization(session, { orgId }),
 
-      createOrganization: async (name) => {
-        const timeZone = adapters.deviceInfo.getTimeZone();
-        await addOrganization(await get().api.organizations.createOrganization({ name, timeZone }));
-      },
+      createOrganization: (name) =>
+        addOrganization(({ createOrganization }) =>
+          createOrganization({ name, timeZone: adapters.deviceInfo.getTimeZone() }),
+        ),
 
-      joinOrganization: async (code) => {
-        const organization = await get().api.organizations.joinOrganization(code);
-        set({ inviteCode: null });
-        await addOrganization(organization);
-      },
+      joinOrganization: (code) => addOrganization(({ joinOrganization }) => joinOrganization(code)),
 
       /** Unsent work stays on the device and syncs when its owner signs in again. */
       signOut: () => endSession(({ releaseWorkspace }) => releaseWorkspace()),

@@ -20,7 +20,7 @@ const AccountLayout = ({ title, subtitle, onBack, right, footer, children }) => 
 
   return (
     <Screen backgroundColor={colors.card}>
-      <View style={styles.disc} />
+      <View style={[styles.disc, !isTall && styles.raisedDisc]} />
       <FormScrollView
         style={{ marginTop: insets.top }}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryTint,
   },
+  raisedDisc: { top: -220, right: -170 },
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,14 +7,15 @@ import Banner from '../Banner';
 import ConfirmSheet from '../ConfirmSheet';
 
 /** Confirms signing out, and warns about unsent work. Props override those of the ConfirmSheet. */
-const SignOutSheet = ({ onReviewUnsent, ...sheetProps }) => {
+const SignOutSheet = ({ isVisible, onReviewUnsent, ...sheetProps }) => {
   const { t } = useTranslation('account');
-  const { unsentCount } = useSyncStatus();
+  const { unsentCount, isLoading } = useSyncStatus();
   const signOut = useAsyncAction(useSessionStore((state) => state.signOut));
   const hasUnsentWork = unsentCount > 0;
 
   return (
     <ConfirmSheet
+      isVisible={isVisible && !isLoading}
       title={t('signOut.title')}
       message={t(hasUnsentWork ? 'signOut.unsentMessage' : 'signOut.message')}
       confirmLabel={t(hasUnsentWork ? 'signOut.confirmAnyway' : 'signOut.confirm')}

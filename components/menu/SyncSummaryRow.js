@@ -5,7 +5,15 @@ import { formatShortDateTime } from '../../utils/formatDate';
 import IconCircle from '../IconCircle';
 import Row from '../Row';
 
-const summarizeStatus = ({ isOnline, isSyncing, errorCode, errorCount, unsentCount }) => {
+const summarizeStatus = ({
+  isLoading,
+  isOnline,
+  isSyncing,
+  errorCode,
+  errorCount,
+  unsentCount,
+}) => {
+  if (isLoading) return { key: 'checking', tone: 'neutral', icon: 'cloud-outline' };
   if (errorCount > 0) {
     return { key: 'failed', count: errorCount, tone: 'danger', icon: 'alert-circle-outline' };
   }

@@ -28,7 +28,7 @@ const listRemedies = ({ entity, syncState, errorCode, canMove }, isInSelectedOrg
   return [
     entity === 'draft' && isInSelectedOrganization && 'resume',
     isFailed && (isCorrectable ? 'correct' : 'retry'),
-    isFailed && canMove && 'move',
+    isFailed && canMove && errorCode !== 'membership_required' && 'move',
     isFailed && entity === 'evidence' && 'share',
     (isFailed || entity === 'draft') && 'discard',
   ].filter(Boolean);

@@ -18,11 +18,12 @@ import { showErrorToast } from '../../utils/toast';
 const TermsGateScreen = () => {
   const { t } = useTranslation('account');
   const insets = useSafeAreaInsets();
-  const { organization } = useSession();
+  const { organizations } = useSession();
   const terms = useSessionStore((state) => state.unacceptedTerms);
   const acceptTerms = useSessionStore((state) => state.acceptTerms);
   const acceptance = useAsyncAction(acceptTerms, { onError: showErrorToast });
   const [isDeclining, setIsDeclining] = useState(false);
+  const publisher = organizations.find(({ id }) => id === terms.orgId);
 
   const header = (
     <View style={styles.header}>
@@ -31,8 +32,8 @@ const TermsGateScreen = () => {
         {t('terms.title')}
       </AppText>
       <AppText variant="bodyLarge" color={colors.textOnTint}>
-        {terms.orgId
-          ? t('terms.organizationSubtitle', { name: organization.name })
+        {publisher
+          ? t('terms.organizationSubtitle', { name: publisher.name })
           : t('terms.subtitle')}
       </AppText>
     </View>

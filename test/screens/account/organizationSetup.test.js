@@ -64,6 +64,15 @@ it('offers an invite link to a member of another organization', async () => {
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('JOIN-CODE');
 });
 
+it('tells a member that they were removed', async () => {
+  await scenario.renderApp({ user: scenario.agent });
+  scenario.server.removeMember(scenario.orgId, scenario.agent.id);
+
+  await scenario.getState().workspace.sync.requestSync();
+
+  expect(await screen.findByText(/no longer a member of Demo Inspections/)).toBeOnTheScreen();
+});
+
 it('tells a removed member about their unsent work', async () => {
   await scenario.renderApp({ user: scenario.agent });
   scenario.server.removeMember(scenario.orgId, scenario.agent.id);

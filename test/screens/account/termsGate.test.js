@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, setUpAppScenario } from '../../support/renderApp';
+import { navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 
@@ -24,6 +24,28 @@ it('does not interrupt a running app', async () => {
 
   expect(scenario.getState().unacceptedTerms).toBeNull();
   expect(screen.getByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+});
+
+describe('when the check of a launch finishes while a form is open', () => {
+  beforeEach(async () => {
+    await scenario.renderApp({ user: scenario.agent });
+    publishTerms();
+    const hold = scenario.server.holdNextResponse('GET /terms/current');
+    await scenario.renderApp();
+    await navigateTo('DisplayName');
+    hold.release();
+    await waitFor(() => expect(scenario.getState().unacceptedTerms).not.toBeNull());
+  });
+
+  it('leaves the form open', () => {
+    expect(screen.getByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  it('appears once the user leaves the form', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('Version 2')).toBeOnTheScreen();
+  });
 });
 
 it('signs out on decline', async () => {

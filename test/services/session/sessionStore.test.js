@@ -5,6 +5,11 @@ const { getState } = scenario;
 
 const waitUntilSynced = () => getState().workspace.sync.waitUntilIdle();
 
+const waitUntilStarted = () =>
+  new Promise((resolve) => {
+    scenario.sessionStore.subscribe(({ status }) => status !== 'starting' && resolve());
+  });
+
 const launchApp = async () => {
   await scenario.startProcess();
   await getState().restoreSession();
@@ -35,8 +40,10 @@ describe('at launch', () => {
     'starts from cached data when every request ends in %s',
     async (fault) => {
       scenario.server.failAll(fault);
+      await scenario.startProcess();
 
-      await launchApp();
+      getState().restoreSession();
+      await waitUntilStarted();
 
       expect(getState()).toMatchObject({ status: 'signedIn', orgId: scenario.orgId });
       expect(await listLocalProjects()).toHaveLength(1);

@@ -1,0 +1,109 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
+
+const scenario = setUpAppScenario();
+
+const findEmptyState = () => screen.findByRole('heading', { name: 'Everything is sent' });
+
+const listServerEvidence = () => scenario.server.listRows(scenario.orgId, 'evidence');
+
+const waitUntilSynced = () => scenario.getState().workspace.sync.waitUntilIdle();
+
+beforeEach(async () => {
+  await scenario.renderApp({ user: scenario.agent });
+  await navigateTo('SyncStatus');
+});
+
+describe('with a record saved offline', () => {
+  beforeEach(async () => {
+    scenario.disconnect();
+    await scenario.saveEvidence({ hasPhoto: true });
+    await waitUntilSynced();
+  });
+
+  it('lists it with its photo count', async () => {
+    expect(await screen.findByText('Loose handrail')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 1 photo sent')).toBeOnTheScreen();
+  });
+
+  it('sends it on "Sync now" although the device reports no connection', async () => {
+    await screen.findByText('Loose handrail');
+    scenario.server.clearFaults();
+
+    await pressButton('Sync now');
+
+    expect(await findEmptyState()).toBeOnTheScreen();
+  });
+
+  it('says why "Sync now" failed', async () => {
+    await pressButton('Sync now');
+
+    expect(await screen.findByText(/Needs a connection/)).toBeOnTheScreen();
+  });
+});
+
+describe('with a record that a closed event refused', () => {
+  let otherEventId;
+
+  beforeEach(async () => {
+    const { server, orgId, projectId, eventId } = scenario;
+    otherEventId = server.createRow(orgId, 'event', { projectId, title: 'Drainage check' }).id;
+    server.updateRow(orgId, 'event', eventId, { status: 'closed' });
+    await scenario.saveEvidence({ description: 'Two bolts are missing.', hasPhoto: true });
+    await waitUntilSynced();
+  });
+
+  it('gives the reason', async () => {
+    expect(await screen.findByText(/This event is closed/)).toBeOnTheScreen();
+  });
+
+  it('moves it to an open event', async () => {
+    await pressButton('Move');
+    fireEvent.press(await screen.findByRole('radio', { name: /Drainage check/ }));
+
+    await findEmptyState();
+    expect(listServerEvidence()).toMatchObject([{ eventId: otherEventId }]);
+  });
+
+  it('shares its text', async () => {
+    const { sharing, files } = scenario.adapters;
+
+    await pressButton('Share');
+    await pressButton('Text and location');
+
+    await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
+    const bytes = await files.readBytes(sharing.shareFile.mock.lastCall[0]);
+    expect(Buffer.from(bytes).toString()).toMatch(/^Loose handrail\n.*\nTwo bolts are missing\.$/);
+  });
+
+  it('shares its photo', async () => {
+    const { sharing, files } = scenario.adapters;
+
+    await pressButton('Share');
+    await pressButton('Photo 1');
+
+    expect(sharing.shareFile).toHaveBeenCalledWith(files.listPaths()[0], {
+      mimeType: 'image/jpeg',
+      title: 'Loose handrail',
+    });
+  });
+
+  it('discards it after confirmation', async () => {
+    await pressButton('Discard');
+    await pressButton('Discard for good');
+
+    await findEmptyState();
+    expect(scenario.adapters.files.listPaths()).toEqual([]);
+  });
+});
+
+it('sends a refused photo again on "Retry all"', async () => {
+  scenario.server.failNext('permission_denied', { route: 'PUT /photos/{id}' });
+  await scenario.saveEvidence({ hasPhoto: true });
+  await screen.findByText('Not sent');
+
+  await pressButton('Retry all');
+
+  expect(await findEmptyState()).toBeOnTheScreen();
+});
