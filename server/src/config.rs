@@ -49,7 +49,7 @@ pub struct Config {
     pub mail_from: Mailbox,
 
     /// Comma-separated origins from which a browser may call the API.
-    #[arg(long, env, value_delimiter = ',')]
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_origin)]
     pub cors_origins: Vec<HeaderValue>,
 
     /// Header whose last value a trusted proxy sets to the client's address, such as
@@ -72,5 +72,13 @@ fn parse_public_url(value: &str) -> Result<String, String> {
             Ok(url.as_str().trim_end_matches('/').to_owned())
         }
         _ => Err("expected an absolute http or https URL".to_owned()),
+    }
+}
+
+/// Returns the origin as a browser sends it.
+fn parse_origin(value: &str) -> Result<HeaderValue, String> {
+    match value.trim().trim_end_matches('/') {
+        "*" => Err("expected a list of origins; the wildcard is not supported".to_owned()),
+        origin => HeaderValue::from_str(origin).map_err(|error| error.to_string()),
     }
 }

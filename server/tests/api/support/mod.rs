@@ -1,5 +1,6 @@
 //! The test harness: the real router and database, with captured mail.
 
+mod account_requests;
 mod app;
 mod builders;
 mod mailbox;
@@ -8,6 +9,7 @@ mod response;
 mod sync_builders;
 mod wait;
 
+pub use account_requests::{PASSWORD, get_text};
 pub use app::TestApp;
 pub use builders::{ADMINISTRATOR, FIELD_AGENT, MANAGER, TestOrganization, TestUser, VIEWER};
 pub use request::TestRequest;

@@ -1,0 +1,5 @@
+mod account;
+mod magic_links;
+mod passwords;
+mod rate_limits;
+mod sessions;

@@ -1,0 +1,5 @@
+mod invites;
+mod joining;
+mod members;
+mod profiles;
+mod settings;
