@@ -1,6 +1,6 @@
 import { waitUntil } from './processes.mjs';
 
-const EMAILED_CODE_PATTERN = /\b[A-Z0-9]{4}-[A-Z0-9]{4}\b/;
+const EMAILED_CODE_PATTERN = /^[A-Z0-9]{4}-[A-Z0-9]{4}$/m;
 
 /** Returns the messages that the SMTP sink at `inboxUrl` holds for `email`, newest first. */
 export async function listMessages(inboxUrl, email) {

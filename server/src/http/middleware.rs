@@ -66,7 +66,8 @@ fn create_request_span(request: &Request) -> Span {
         .extensions()
         .get::<RequestId>()
         .and_then(|id| id.header_value().to_str().ok());
-    tracing::info_span!(
+    // At the error level, so that errors keep their request id under any RUST_LOG filter.
+    tracing::error_span!(
         "request",
         request_id,
         method = %request.method(),

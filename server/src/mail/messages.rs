@@ -101,6 +101,6 @@ impl Content<'_> {
             .mail_transport
             .send_email(email)
             .await
-            .map_err(ApiError::unavailable)
+            .map_err(|error| ApiError::unavailable(format!("cannot send email: {error}")))
     }
 }

@@ -31,7 +31,7 @@ impl FakeMailbox {
     }
 
     pub fn get_last_code(&self, recipient: &str) -> String {
-        self.find_in_last_email(recipient, r"\b([0-9A-Z]{4}-[0-9A-Z]{4})\b")
+        self.find_in_last_email(recipient, r"(?m)^([0-9A-Z]{4}-[0-9A-Z]{4})$")
     }
 
     pub fn get_last_token(&self, recipient: &str) -> String {
