@@ -38,6 +38,8 @@ const SYSTEM_CLOCK = {
   clearTimeout: (timeoutId) => clearTimeout(timeoutId),
 };
 
+export const getDatabaseName = (userId) => `pinproof-${userId}.db`;
+
 /** Clears the state of an editor or upload that was open when the process ended. */
 const clearInterruptedState = async (connection) => {
   await connection.run('DELETE FROM drafts WHERE NOT has_content');
@@ -55,7 +57,7 @@ const clearInterruptedState = async (connection) => {
  */
 export const openWorkspace = async (options) => {
   const { userId, adapters, api, reportError, clock = SYSTEM_CLOCK } = options;
-  const databaseName = `pinproof-${userId}.db`;
+  const databaseName = getDatabaseName(userId);
   const directoryPath = `users/${userId}`;
   const database = await openDatabase(adapters.sqlite, databaseName);
   // A full disk must not prevent reading and sending the work that is already stored.

@@ -60,9 +60,6 @@ export const writeLocalRow = (connection, entity, row) =>
  * @param {object[]} rows
  */
 export const writeServerRows = async (connection, entity, rows) => {
-  if (rows.length === 0) {
-    return;
-  }
   const isQueued = 'EXISTS (SELECT 1 FROM mutation_queue WHERE row_id = excluded.id)';
   await connection.run(
     `INSERT INTO ${ENTITIES[entity].table} (id, local_row, server_row, search_text)

@@ -160,17 +160,21 @@ export const createEvidence = (context) => {
       database.read(async (connection) => {
         const condition = `${eventId ? 'event_id' : 'project_id'} = $scopeId AND is_deleted = 0`;
         const parameters = { scopeId: eventId ?? projectId };
-        const pins = await connection.getAll(
-          `SELECT id, event_id, lat, local_row ->> 'lng' AS lng, severity,
-             local_row ->> 'title' AS title, local_row ->> 'recordNumber' AS record_number
-           FROM evidence WHERE ${condition} AND lat IS NOT NULL ORDER BY captured_at DESC`,
+        // One JSON value avoids converting thousands of rows column by column.
+        const { pins } = await connection.getFirst(
+          `SELECT json_group_array(json_object(
+             'id', id, 'eventId', event_id, 'severity', severity,
+             'lat', local_row -> 'lat', 'lng', local_row -> 'lng',
+             'title', local_row -> 'title', 'recordNumber', local_row -> 'recordNumber'
+           ) ORDER BY captured_at DESC) AS pins
+           FROM evidence WHERE ${condition} AND lat IS NOT NULL`,
           parameters,
         );
         const unlocatedGroups = await connection.getAll(
           `SELECT row_count FROM evidence_counts WHERE ${condition} AND NOT has_location`,
           parameters,
         );
-        return { pins, unlocatedCount: sumRowCounts(unlocatedGroups) };
+        return { pins: JSON.parse(pins), unlocatedCount: sumRowCounts(unlocatedGroups) };
       }),
 
     /** Edits fields without a draft, for example to set a manual location. */

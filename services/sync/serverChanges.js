@@ -12,12 +12,12 @@ import { beginRestore, finishRestore, reconcileRestoredRows } from './serverRest
 
 export const MEMBERSHIP_REQUIRED = 'membership_required';
 
-const writeChanges = async (connection, changes, isRestoring) => {
+const writeChanges = async (connection, changes) => {
   for (const [entity, { table }] of Object.entries(ENTITIES)) {
-    if (isRestoring) {
+    if (changes[table].length > 0) {
       await reconcileRestoredRows(connection, entity, changes[table]);
+      await writeServerRows(connection, entity, changes[table]);
     }
-    await writeServerRows(connection, entity, changes[table]);
   }
   await connection.run(
     `INSERT OR IGNORE INTO audit_entries (id, entry)
@@ -51,7 +51,7 @@ export const applySyncResponse = async (connection, { orgId, userId, time }, res
     await beginRestore(connection, orgId);
   }
   await applyResults(connection, response.results);
-  await writeChanges(connection, changes, isRestoring);
+  await writeChanges(connection, changes);
   if (isRestoring && !hasMore) {
     await finishRestore(connection, orgId, userId);
   }

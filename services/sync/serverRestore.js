@@ -44,7 +44,10 @@ const recoverOwnEdit = async (connection, entity, stored, restoredRow) => {
   }
 };
 
-/** Compares delivered rows with their unverified copies. Call it before storing the rows. */
+/**
+ * Compares delivered rows with their unverified copies. Call it before storing any page: another
+ * user's lost row arrives only after that user's device has resent it.
+ */
 export const reconcileRestoredRows = async (connection, entity, restoredRows) => {
   const { table } = ENTITIES[entity];
   const rowsById = new Map(restoredRows.map((row) => [row.id, row]));
@@ -63,6 +66,12 @@ export const reconcileRestoredRows = async (connection, entity, restoredRows) =>
       await enqueueUpload(connection, restoredRow);
     }
   }
+  // Work that was refused while its record was missing can succeed now.
+  await connection.run(
+    `UPDATE mutation_queue SET error_code = NULL
+     WHERE record_id IN (SELECT id FROM ${table} WHERE ${condition})`,
+    parameters,
+  );
   // The restored server reuses version numbers.
   await connection.run(
     `UPDATE ${table} SET own_base_version = NULL, own_version = NULL WHERE ${condition}`,

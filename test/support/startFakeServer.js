@@ -44,7 +44,10 @@ const createResponse = (route, result) => {
   if (result.bytes) {
     return { status: 200, ...result };
   }
-  return { status: route === 'POST /sync' ? getSyncStatus(result) : 200, json: result };
+  if (route === 'POST /sync') {
+    return { status: getSyncStatus(result), json: result };
+  }
+  return { status: route === 'POST /reports' ? 201 : 200, json: result };
 };
 
 const writeResponse = (outgoing, { status, json, contentType = JSON_CONTENT_TYPE, bytes }) => {

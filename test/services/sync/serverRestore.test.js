@@ -72,6 +72,26 @@ it("keeps another user's lost record without resending it", async () => {
   expect(scenario.listServerRows('evidence')).toEqual([]);
 });
 
+it("resends a photo on another user's lost record once its author has resent it", async () => {
+  const { device, eventId } = scenario;
+  const reviewerDevice = await scenario.openDevice(scenario.administrator);
+  const restoreBackup = createBackup();
+  const id = await device.captureEvidence(eventId);
+  await device.syncOnce();
+  await reviewerDevice.connect();
+  await reviewerDevice.workspace.drafts.openDraft({ evidenceId: id });
+  await reviewerDevice.addPhoto(id);
+  await reviewerDevice.workspace.drafts.saveDraft(id);
+  await reviewerDevice.waitUntilIdle();
+  restoreBackup();
+  await reviewerDevice.notifyChange();
+  await device.syncOnce();
+
+  await reviewerDevice.notifyChange();
+
+  expect(scenario.listServerRows('photo')).toMatchObject([{ uploadedAt: expect.any(String) }]);
+});
+
 it('keeps a project that the restore made invisible', async () => {
   const { device, agent } = scenario;
   const restoreBackup = createBackup();

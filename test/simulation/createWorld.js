@@ -1,0 +1,106 @@
+import { openTestDevice } from '../support/openTestDevice';
+import { apiUrl, orgId } from './createOffice';
+import { startFaultProxy } from './startFaultProxy';
+
+/** The role of each device's user. One field agent has two devices. */
+export const DEVICE_ROLES = ['lead', 'firstAgent', 'firstAgent', 'secondAgent'];
+
+const openDevice = async ({ userId, tokens }, index) => {
+  const proxy = await startFaultProxy(apiUrl);
+  const device = await openTestDevice({ baseUrl: proxy.url, userId, orgIds: [orgId], tokens });
+  await device.connect();
+  return Object.assign(device, { index, proxy });
+};
+
+/**
+ * Creates one seed's project, events and freshly installed devices. `saves` and `photos` record
+ * what the users have saved.
+ *
+ * @param {Awaited<ReturnType<import('./createOffice').createOffice>>} office
+ * @param {{ userId: string, tokens: object }[]} sessions One per device.
+ */
+export const createWorld = async (office, sessions) => {
+  const memberIds = [...new Set([office.observerId, ...sessions.map(({ userId }) => userId)])];
+  let project = await office.writeRow('project', { name: 'Depot', status: 'active', memberIds });
+  for (const title of ['North wall', 'South wall']) {
+    const fields = { title, startDate: '2026-01-08', status: 'open', assigneeIds: [] };
+    await office.writeRow('event', { ...fields, projectId: project.id });
+  }
+  const devices = await Promise.all(sessions.map(openDevice));
+  const viewerIds = new Set();
+
+  const runOnAllDevices = (task) => Promise.all(devices.map(task));
+
+  const updateProject = async (changes) => {
+    project = await office.writeRow('project', { ...project, ...changes });
+  };
+
+  const toggleViewerProfile = (userId) => {
+    const wasViewer = viewerIds.delete(userId);
+    if (!wasViewer) {
+      viewerIds.add(userId);
+    }
+    return office.setProfile(userId, wasViewer ? 'Field agent' : 'Viewer');
+  };
+
+  const sendQueuedWork = async ({ workspace, waitUntilIdle }) => {
+    await workspace.sync.syncNow();
+    await waitUntilIdle();
+  };
+
+  /** Ends the faults, lets every device send, then lets every device pull. */
+  const synchronizeAll = async () => {
+    await runOnAllDevices((device) => device.waitUntilIdle());
+    await runOnAllDevices((device) => device.proxy.clearFaults());
+    // One device's event change can unblock another's refused work, which the third round pulls.
+    for (let round = 0; round < 3; round += 1) {
+      await runOnAllDevices(sendQueuedWork);
+    }
+  };
+
+  const grantAllAccess = async () => {
+    await updateProject({ status: 'active', memberIds });
+    await Promise.all([...viewerIds].map(toggleViewerProfile));
+  };
+
+  return {
+    office,
+    devices,
+    /** @type {{ deviceIndex: number, evidenceId: string, title?: string }[]} One per mutation. */
+    saves: [],
+    /** @type {{ deviceIndex: number, evidenceId: string, photoId: string, sha256: string }[]} */
+    photos: [],
+    getProject: () => project,
+    updateProject,
+    toggleViewerProfile,
+    runOnAllDevices,
+    synchronizeAll,
+
+    /** Removes every reason for a refusal. Only exhausted uploads are retried by the user. */
+    restoreAccess: async () => {
+      await grantAllAccess();
+      await synchronizeAll();
+      const { events } = await office.readRows();
+      for (const event of events.filter(({ status }) => status === 'closed')) {
+        await office.writeRow('event', { ...event, status: 'open' });
+      }
+      await runOnAllDevices(async ({ workspace: { unsent } }) => {
+        const exhaustedItems = (await unsent.listUnsent()).filter(({ errorCode }) =>
+          ['network_error', 'service_unavailable'].includes(errorCode),
+        );
+        await Promise.all(exhaustedItems.map(({ id }) => unsent.retryItem(id)));
+      });
+    },
+
+    close: async () => {
+      await runOnAllDevices(async (device) => {
+        await device.waitUntilIdle();
+        await device.workspace.destroy();
+        await device.proxy.stop();
+        sessions[device.index].tokens = device.tokens;
+      });
+      await grantAllAccess();
+      await updateProject({ memberIds: [] });
+    },
+  };
+};

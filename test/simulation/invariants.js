@@ -1,0 +1,133 @@
+// The properties that must hold once the faults have ended and the devices are idle.
+
+import { isDeepStrictEqual } from 'node:util';
+
+import { pickFields } from '../../services/database/entities';
+import { computeSha256 } from '../support/createMemoryAdapters';
+import { listRecords } from './steps';
+
+const listSavedUnsentItems = async ({ workspace }) =>
+  (await workspace.unsent.listUnsent()).filter((item) => item.entity !== 'draft');
+
+const listErrorIds = async (device) =>
+  (await listSavedUnsentItems(device))
+    .filter((item) => item.syncState === 'error')
+    .map(({ id }) => id);
+
+const compareRows = (label, localRows, serverRows, excludedIds) => {
+  const ids = new Set([...localRows, ...serverRows].map(({ id }) => id));
+  return [...ids]
+    .filter((id) => !excludedIds.includes(id))
+    .flatMap((id) => {
+      // A background job sets `hasVariants` at any time.
+      const { hasVariants, ...serverRow } = serverRows.find((row) => row.id === id) ?? { id: null };
+      const localRow = pickFields(localRows.find((row) => row.id === id) ?? {}, [
+        'id',
+        ...Object.keys(serverRow),
+      ]);
+      return isDeepStrictEqual(localRow, serverRow) ? [] : [{ label, localRow, serverRow }];
+    });
+};
+
+/** A project member's rows equal the server's, except those that are visibly in error. */
+const listDisagreements = async (world, device, rows) => {
+  const project = world.getProject();
+  if (!project.memberIds.includes(device.userId)) {
+    return [];
+  }
+  const label = `device ${device.index} differs from the server`;
+  const errorIds = await listErrorIds(device);
+  const records = await listRecords(world, device);
+  const details = await Promise.all(records.map(({ id }) => device.getEvidence(id)));
+  const isComparable = (row) => !row.deleted && !errorIds.includes(row.evidenceId);
+  const localPhotos = details.flatMap((detail) => detail.photos).filter(isComparable);
+  const localHistory = details.flatMap((detail) => detail.history);
+  return [
+    ...compareRows(label, [await device.workspace.projects.getProject(project.id)], [project], []),
+    ...compareRows(
+      label,
+      await device.workspace.events.listEvents(project.id),
+      rows.events,
+      errorIds,
+    ),
+    ...compareRows(label, records, rows.evidence, errorIds),
+    ...compareRows(label, localPhotos, rows.photos.filter(isComparable), []),
+    ...compareRows(label, localHistory, rows.auditEntries, []),
+  ];
+};
+
+const listPendingItems = async (device) =>
+  (await listSavedUnsentItems(device))
+    .filter((item) => item.syncState === 'pending')
+    .map((item) => ({ label: `device ${device.index} has not sent`, item }));
+
+/** Every saved title is current, in the history, or on a record that is visibly in error. */
+const listLostEdits = (world, rows, errorIdsByDevice) => {
+  const serverTitles = new Set([
+    ...rows.evidence.map((row) => row.title),
+    ...rows.auditEntries.flatMap(({ diff }) => [diff.title?.before, diff.title?.after]),
+  ]);
+  return world.saves
+    .filter(({ title }) => title && !serverTitles.has(title))
+    .filter(({ deviceIndex, evidenceId }) => !errorIdsByDevice[deviceIndex].includes(evidenceId))
+    .map((save) => ({ label: 'lost edit', save }));
+};
+
+/** Every saved photo is on the server with its hash, or in error with its file on the device. */
+const listLostPhotos = async (world, rows, errorIdsByDevice) => {
+  const violations = [];
+  for (const photo of world.photos) {
+    const { deviceIndex, evidenceId, photoId, sha256 } = photo;
+    const { adapters, getEvidence } = world.devices[deviceIndex];
+    let bytes = '';
+    if (rows.photos.some((row) => row.id === photoId && row.uploadedAt)) {
+      bytes = await world.office.downloadOriginal(photoId);
+    } else if (errorIdsByDevice[deviceIndex].includes(evidenceId)) {
+      const { localPath } = (await getEvidence(evidenceId)).photos.find(({ id }) => id === photoId);
+      bytes = await adapters.files.readBytes(localPath);
+    }
+    if (computeSha256(bytes) !== sha256) {
+      violations.push({ label: 'lost photo', photo });
+    }
+  }
+  return violations;
+};
+
+/** No save is applied twice, and a record that one device alone wrote has no conflict. */
+const listDuplicates = (world, rows) => [
+  ...rows.evidence.flatMap(({ id }) => {
+    const saves = world.saves.filter((save) => save.evidenceId === id);
+    const entries = rows.auditEntries.filter((entry) => entry.evidenceId === id && !entry.photoId);
+    const hasOneWriter = new Set(saves.map((save) => save.deviceIndex)).size === 1;
+    const isValid =
+      entries.length <= saves.length &&
+      !(hasOneWriter && entries.some((entry) => entry.isConflict));
+    return isValid ? [] : [{ label: 'duplicate edit or false conflict', saves, entries }];
+  }),
+  ...rows.photos.flatMap(({ id }) => {
+    const entries = rows.auditEntries.filter((entry) => entry.photoId === id);
+    const isValid = entries.length === 1 && world.photos.some(({ photoId }) => photoId === id);
+    return isValid ? [] : [{ label: 'duplicate photo', entries }];
+  }),
+];
+
+export const listViolations = async (world) => {
+  const rows = await world.office.readRows();
+  const errorIdsByDevice = await world.runOnAllDevices(listErrorIds);
+  const deviceViolations = await world.runOnAllDevices(async (device) => [
+    ...device.adapters.crashReporter.errors,
+    ...device.proxy.serverErrors,
+    ...(await listPendingItems(device)),
+    ...(await listDisagreements(world, device, rows)),
+  ]);
+  return [
+    ...deviceViolations.flat(),
+    ...listLostEdits(world, rows, errorIdsByDevice),
+    ...(await listLostPhotos(world, rows, errorIdsByDevice)),
+    ...listDuplicates(world, rows),
+  ];
+};
+
+/** Lists the queued, refused and failed items of all devices. */
+export const listUnsentItems = async (world) =>
+  (await world.runOnAllDevices(listSavedUnsentItems)).flat();

@@ -1,0 +1,4 @@
+/** Jest's global teardown. */
+export default function stopBackend() {
+  return globalThis.simulationBackend.stop();
+}
