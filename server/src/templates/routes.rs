@@ -31,6 +31,7 @@ pub async fn list_templates(tenant: Tenant) -> ApiResult<Json<Vec<Template>>> {
 /// Creates a template without a logo. Needs `template.manage`.
 #[utoipa::path(
     post, path = "/templates", tag = "templates", params(TenantHeader),
+    request_body = TemplateRequest,
     responses((status = OK, body = Template)),
 )]
 pub async fn create_template(
@@ -56,6 +57,7 @@ pub async fn create_template(
 /// Replaces everything in a template except its logo. Needs `template.manage`.
 #[utoipa::path(
     put, path = "/templates/{id}", tag = "templates", params(TenantHeader),
+    request_body = TemplateRequest,
     responses((status = OK, body = Template)),
 )]
 pub async fn update_template(

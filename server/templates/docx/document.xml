@@ -7,7 +7,7 @@
     {% include "docx/summary.xml" %}
     {% include "docx/register.xml" %}
     <w:p>
-      <w:pPr><w:pStyle w:val="Heading1"/><w:pageBreakBefore/><w:spacing w:before="0" w:after="0"/></w:pPr>
+      <w:pPr><w:pStyle w:val="Heading1"/><w:spacing w:before="480" w:after="0"/></w:pPr>
       <w:r><w:t>{{ report.labels.get_text("records") }}</w:t></w:r>
     </w:p>
     {%- for entry in report.entries %}

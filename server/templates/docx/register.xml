@@ -26,9 +26,10 @@
         {%- endif %}
       {%- when TemplateField::Title %}
         {%- let title = report.format_entry_title(entry) %}
+        {%- let link = self::split_runs(title) %}
         <w:p>
-          <w:pPr><w:pStyle w:val="TableText"/></w:pPr>
-          <w:hyperlink w:anchor="record_{{ entry_index }}">{{ word::write_runs(self::split_runs(title).runs, "Strong") }}</w:hyperlink>
+          <w:pPr><w:pStyle w:val="TableText"/>{% if link.is_right_to_left %}<w:bidi/>{% endif %}</w:pPr>
+          <w:hyperlink w:anchor="record_{{ entry_index }}">{{ word::write_runs(link.runs, "Strong") }}</w:hyperlink>
         </w:p>
       {%- when TemplateField::Severity %}
         <w:p>

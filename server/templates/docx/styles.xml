@@ -95,7 +95,7 @@
     <w:pPr><w:keepNext/><w:spacing w:after="40"/></w:pPr>{{ write_font(16, Color::SECONDARY_TEXT) }}
   {% endcall %}
   {% call define_paragraph_style("Value", "Value") %}
-    <w:pPr><w:keepNext/><w:ind w:right="80"/></w:pPr>
+    <w:pPr><w:keepNext/><w:ind w:right="160"/></w:pPr>
   {% endcall %}
   {% call define_paragraph_style("TableText", "Table Text") %}{{ write_font(19, Color::TEXT) }}{% endcall %}
   {% call define_paragraph_style("Count", "Count") %}{{ write_font(44, Color::TEXT, true) }}{% endcall %}

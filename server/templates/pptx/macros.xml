@@ -6,7 +6,8 @@
 <p:grpSpPr/>
 {%- endmacro %}
 
-{#- Line spacing is exact, so that a substituted font cannot push text out of its box. -#}
+{#- Line spacing is exact, so that a substituted font cannot push text out of its box. Every
+    paragraph states its direction, because LibreOffice otherwise continues the previous one's. -#}
 {% macro write_texts(texts, inherited_size, alignment) -%}
 {% for text in texts.iter() -%}
 {% for paragraph in self::split_paragraphs(text.content) -%}
@@ -14,8 +15,7 @@
   <a:pPr
     {%- if let Some(alignment) = alignment %} algn="{{ alignment }}"
     {%- else if paragraph.is_right_to_left %} algn="r"
-    {%- endif %}
-    {%- if paragraph.is_right_to_left %} rtl="1"{% endif %}>
+    {%- endif %} rtl="{{ paragraph.is_right_to_left as u8 }}">
     <a:lnSpc><a:spcPts val="{{ text.font.get_line_height().to_centipoints() }}"/></a:lnSpc>
     {%- if loop.first %}<a:spcBef><a:spcPts val="{{ text.space_before.to_centipoints() }}"/></a:spcBef>{% endif %}
   </a:pPr>
@@ -85,7 +85,7 @@
 {% macro write_text_style(placeholder) -%}
 <a:lvl1pPr marL="0" indent="0" algn="{{ placeholder.alignment }}">
   <a:buNone/>
-  <a:defRPr sz="{{ placeholder.font.size.to_centipoints() }}" b="{{ placeholder.font.is_bold }}">
+  <a:defRPr sz="{{ placeholder.font.size.to_centipoints() }}" b="{{ placeholder.font.is_bold as u8 }}">
     <a:solidFill><a:schemeClr val="{{ placeholder.theme_color }}"/></a:solidFill>
     <a:latin typeface="+mn-lt"/><a:ea typeface="+mn-ea"/><a:cs typeface="+mn-cs"/>
   </a:defRPr>

@@ -8,11 +8,11 @@
       {%- for (placeholder, texts) in slide.placeholders %}
       {{ deck::fill_placeholder(placeholder, texts) }}
       {%- endfor %}
-      {%- for picture in slide.pictures %}
-      {{ deck::write_picture(picture) }}
-      {%- endfor %}
       {%- for shape in slide.shapes %}
       {{ deck::write_shape(shape) }}
+      {%- endfor %}
+      {%- for picture in slide.pictures %}
+      {{ deck::write_picture(picture) }}
       {%- endfor %}
       {%- if let Some((frame, shapes)) = slide.plot %}
       {%- let name = report.labels.get_text("locations") %}

@@ -2,5 +2,6 @@
 
 mod fixtures;
 mod model;
+mod office;
 mod pdf;
 mod pdf_reader;

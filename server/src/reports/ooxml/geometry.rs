@@ -64,10 +64,9 @@ impl Frame {
         Self::new(self.x, self.y, width * scale, height * scale)
     }
 
-    /// Moves this frame to the right edge of `bounds`, centered vertically.
-    pub fn align_right(self, bounds: Self) -> Self {
+    pub fn center_in(self, bounds: Self) -> Self {
         Self {
-            x: bounds.get_right() - self.width,
+            x: bounds.x + (bounds.width - self.width) / 2.0,
             y: bounds.y + (bounds.height - self.height) / 2.0,
             ..self
         }

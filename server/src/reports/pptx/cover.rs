@@ -16,7 +16,7 @@ pub fn create_cover_slide(report: &Report) -> Slide<'_> {
     let mut slide = Slide::new(Layout::Cover, &report.cover.event_title);
     slide.fill_placeholder(Placeholder::COVER_SUBTITLE, &report.cover.project_name);
     if let Some(mut picture) = Picture::from_cover_photo(report, PHOTO_BOUNDS) {
-        picture.frame = picture.frame.align_right(PHOTO_BOUNDS);
+        picture.frame = picture.frame.center_in(PHOTO_BOUNDS);
         slide.pictures.push(picture);
     }
 
@@ -37,6 +37,7 @@ fn create_fact_shape(fact: Fact, frame: Frame) -> Shape {
     let label = Text::new(fact.label, BODY_FONT).with_color(Color::SECONDARY_TEXT);
     let value_height = frame.height - label.measure_height(frame.width);
     let value = Text::new(fact.value, Font::bold(BODY_FONT.size))
+        .with_color(Color::TEXT)
         .shrink_to_fit(Frame::from_size(frame.width, value_height));
     Shape::from_texts(frame, vec![label, value])
 }

@@ -52,7 +52,7 @@ pub fn create_entry_slides<'a>(report: &Report, entry: &'a Entry) -> Vec<Slide<'
             slide.placeholders.push((body, texts));
         }
         slide.pictures = grid.pictures;
-        slide.shapes = grid.captions;
+        slide.shapes = grid.shapes;
         slides.push(slide);
     }
     slides

@@ -18,7 +18,8 @@ const CAPTION_GAP: f64 = 4.0;
 #[derive(Default)]
 pub struct PhotoGrid<'a> {
     pub pictures: Vec<Picture<'a>>,
-    pub captions: Vec<Shape>,
+    /// Each photo's backdrop and caption.
+    pub shapes: Vec<Shape>,
 }
 
 impl<'a> PhotoGrid<'a> {
@@ -53,39 +54,45 @@ impl<'a> PhotoGrid<'a> {
         let height = (bounds.height + GAP) / row_count as f64 - GAP;
 
         let mut grid = Self::default();
-        let mut row_y = bounds.y;
-        for row in indices.chunks(column_count) {
-            let mut row_bottom = row_y;
-            for (column_index, &photo_index) in row.iter().enumerate() {
-                let x = bounds.x + (width + GAP) * column_index as f64;
-                let cell = Frame::new(x, row_y, width, height);
-                row_bottom = row_bottom.max(grid.add_photo(report, entry, photo_index, cell));
-            }
-            row_y = row_bottom + GAP;
+        for (row_index, row) in indices.chunks(column_count).enumerate() {
+            let y = bounds.y + (height + GAP) * row_index as f64;
+            grid.add_row(report, entry, row, Frame::new(bounds.x, y, width, height));
         }
         grid
     }
 
-    /// Returns the bottom edge of the caption.
-    fn add_photo(
+    /// Backdrops of equal size keep the row regular, whatever the photos' shapes.
+    fn add_row(
         &mut self,
         report: &Report,
         entry: &'a Entry,
-        photo_index: usize,
-        cell: Frame,
-    ) -> f64 {
-        let caption = report.format_photo_caption(entry, photo_index);
-        let caption = caption.replace('\n', " ");
-        let caption = Text::new(caption, BODY_FONT).with_color(Color::SECONDARY_TEXT);
-        let caption_height = caption.measure_height(cell.width);
-        let height = (cell.height - CAPTION_GAP - caption_height).max(0.0);
-        let picture =
-            Picture::from_entry_photo(report, entry, photo_index, Frame { height, ..cell });
-        let caption_y = picture.frame.get_bottom() + CAPTION_GAP;
-        let caption_frame = Frame::new(cell.x, caption_y, cell.width, caption_height);
-        self.pictures.push(picture);
-        (self.captions).push(Shape::from_texts(caption_frame, vec![caption]));
-        caption_frame.get_bottom()
+        photo_indices: &[usize],
+        first_cell: Frame,
+    ) {
+        let captions: Vec<_> = (photo_indices.iter())
+            .map(|&index| report.format_photo_caption(entry, index).replace('\n', " "))
+            .map(|caption| Text::new(caption, BODY_FONT).with_color(Color::SECONDARY_TEXT))
+            .collect();
+        let caption_heights =
+            (captions.iter()).map(|caption| caption.measure_height(first_cell.width));
+        let caption_height = caption_heights.fold(0.0, f64::max);
+        let height = (first_cell.height - CAPTION_GAP - caption_height).max(0.0);
+
+        let mut cell = first_cell;
+        for (&photo_index, caption) in photo_indices.iter().zip(captions) {
+            let backdrop = Frame { height, ..cell };
+            let mut picture = Picture::from_entry_photo(report, entry, photo_index, backdrop);
+            picture.frame = picture.frame.center_in(backdrop);
+            self.pictures.push(picture);
+            self.shapes.push(Shape {
+                frame: backdrop,
+                fill: Some(Color::FILL),
+                ..Shape::default()
+            });
+            let caption_frame = cell.trim_top(height + CAPTION_GAP);
+            (self.shapes).push(Shape::from_texts(caption_frame, vec![caption]));
+            cell.x += cell.width + GAP;
+        }
     }
 
     fn get_min_long_edge(&self) -> f64 {

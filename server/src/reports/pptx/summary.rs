@@ -44,7 +44,10 @@ pub fn create_summary_slides(report: &Report) -> Vec<Slide<'_>> {
 
 fn split_summary(summary: &str, frame: Frame) -> (Text, &str) {
     let (content, overflow) = SUMMARY_FONT.split_overflow(summary, frame.width, frame.height);
-    (Text::new(content, SUMMARY_FONT), overflow)
+    (
+        Text::new(content, SUMMARY_FONT).with_color(Color::TEXT),
+        overflow,
+    )
 }
 
 fn draw_tiles(report: &Report) -> Vec<Shape> {

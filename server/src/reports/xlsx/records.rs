@@ -1,6 +1,6 @@
 //! The first sheet: one header row, one row per record and one column per template field.
 
-use rust_xlsxwriter::{Format, FormatBorder, IgnoreError, Worksheet, XlsxError};
+use rust_xlsxwriter::{Format, FormatBorder, IgnoreError, ObjectMovement, Worksheet, XlsxError};
 
 use crate::reports::model::{
     Color, Entry, PhotoSize, RenderContext, RenderError, Report, Severity, SeverityColors,
@@ -13,7 +13,6 @@ use crate::reports::ooxml::text_metrics::Font;
 
 use super::{
     BODY_FONT, CELL_PADDING, MAX_ROW_HEIGHT, convert_to_pixels, create_format, create_image,
-    create_sheet,
 };
 
 const BOLD_FONT: Font = Font::bold(BODY_FONT.size);
@@ -21,15 +20,17 @@ const HEADER_ROW_HEIGHT: f64 = 28.0;
 const THUMBNAIL_BOUNDS: Frame = Frame::from_size(96.0, 72.0);
 const DESCRIPTION_WIDTHS: [f64; 5] = [260.0, 400.0, 600.0, 900.0, 1300.0];
 
-pub fn create_records_sheet(
+pub fn write_records(
+    sheet: &mut Worksheet,
     report: &Report,
     context: &RenderContext,
-) -> Result<Worksheet, RenderError> {
+) -> Result<(), RenderError> {
     let fields = report.template.fields.iter();
+    let columns: Vec<_> = (fields.map(|&field| (field, get_column_width(report, field)))).collect();
     let mut writer = RecordsWriter {
         report,
-        sheet: create_sheet(report, "records")?,
-        columns: (fields.map(|&field| (field, get_column_width(report, field)))).collect(),
+        sheet,
+        columns: &columns,
         formats: Formats::new(),
     };
     writer.write_header()?;
@@ -38,22 +39,21 @@ pub fn create_records_sheet(
         context.report_progress(index, report.entries.len());
     }
 
-    let mut sheet = writer.sheet;
-    let (last_row, last_column) = (report.entries.len() as u32, writer.columns.len() as u16 - 1);
-    sheet
+    let (last_row, last_column) = (report.entries.len() as u32, columns.len() as u16 - 1);
+    (writer.sheet)
         .set_landscape()
         .set_repeat_rows(0, 0)?
         .set_freeze_panes(1, 0)?
         .autofilter(0, 0, last_row, last_column)?
         .ignore_error_range(0, 0, last_row, last_column, IgnoreError::NumberStoredAsText)?;
-    Ok(sheet)
+    Ok(())
 }
 
 struct RecordsWriter<'a> {
     report: &'a Report,
-    sheet: Worksheet,
+    sheet: &'a mut Worksheet,
     /// Each field with its width.
-    columns: Vec<(TemplateField, f64)>,
+    columns: &'a [(TemplateField, f64)],
     formats: Formats,
 }
 
@@ -63,7 +63,7 @@ impl RecordsWriter<'_> {
         let color = self.report.template.primary_color;
         let format = create_format(BOLD_FONT, color.get_contrasting_text_color())
             .set_background_color(color);
-        for (column, &(field, width)) in (0..).zip(&self.columns) {
+        for (column, &(field, width)) in (0..).zip(self.columns) {
             self.sheet
                 .set_column_width_pixels(column, convert_to_pixels(width))?
                 .write_string_with_format(0, column, labels.get_field_name(field), &format)?;
@@ -79,42 +79,53 @@ impl RecordsWriter<'_> {
         context: &RenderContext,
     ) -> Result<(), RenderError> {
         let mut content_height = BODY_FONT.get_line_height();
-        for (column, &(field, width)) in (0..).zip(&self.columns) {
+        for (column, &(field, width)) in (0..).zip(self.columns) {
             let format = self.formats.select_format(entry, field);
+            let sheet = &mut *self.sheet;
             match field {
                 TemplateField::RecordNumber => {
-                    let number = entry.record_number as f64;
-                    (self.sheet).write_number_with_format(row, column, number, format)?;
+                    sheet.write_with_format(row, column, entry.record_number as f64, format)?;
                 }
                 TemplateField::CapturedAt => {
                     let time = self.report.labels.convert_to_local_time(entry.captured_at);
-                    (self.sheet).write_datetime_with_format(row, column, time, format)?;
+                    sheet.write_datetime_with_format(row, column, time, format)?;
                 }
                 TemplateField::Photos => {
-                    self.sheet.write_blank(row, column, format)?;
-                    if let Some(picture) =
-                        Picture::from_thumbnail(self.report, entry, THUMBNAIL_BOUNDS)
-                    {
-                        let jpeg =
-                            (context.photos).read_jpeg(&entry.photos[0], PhotoSize::Thumbnail)?;
-                        let image = create_image(&jpeg, &picture)?;
-                        let offset = convert_to_pixels(CELL_PADDING / 2.0);
-                        (self.sheet)
-                            .insert_image_with_offset(row, column, &image, offset, offset)?;
-                        content_height = content_height.max(picture.frame.height);
-                    }
+                    sheet.write_blank(row, column, format)?;
+                    let height = self.insert_thumbnail(row, column, entry, context)?;
+                    content_height = content_height.max(height);
                 }
                 _ => {
                     let text = self.report.format_field(entry, field).unwrap_or_default();
                     let text = replace_unprintable(&text);
                     content_height = content_height.max(measure_cell_text(field, &text, width));
-                    (self.sheet).write_string_with_format(row, column, text, format)?;
+                    sheet.write_string_with_format(row, column, text, format)?;
                 }
             }
         }
         let height = (content_height + CELL_PADDING).min(MAX_ROW_HEIGHT);
         self.sheet.set_row_height(row, height)?;
         Ok(())
+    }
+
+    /// Inserts the entry's first photo, if it has one, and returns the height that it takes.
+    fn insert_thumbnail(
+        &mut self,
+        row: u32,
+        column: u16,
+        entry: &Entry,
+        context: &RenderContext,
+    ) -> Result<f64, RenderError> {
+        let Some(picture) = Picture::from_thumbnail(self.report, entry, THUMBNAIL_BOUNDS) else {
+            return Ok(0.0);
+        };
+        let jpeg = (context.photos).read_jpeg(&entry.photos[0], PhotoSize::Thumbnail)?;
+        // Sizing with its cell makes the image hide with its row in a filter.
+        let image = create_image(&jpeg, &picture)?
+            .set_object_movement(ObjectMovement::MoveAndSizeWithCells);
+        let offset = convert_to_pixels(CELL_PADDING / 2.0);
+        (self.sheet).insert_image_with_offset(row, column, &image, offset, offset)?;
+        Ok(picture.frame.height)
     }
 }
 
@@ -164,7 +175,7 @@ impl Formats {
 
 fn get_column_width(report: &Report, field: TemplateField) -> f64 {
     match field {
-        TemplateField::RecordNumber => 46.0,
+        TemplateField::RecordNumber => 54.0,
         TemplateField::Title => 170.0,
         TemplateField::Category | TemplateField::Author | TemplateField::CapturedAt => 104.0,
         TemplateField::Severity => 80.0,

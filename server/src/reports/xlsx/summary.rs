@@ -11,7 +11,6 @@ use crate::reports::ooxml::text_metrics::Font;
 
 use super::{
     BODY_FONT, CELL_PADDING, MAX_ROW_HEIGHT, convert_to_pixels, create_format, create_image,
-    create_sheet,
 };
 
 const LABEL_WIDTH: f64 = 110.0;
@@ -20,12 +19,9 @@ const MERGED_TEXT_WIDTH: f64 = LABEL_WIDTH + VALUE_WIDTH - CELL_PADDING;
 const LOGO_BOUNDS: Frame = Frame::from_size(220.0, 52.0);
 const VALUE_FONT: Font = Font::bold(BODY_FONT.size);
 
-pub fn create_summary_sheet(report: &Report) -> Result<Worksheet, XlsxError> {
+pub fn write_summary(sheet: &mut Worksheet, report: &Report) -> Result<(), XlsxError> {
     let heading_color = report.template.primary_color.darken_for_text();
-    let mut writer = SummaryWriter {
-        sheet: create_sheet(report, "summary")?,
-        row: 0,
-    };
+    let mut writer = SummaryWriter { sheet, row: 0 };
     (writer.sheet)
         .set_column_width_pixels(0, convert_to_pixels(LABEL_WIDTH))?
         .set_column_width_pixels(1, convert_to_pixels(VALUE_WIDTH))?;
@@ -45,17 +41,16 @@ pub fn create_summary_sheet(report: &Report) -> Result<Worksheet, XlsxError> {
     }
     writer.finish_row(0.0)?;
     let summary = report.summary.as_deref().unwrap_or_default();
-    writer.write_text(summary, BODY_FONT, Color::TEXT)?;
-    Ok(writer.sheet)
+    writer.write_text(summary, BODY_FONT, Color::TEXT)
 }
 
 /// Appends rows to the sheet.
-struct SummaryWriter {
-    sheet: Worksheet,
+struct SummaryWriter<'a> {
+    sheet: &'a mut Worksheet,
     row: u32,
 }
 
-impl SummaryWriter {
+impl SummaryWriter<'_> {
     /// Without a logo, writes the organization's name.
     fn write_logo(&mut self, report: &Report, name_color: Color) -> Result<(), XlsxError> {
         let picture = Picture::from_logo(report, LOGO_BOUNDS);

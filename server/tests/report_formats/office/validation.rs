@@ -1,0 +1,58 @@
+//! Validates with Microsoft's Open XML SDK, which `npm ci` installs. LibreOffice opens files that
+//! Office refuses, so it proves nothing.
+
+use std::process::Command;
+
+use pinproof_server::reports::model::Report;
+
+use super::reader::Format;
+use super::{create_oversized_report, set_user_text};
+use crate::fixtures::{create_logo, create_report};
+
+const VALIDATOR_PATH: &str = concat!(
+    env!("CARGO_MANIFEST_DIR"),
+    "/../node_modules/.bin/ooxml-validator"
+);
+
+#[track_caller]
+fn assert_valid(report: &Report) {
+    for format in Format::ALL {
+        let file = format.render(report);
+        let directory = tempfile::tempdir().unwrap();
+        let path = directory.path().join(format!("report.{}", file.extension));
+        std::fs::write(&path, &file.bytes).unwrap();
+
+        let output = Command::new(VALIDATOR_PATH).arg(path).output();
+
+        let output = output.expect("ooxml-validator is installed: run npm ci");
+        let message = [output.stdout, output.stderr].concat();
+        assert!(
+            output.status.success(),
+            "{}",
+            String::from_utf8_lossy(&message)
+        );
+    }
+}
+
+#[test]
+fn validates_one_entry_without_optional_content() {
+    let mut report = create_report(1, 0);
+    (report.template.header_text, report.template.footer_text) = (None, None);
+    let entry = &mut report.entries[0];
+    (entry.category, entry.severity, entry.location) = (None, None, None);
+    entry.description.clear();
+
+    assert_valid(&report);
+}
+
+#[test]
+fn validates_200_entries_with_photos_a_logo_and_unusual_text() {
+    let mut report = create_report(200, 1);
+    report.template.logo = Some(create_logo());
+    set_user_text(&mut report, "R&D <b> \"x\" \0\u{1B}\r\nتشقق 4 😀");
+    report.entries[1] = create_oversized_report().entries.remove(0);
+    report.entries[2].photos.clear();
+    report.entries[3].location = None;
+
+    assert_valid(&report);
+}
