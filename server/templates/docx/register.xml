@@ -33,6 +33,7 @@
         </w:p>
       {%- when TemplateField::Severity %}
         <w:p>
+          <w:pPr><w:pStyle w:val="TableText"/></w:pPr>
           {%- if let Some(tag) = self.create_severity_tag(entry) %}{{ word::write_runs(self::split_runs(tag.text).runs, tag.style_id) }}{% endif -%}
         </w:p>
       {%- else %}

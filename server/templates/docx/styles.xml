@@ -89,7 +89,7 @@
   {% endcall %}
   {% call define_paragraph_style("Picture", "Picture") %}{% endcall %}
   {% call define_paragraph_style("Caption", "caption") %}
-    <w:pPr><w:spacing w:before="80"/><w:ind w:right="160"/></w:pPr>{{ write_font(16, Color::SECONDARY_TEXT) }}
+    <w:pPr><w:spacing w:before="80" w:after="60"/><w:ind w:right="160"/></w:pPr>{{ write_font(16, Color::SECONDARY_TEXT) }}
   {% endcall %}
   {% call define_paragraph_style("Label", "Label") %}
     <w:pPr><w:keepNext/><w:spacing w:after="40"/></w:pPr>{{ write_font(16, Color::SECONDARY_TEXT) }}
