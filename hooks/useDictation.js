@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { startDictation } from '../services/capture/dictation';
 import useAdapters from './useAdapters';
@@ -30,6 +31,7 @@ const useDictation = ({ languageTag, onUtterance }) => {
 
   const startAction = useAsyncAction(
     async () => {
+      Keyboard.dismiss();
       if (!(await permission.requestPermission())) return;
       sessionRef.current = startDictation(speech, {
         languageTag,

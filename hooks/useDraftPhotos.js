@@ -2,6 +2,7 @@ import { searchBestFix } from '../services/capture/locationFix';
 import { createGallerySource, importPhoto } from '../services/capture/photoImport';
 import {
   enqueuePhotoImport,
+  listPhotoImports,
   removePhotoImport,
   usePhotoImportStore,
 } from '../stores/photoImportStore';
@@ -19,18 +20,22 @@ const useDraftPhotos = (draftId) => {
   const { drafts } = useWorkspace();
   const reportError = useReportError();
   const galleryPermission = useDevicePermission(adapters.gallery);
-  const { data: draft } = useLocalQuery(
-    (workspace) => workspace.drafts.getDraft(draftId),
-    [draftId],
-  );
-  const imports = usePhotoImportStore((state) => state.imports).filter(
-    (entry) => entry.draftId === draftId,
+  const allImports = usePhotoImportStore((state) => state.imports);
+  // Read with the draft, so that a photo is never counted as both or neither stored and pending.
+  const { data } = useLocalQuery(
+    async (workspace) => ({
+      draft: await workspace.drafts.getDraft(draftId),
+      pendingCount: listPhotoImports(draftId).filter(({ error }) => !error).length,
+    }),
+    [draftId, allImports],
   );
 
+  const { draft, pendingCount = 0 } = data ?? {};
   const photos = draft?.photos ?? [];
+  const imports = allImports.filter((entry) => entry.draftId === draftId);
   const failedImports = imports.filter(({ error }) => error);
-  const pendingCount = imports.length - failedImports.length;
-  const remainingCount = MAX_PHOTOS_PER_RECORD - photos.length - imports.length;
+  const remainingCount =
+    MAX_PHOTOS_PER_RECORD - photos.length - pendingCount - failedImports.length;
 
   /** With `refinesFix`, the photo receives each better fix of a search that starts now. */
   const addPhoto = (source, { refinesFix = false } = {}) => {
@@ -53,7 +58,12 @@ const useDraftPhotos = (draftId) => {
     }
 
     enqueuePhotoImport({ draftId, source }, async () => {
-      photoId = await importPhoto({ adapters, drafts, reportError }, draftId, source);
+      try {
+        photoId = await importPhoto({ adapters, drafts, reportError }, draftId, source);
+      } catch (error) {
+        reportError(error);
+        throw error;
+      }
       storeBestFix();
     });
   };
@@ -84,7 +94,7 @@ const useDraftPhotos = (draftId) => {
     pendingCount,
     failedImports,
     isFull: remainingCount <= 0,
-    hasDraftContent: Boolean(draft?.hasContent) || imports.length > 0,
+    hasDraftContent: Boolean(draft?.hasContent) || pendingCount > 0 || imports.length > 0,
     galleryPermission,
     addPhoto,
     importFromGallery,

@@ -34,9 +34,12 @@ const useSaveDraft = ({ draftId, getFields }) => {
       return;
     }
 
-    const { photos } = await drafts.getDraft(draftId);
+    const draft = await drafts.getDraft(draftId);
+    // A second tap can arrive while the screen of a saved draft is closing.
+    if (!draft) return;
+
     const fields = getFields();
-    if (photos.length === 0 && !fields.title.trim() && !fields.description.trim()) {
+    if (draft.photos.length === 0 && !fields.title.trim() && !fields.description.trim()) {
       setRefusalText(t('editor.emptyRecord'));
       return;
     }

@@ -12,6 +12,9 @@ let queueTail = Promise.resolve();
 const updateImports = (update) =>
   usePhotoImportStore.setState(({ imports }) => ({ imports: update(imports) }));
 
+export const listPhotoImports = (draftId) =>
+  usePhotoImportStore.getState().imports.filter((entry) => entry.draftId === draftId);
+
 export const removePhotoImport = (importId) =>
   updateImports((imports) => imports.filter(({ id }) => id !== importId));
 
@@ -32,5 +35,5 @@ export const enqueuePhotoImport = ({ draftId, source }, runImport) => {
 /** Waits for every queued import, and resolves to whether all of the draft's were stored. */
 export const waitForPhotoImports = async (draftId) => {
   await queueTail;
-  return usePhotoImportStore.getState().imports.every((entry) => entry.draftId !== draftId);
+  return listPhotoImports(draftId).length === 0;
 };

@@ -1,5 +1,4 @@
-import { t } from 'i18next';
-
+import i18n from '../locales';
 import { formatCoordinates } from './formatLocation';
 
 const LOCATION_FIELD_NAMES = ['lat', 'lng', 'accuracyM', 'locationSource'];
@@ -11,14 +10,15 @@ const DISPLAYED_FIELD_NAMES = [
   'caption',
   'deleted',
 ];
+const PHOTO_BATCH_INTERVAL_MS = 60_000;
 const SEVERITIES = ['low', 'medium', 'high'];
 
-const translate = (key, values) => t(`evidence:${key}`, values);
+const translate = (key, values) => i18n.t(`evidence:${key}`, values);
 
 const formatFieldValue = (fieldName, record) => {
   const value = record[fieldName];
   if (fieldName === 'location') return formatCoordinates(record);
-  if (fieldName === 'severity') return t(`common:severity.${value ?? 'none'}`);
+  if (fieldName === 'severity') return i18n.t(`common:severity.${value ?? 'none'}`);
   if (fieldName === 'deleted') return translate(value ? 'values.deleted' : 'values.notDeleted');
   return value ?? '';
 };
@@ -59,7 +59,10 @@ const describeFieldChange = (change, diff) => {
   const { fieldName, before, after } = change;
   const values = { before, after };
   if (fieldName === 'severity') return { key: selectSeverityKey(diff.severity), values };
-  if (fieldName === 'location') return { key: 'locationSet' };
+  if (fieldName === 'location') {
+    // A diff omits a coordinate that did not change.
+    return diff.lat && diff.lng ? { key: 'locationSet', values } : { key: 'locationMoved' };
+  }
   if (fieldName === 'description') return { key: 'descriptionChanged', changes: [change] };
   if (!before) return { key: `${fieldName}Set`, values };
   return { key: after ? `${fieldName}Changed` : `${fieldName}Cleared`, values };
@@ -80,7 +83,7 @@ const describeEntry = ({ action, photoId, isConflict, diff, photoCount }) => {
 
 const isPhotoAddition = ({ action, photoId }) => action === 'create' && Boolean(photoId);
 
-/** Merges adjacent photo additions by one user within a minute into an entry with `photoCount`. */
+/** Merges adjacent photo additions by one user into an entry with `photoCount`. */
 const mergePhotoAdditions = (entries) => {
   const mergedEntries = [];
   entries.forEach((entry) => {
@@ -88,7 +91,7 @@ const mergePhotoAdditions = (entries) => {
     const isSameBatch =
       previous?.userId === entry.userId &&
       [previous, entry].every(isPhotoAddition) &&
-      Math.abs(Date.parse(previous.at) - Date.parse(entry.at)) < 60_000;
+      Math.abs(Date.parse(previous.at) - Date.parse(entry.at)) < PHOTO_BATCH_INTERVAL_MS;
     if (isSameBatch) previous.photoCount += 1;
     else mergedEntries.push({ ...entry, photoCount: 1 });
   });

@@ -24,6 +24,7 @@ const ConflictPanel = ({ evidence, onKeepCurrent, onUseLocal }) => {
       />
       <View style={styles.body}>
         <FieldChanges
+          isConflict
           changes={listFieldChanges(changedFields, evidence, localData)}
           beforeLabel={t('conflict.current')}
           afterLabel={t('conflict.mine')}

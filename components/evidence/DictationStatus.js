@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import useAdapters from '../../hooks/useAdapters';
 import useAsyncAction from '../../hooks/useAsyncAction';
-import { getLanguageName } from '../../services/capture/dictation';
+import { extractTranscriptTail, getLanguageName } from '../../services/capture/dictation';
 import { showToast } from '../../utils/toast';
 import AppText from '../AppText';
 import PickerSheet from '../PickerSheet';
@@ -43,6 +43,13 @@ const DictationStatus = ({ dictation, language }) => {
       onPress: () => download.run(),
     };
 
+  const stopAction = {
+    icon: 'stop',
+    label: t('dictation.stopShort'),
+    onPress: dictation.toggleListening,
+  };
+  const closeAction = { label: t('dictation.dismiss'), onPress: dictation.dismissProblem };
+
   const handleLanguageChange = (languageTag) => {
     dictation.dismissProblem();
     language.setLanguageTag(languageTag);
@@ -55,9 +62,11 @@ const DictationStatus = ({ dictation, language }) => {
           tone="primary"
           icon="mic"
           title={t('dictation.listening')}
-          actions={[languageAction]}
+          actions={[languageAction, stopAction]}
         >
-          {partialTranscript ? <AppText variant="bodyLarge">{partialTranscript}</AppText> : null}
+          {partialTranscript ? (
+            <AppText variant="bodyLarge">{extractTranscriptTail(partialTranscript)}</AppText>
+          ) : null}
         </Notice>
       )}
       {problem && (
@@ -68,7 +77,7 @@ const DictationStatus = ({ dictation, language }) => {
             language: languageName,
             context: speech.canDownloadModel() ? undefined : 'manual',
           })}
-          actions={[downloadAction, languageAction]}
+          actions={[languageAction, downloadAction, closeAction]}
         />
       )}
       <PickerSheet

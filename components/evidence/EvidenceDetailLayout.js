@@ -8,15 +8,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../theme';
 import Header from '../Header';
 import IconButton from '../IconButton';
+import MoreButton from '../MoreButton';
 import PhotoPager from './PhotoPager';
+import StatusBarScrim from './StatusBarScrim';
 
 const PAGER_HEIGHT_RATIO = 0.4;
 
 /**
  * Photos above a scrolling card. The buttons that float on the photos give way to a standard header
- * once the card reaches them. `onOpenMenu` is null when there is no menu.
+ * once the card reaches them. `menuActions` are those of an ActionSheet.
  */
-const EvidenceDetailLayout = ({ title, photos, onBack, onOpenMenu, onOpenPhoto, children }) => {
+const EvidenceDetailLayout = ({ title, photos, onBack, menuActions, onOpenPhoto, children }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -29,23 +31,19 @@ const EvidenceDetailLayout = ({ title, photos, onBack, onOpenMenu, onOpenPhoto, 
     setIsPagerCovered(visiblePagerHeight < insets.top + sizes.mainAction);
   };
 
-  const renderMenuButton = (variant) =>
-    onOpenMenu && (
-      <IconButton
-        variant={variant}
-        icon="ellipsis-horizontal"
-        label={t('actions.more')}
-        onPress={onOpenMenu}
-      />
-    );
+  const renderMenuButton = (variant) => (
+    <MoreButton variant={variant} title={title} actions={menuActions} />
+  );
 
-  const header = <Header title={title} onBack={onBack} right={renderMenuButton('plain')} />;
+  const header = (
+    <Header title={t('evidence:detail.title')} onBack={onBack} right={renderMenuButton('plain')} />
+  );
 
   const floatingHeader = (
     <>
       {isFocused && <StatusBar style="light" />}
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <View style={styles.floatingButtons}>
+      <StatusBarScrim height={insets.top + sizes.touchTarget} />
+      <View style={[styles.floatingButtons, { paddingTop: insets.top + spacing.sm }]}>
         <IconButton
           variant="floating"
           icon="arrow-back"
@@ -79,11 +77,9 @@ const styles = StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'box-none',
   },
-  statusBarScrim: { backgroundColor: colors.scrim },
   floatingButtons: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },

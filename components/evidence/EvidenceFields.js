@@ -8,7 +8,6 @@ import Button from '../Button';
 import TextField from '../TextField';
 import CategoryField from './CategoryField';
 import DictationButton from './DictationButton';
-import DictationStatus from './DictationStatus';
 import SeverityField from './SeverityField';
 import SuggestionSheet from './SuggestionSheet';
 
@@ -20,7 +19,7 @@ const EvidenceFields = ({
   getFields,
   categories,
   dictation,
-  language,
+  languageTag,
   dictationFieldName,
   onDictationFieldChange,
   onChange,
@@ -30,7 +29,7 @@ const EvidenceFields = ({
   const [textToImprove, setTextToImprove] = useState(null);
   const [tooShortText, setTooShortText] = useState(null);
 
-  // A permission prompt also hides the keyboard, so the microphone stays while it is in use.
+  // Starting dictation hides the keyboard, so the microphone stays in its field while in use.
   useEffect(() => {
     if (dictation.isActive) return undefined;
     const subscription = Keyboard.addListener('keyboardDidHide', () =>
@@ -76,7 +75,6 @@ const EvidenceFields = ({
   };
 
   const isDictatingTitle = dictationFieldName === 'title';
-  const dictationStatus = <DictationStatus dictation={dictation} language={language} />;
 
   return (
     <>
@@ -87,7 +85,6 @@ const EvidenceFields = ({
         onSubmitEditing={() => descriptionRef.current.focus()}
         right={isDictatingTitle && <DictationButton isCompact dictation={dictation} />}
       />
-      {isDictatingTitle && dictationStatus}
       <CategoryField
         categories={categories}
         value={fields.category}
@@ -106,7 +103,6 @@ const EvidenceFields = ({
         inputStyle={styles.description}
         accessory={
           <>
-            {!isDictatingTitle && dictationStatus}
             <Button
               isCompact
               variant="tonal"
@@ -121,7 +117,7 @@ const EvidenceFields = ({
       {textToImprove !== null && (
         <SuggestionSheet
           text={textToImprove}
-          languageTag={language.languageTag}
+          languageTag={languageTag}
           onAccept={handleAccept}
           onClose={() => setTextToImprove(null)}
         />

@@ -17,6 +17,7 @@ import Banner from '../Banner';
 import Button from '../Button';
 import FormScrollView from '../FormScrollView';
 import Screen from '../Screen';
+import DictationStatus from './DictationStatus';
 import EvidenceFields from './EvidenceFields';
 import FailedImportsNotice from './FailedImportsNotice';
 import LeaveDraftSheet from './LeaveDraftSheet';
@@ -38,6 +39,7 @@ const EvidenceForm = ({
 }) => {
   const { t } = useTranslation('evidence');
   const navigation = useNavigation();
+  const [isEdited, setIsEdited] = useState(false);
   const [dictationFieldName, setDictationFieldName] = useState('description');
   const { fields, getFields, updateFields, hasWriteFailed } = useDraftFields(draft);
   const draftPhotos = useDraftPhotos(draft.id);
@@ -48,6 +50,7 @@ const EvidenceForm = ({
 
   const handleChange = (changes) => {
     saving.clearError();
+    setIsEdited(true);
     updateFields(changes);
   };
 
@@ -60,7 +63,7 @@ const EvidenceForm = ({
   });
 
   const guard = useDiscardGuard(
-    draftPhotos.hasDraftContent || hasWriteFailed || Boolean(dictation.partialTranscript),
+    isEdited || draftPhotos.hasDraftContent || Boolean(dictation.partialTranscript),
   );
 
   const handleOpenCamera = () => {
@@ -101,10 +104,21 @@ const EvidenceForm = ({
 
   const actions = (
     <>
+      <DictationStatus dictation={dictation} language={language} />
       {draft.isNew && !denialCode && (
-        <Button variant="secondary" label={t('editor.saveAndNext')} onPress={handleSaveAndNext} />
+        <Button
+          variant="secondary"
+          label={t('editor.saveAndNext')}
+          onPress={handleSaveAndNext}
+          style={styles.action}
+        />
       )}
-      <Button label={t('common:actions.save')} isLoading={saving.isSaving} onPress={handleSave} />
+      <Button
+        label={t('common:actions.save')}
+        isLoading={saving.isSaving}
+        onPress={handleSave}
+        style={styles.action}
+      />
     </>
   );
 
@@ -138,7 +152,7 @@ const EvidenceForm = ({
           getFields={getFields}
           categories={categories}
           dictation={dictation}
-          language={language}
+          languageTag={language.languageTag}
           dictationFieldName={dictationFieldName}
           onDictationFieldChange={setDictationFieldName}
           onChange={handleChange}
@@ -146,13 +160,19 @@ const EvidenceForm = ({
       </FormScrollView>
       <PermissionSheet name="gallery" permission={draftPhotos.galleryPermission} />
       <PermissionSheet name="speech" permission={dictation.permission} />
-      <LeaveDraftSheet draftId={draft.id} guard={guard} onBeforeLeave={dictation.finishListening} />
+      <LeaveDraftSheet
+        draftId={draft.id}
+        getFields={getFields}
+        guard={guard}
+        onBeforeLeave={dictation.finishListening}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.xs },
+  action: { minWidth: '47%' },
 });
 
 export default EvidenceForm;

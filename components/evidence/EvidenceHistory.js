@@ -29,7 +29,7 @@ const EvidenceHistory = ({ auditEntries }) => {
           </View>
           <FieldChanges
             changes={changes}
-            hasFieldLabels={isConflict}
+            isConflict={isConflict}
             beforeLabel={t(isConflict ? 'history.kept' : 'history.before')}
             afterLabel={t(isConflict ? 'history.notApplied' : 'history.after')}
           />

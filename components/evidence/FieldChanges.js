@@ -1,16 +1,11 @@
 import Field from '../Field';
 import TextComparison from './TextComparison';
 
-/** One labelled comparison per entry of `changes` (see listFieldChanges). */
-const FieldChanges = ({ changes, hasFieldLabels = true, beforeLabel, afterLabel }) =>
+/** One comparison per entry of `changes` (see listFieldChanges). A conflict names each field. */
+const FieldChanges = ({ changes, ...comparisonProps }) =>
   changes.map(({ fieldName, label, before, after }) => (
-    <Field key={fieldName} label={hasFieldLabels ? label : null}>
-      <TextComparison
-        before={before}
-        after={after}
-        beforeLabel={beforeLabel}
-        afterLabel={afterLabel}
-      />
+    <Field key={fieldName} label={comparisonProps.isConflict ? label : null}>
+      <TextComparison before={before} after={after} {...comparisonProps} />
     </Field>
   ));
 

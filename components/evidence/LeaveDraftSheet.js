@@ -10,7 +10,7 @@ import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 
 /** Asks whether to keep or discard the draft when `guard` (see useDiscardGuard) blocks leaving. */
-const LeaveDraftSheet = ({ draftId, guard, onBeforeLeave }) => {
+const LeaveDraftSheet = ({ draftId, getFields, guard, onBeforeLeave }) => {
   const { t } = useTranslation('evidence');
   const { drafts } = useWorkspace();
   const { isVisible, onClose, onConfirm } = guard.sheetProps;
@@ -20,6 +20,9 @@ const LeaveDraftSheet = ({ draftId, guard, onBeforeLeave }) => {
     if (discardsDraft) {
       await waitForPhotoImports(draftId);
       await drafts.discardDraft(draftId);
+    } else {
+      // An earlier write may have failed; the sheet stays open unless the draft is stored.
+      await drafts.updateDraft(draftId, getFields());
     }
     onConfirm();
   });
@@ -47,7 +50,7 @@ const LeaveDraftSheet = ({ draftId, guard, onBeforeLeave }) => {
       <AppText variant="bodyLarge" color={colors.textOnTint}>
         {t('editor.leaveMessage')}
       </AppText>
-      {leave.error ? <Banner tone="danger" message={leave.errorText} /> : null}
+      {leave.error ? <Banner tone="danger" message={t('editor.draftWriteFailed')} /> : null}
     </BottomSheet>
   );
 };

@@ -8,15 +8,23 @@ import AppText from '../AppText';
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
-/** Two versions of a text side by side, or stacked at large font sizes, with changes marked. */
-const TextComparison = ({ before, after, beforeLabel, afterLabel }) => {
+/**
+ * Two versions of a text side by side, or stacked at large font sizes. Differences are marked as
+ * removed and added, or alike on both sides if `isConflict`, where neither replaces the other.
+ */
+const TextComparison = ({ before, after, beforeLabel, afterLabel, isConflict = false }) => {
   const { t } = useTranslation('evidence');
   const { fontScale } = useWindowDimensions();
   const segments = useMemo(() => diffText(before, after), [before, after]);
   const isSideBySide = fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
 
-  const renderSide = ({ side, label, labelColor }) => (
-    <View accessible style={[styles.side, styles[side], isSideBySide && styles.column]}>
+  const renderSide = ({ side, text: sideText, label, labelColor }) => (
+    <View
+      accessible
+      role="group"
+      aria-label={t('common:field.labelWithValue', { label, value: sideText || t('values.empty') })}
+      style={[styles.side, styles[side], isSideBySide && styles.column]}
+    >
       <AppText variant="metaStrong" color={labelColor}>
         {label}
       </AppText>
@@ -25,7 +33,10 @@ const TextComparison = ({ before, after, beforeLabel, afterLabel }) => {
       ) : (
         <AppText>
           {segments[side].map(({ text, isChanged }, index) => (
-            <Text key={index} style={isChanged && styles[`${side}Change`]}>
+            <Text
+              key={index}
+              style={isChanged && styles[isConflict ? 'conflict' : `${side}Change`]}
+            >
               {text}
             </Text>
           ))}
@@ -36,8 +47,18 @@ const TextComparison = ({ before, after, beforeLabel, afterLabel }) => {
 
   return (
     <View style={[styles.comparison, isSideBySide && styles.row]}>
-      {renderSide({ side: 'before', label: beforeLabel, labelColor: colors.textOnTint })}
-      {renderSide({ side: 'after', label: afterLabel, labelColor: colors.onPrimaryTint })}
+      {renderSide({
+        side: 'before',
+        text: before,
+        label: beforeLabel,
+        labelColor: colors.textOnTint,
+      })}
+      {renderSide({
+        side: 'after',
+        text: after,
+        label: afterLabel,
+        labelColor: colors.onPrimaryTint,
+      })}
     </View>
   );
 };
@@ -50,6 +71,11 @@ const styles = StyleSheet.create({
   before: { borderColor: colors.fill, backgroundColor: colors.fill },
   after: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   beforeChange: { color: colors.danger, textDecorationLine: 'line-through' },
+  conflict: {
+    fontFamily: fonts.semibold,
+    color: colors.warning,
+    backgroundColor: colors.warningTint,
+  },
   afterChange: {
     fontFamily: fonts.semibold,
     color: colors.success,

@@ -1,5 +1,7 @@
 import { location as nativeLocation } from '../../services/device/location';
 
+const FIX_INTERVAL_MS = 1000;
+
 /**
  * The location adapter with a watch on the Geolocation API. The browser build of expo-location
  * confuses its own watch ids with the browser's and then drops every fix.
@@ -8,15 +10,30 @@ export const location = {
   ...nativeLocation,
 
   watchPosition: async (listener) => {
-    const watchId = navigator.geolocation.watchPosition(({ coords }) =>
+    let position = null;
+    const emitFix = () =>
+      position &&
       listener({
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracyM: coords.accuracy,
+        lat: position.coords.latitude,
+        lng: position.coords.longitude,
+        accuracyM: position.coords.accuracy,
         // An emulated position keeps the time at which it was set, and would count as stale.
         timestamp: Date.now(),
-      }),
+      });
+    const watchId = navigator.geolocation.watchPosition(
+      (newPosition) => {
+        position = newPosition;
+        emitFix();
+      },
+      null,
+      { maximumAge: Infinity },
     );
-    return () => navigator.geolocation.clearWatch(watchId);
+    // A phone reports a fix every second; a browser reports only changes.
+    const intervalId = setInterval(emitFix, FIX_INTERVAL_MS);
+
+    return () => {
+      clearInterval(intervalId);
+      navigator.geolocation.clearWatch(watchId);
+    };
   },
 };

@@ -1,9 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ActionSheet from '../../components/ActionSheet';
-import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
 import ConflictPanel from '../../components/evidence/ConflictPanel';
 import EvidenceDetailActions from '../../components/evidence/EvidenceDetailActions';
 import EvidenceDetailLayout from '../../components/evidence/EvidenceDetailLayout';
@@ -11,9 +7,8 @@ import EvidenceFacts from '../../components/evidence/EvidenceFacts';
 import EvidenceHistory from '../../components/evidence/EvidenceHistory';
 import EvidenceNotices from '../../components/evidence/EvidenceNotices';
 import EvidenceSummary from '../../components/evidence/EvidenceSummary';
-import Header from '../../components/Header';
+import PendingScreen from '../../components/PendingScreen';
 import Screen from '../../components/Screen';
-import SkeletonList from '../../components/SkeletonList';
 import useEvidenceActions from '../../hooks/useEvidenceActions';
 import useLocalQuery from '../../hooks/useLocalQuery';
 import usePermissions from '../../hooks/usePermissions';
@@ -24,7 +19,6 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
   const { evidenceId } = route.params;
   const { t } = useTranslation('evidence');
   const { getDenialCode } = usePermissions();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const query = useLocalQuery(
     (workspace) => workspace.evidence.getEvidence(evidenceId),
     [evidenceId],
@@ -32,25 +26,17 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
   const evidence = query.data;
   const actions = useEvidenceActions(evidence?.id);
 
-  const handleBack = () => navigation.goBack();
-
   if (!evidence) {
     return (
-      <Screen header={<Header title={t('detail.title')} onBack={handleBack} />}>
-        {evidence === null && (
-          <EmptyState
-            icon="document-outline"
-            title={t('detail.missingTitle')}
-            message={t('detail.missingMessage')}
-          />
-        )}
-        {evidence === undefined &&
-          (query.error ? <ErrorState onRetry={query.reload} /> : <SkeletonList />)}
-      </Screen>
+      <PendingScreen
+        query={query}
+        title={t('detail.title')}
+        missingTitle={t('detail.missingTitle')}
+      />
     );
   }
 
-  const subject = { evidence, event: evidence.event, project: evidence.project };
+  const subject = { evidence, event: evidence.event };
   const editDenialCode = getDenialCode('evidence.edit', subject);
   const canEdit = editDenialCode === null;
   const canDelete = getDenialCode('evidence.delete', subject) === null;
@@ -87,10 +73,10 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
     >
       <EvidenceDetailLayout
         key={evidence.id}
-        title={evidence.event?.title}
+        title={evidence.title}
         photos={evidence.photos}
-        onBack={handleBack}
-        onOpenMenu={canDelete && !evidence.deleted ? () => setIsMenuVisible(true) : null}
+        onBack={() => navigation.goBack()}
+        menuActions={[canDelete && !evidence.deleted && deleteAction]}
         onOpenPhoto={(initialIndex) =>
           navigation.navigate('PhotoViewer', { evidenceId: evidence.id, initialIndex })
         }
@@ -111,12 +97,6 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
         <EvidenceFacts evidence={evidence} />
         <EvidenceHistory auditEntries={evidence.history} />
       </EvidenceDetailLayout>
-      <ActionSheet
-        isVisible={isMenuVisible}
-        title={evidence.title}
-        actions={[deleteAction]}
-        onClose={() => setIsMenuVisible(false)}
-      />
     </Screen>
   );
 };

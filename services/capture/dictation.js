@@ -14,6 +14,8 @@ const LANGUAGE_NAMES = {
   'pl-PL': 'Polski',
 };
 
+const MAX_TAIL_CHARACTER_COUNT = 100;
+
 const MISSING_MODEL_ERRORS = ['language-not-supported', 'service-not-allowed', 'network'];
 
 const PROBLEMS_BY_ERROR = {
@@ -45,6 +47,14 @@ export const selectDefaultLanguageTag = (deviceLanguageTag) => {
 export const appendTranscript = (text, transcript) => {
   const separator = /\S$/.test(text) ? ' ' : '';
   return text + separator + transcript.trim();
+};
+
+/** Returns the last words of a live transcript, which can grow to thousands of characters. */
+export const extractTranscriptTail = (transcript) => {
+  const characters = [...transcript.trim()];
+  return characters.length > MAX_TAIL_CHARACTER_COUNT
+    ? `…${characters.slice(-MAX_TAIL_CHARACTER_COUNT).join('')}`
+    : characters.join('');
 };
 
 const classifyError = (errorCode, requiresOnDevice) =>

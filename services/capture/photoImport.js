@@ -40,6 +40,6 @@ export const importPhoto = async ({ adapters, drafts, reportError }, draftId, so
     captureSource: source.captureSource,
     ...(source.fix ?? NO_FIX),
   });
-  await adapters.files.deleteCachedFile(source.uri).catch(reportError);
+  adapters.files.deleteCachedFile(source.uri).catch(reportError);
   return photoId;
 };

@@ -1,0 +1,9 @@
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Navigates from the projects list to the event of a test organization. */
+export async function openEvent(page, { project, event }) {
+  await page.getByRole('button', { name: new RegExp(`^${project.name}`) }).click();
+  await page.getByRole('button', { name: event.title }).click();
+}
+
+export const openRecord = (page, title) => page.getByRole('button', { name: title }).click();

@@ -1,0 +1,205 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../support/fakeCaptureAdapters';
+import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+
+const FIX = { lat: 51.38742, lng: 0.54318, accuracyM: 4 };
+
+const scenario = setUpCaptureScenario();
+
+const renderCamera = (params) => scenario.renderEditor({ startsWithCamera: true, ...params });
+
+const renderDraftWithPhoto = async () => {
+  const { workspace, addPhoto } = scenario.device;
+  const { id: draftId } = await workspace.drafts.openDraft({ eventId: scenario.eventId });
+  await addPhoto(draftId);
+  scenario.renderEditor({ draftId });
+};
+
+describe('camera', () => {
+  it('saves a record with shutter, Done and Save, without a location or typing', async () => {
+    renderCamera({ category: 'Drainage' });
+
+    await pressButton('Take photo');
+    await pressButton('Done');
+
+    expect(await scenario.saveRecord()).toMatchObject({
+      title: expect.stringMatching(/^Drainage at \d\d:\d\d$/),
+      photos: [{ captureSource: 'camera', lat: null, lng: null }],
+    });
+  });
+
+  it('limits the long edge of a shot to 2560 px', async () => {
+    renderCamera();
+
+    await pressButton('Take photo');
+
+    expect(scenario.adapters.images.convertToJpeg).toHaveBeenCalledWith(expect.any(String), 2560);
+  });
+
+  it('includes a shot that is still being converted when Save is pressed', async () => {
+    let finishConversion;
+    const { images, createImageFile } = scenario.adapters;
+    images.convertToJpeg.mockReturnValue(new Promise((resolve) => (finishConversion = resolve)));
+    renderCamera();
+    await pressButton('Take photo');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    await act(async () => finishConversion({ uri: createImageFile(), width: 40, height: 30 }));
+
+    await screen.findByText('Origin screen');
+    expect(await scenario.listRecords()).toMatchObject([{ photoCount: 1 }]);
+  });
+
+  it('tags a shot with a fix that arrives after the shutter', async () => {
+    renderCamera();
+    await pressButton('Take photo');
+
+    await scenario.emitFix(FIX, { watchCount: 3 });
+    await pressButton('Done');
+
+    expect((await scenario.saveRecord()).photos).toMatchObject([FIX]);
+  });
+
+  it('passes flash, torch and zoom to the preview', async () => {
+    renderCamera();
+
+    await pressButton('Flash: auto');
+    fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+    await pressButton('Zoom');
+
+    expect(screen.getByText('Camera preview').props).toMatchObject({
+      flash: 'on',
+      enableTorch: true,
+      zoom: 0.15,
+    });
+  });
+
+  it('explains a denied permission, and starts once it is granted in the settings', async () => {
+    const { camera } = scenario.adapters;
+    camera.getPermission.mockResolvedValue(DENIED_PERMISSION);
+    renderCamera();
+    await screen.findByText('Allow the camera');
+    camera.getPermission.mockResolvedValue(GRANTED_PERMISSION);
+
+    await scenario.returnToForeground();
+
+    expect(await screen.findByText('Camera preview')).toBeVisible();
+  });
+});
+
+describe('durability', () => {
+  it('restores text and two photos after the process is killed in the camera', async () => {
+    scenario.renderEditor();
+    await typeText('Title', 'Blocked gully');
+    await pressButton('Add photo');
+    await pressButton('Take photo');
+    await pressButton('Take photo');
+    await screen.findByLabelText('2 photos');
+
+    screen.unmount();
+    await scenario.device.restart();
+    const [{ id: draftId }] = await scenario.listDrafts();
+    scenario.renderEditor({ draftId });
+
+    expect(await screen.findByRole('button', { name: 'Photo 2 of 2' })).toBeVisible();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blocked gully');
+  });
+
+  it('uploads a shot after the cache is purged and the documents directory moves', async () => {
+    renderCamera();
+    await pressButton('Take photo');
+    await pressButton('Done');
+    const { id } = await scenario.saveRecord();
+
+    scenario.adapters.files.purgeCache();
+    scenario.adapters.files.moveDocumentsDirectory('file:///moved');
+    await scenario.device.syncOnce();
+
+    expect((await scenario.device.getEvidence(id)).photos).toMatchObject([{ uploadState: 'done' }]);
+  });
+
+  const captureOnFullDisk = async () => {
+    scenario.adapters.files.setDiskFull(true);
+    scenario.renderEditor();
+    await typeText('Title', 'Blocked gully');
+    await pressButton('Add photo');
+    await pressButton('Take photo');
+    await screen.findByText('1 photo couldn’t be stored');
+    await pressButton('Done');
+    scenario.takeReportedErrors();
+  };
+
+  it('does not save a record whose photo could not be written', async () => {
+    await captureOnFullDisk();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Not saved')).toBeVisible();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blocked gully');
+    expect(await scenario.listRecords()).toEqual([]);
+  });
+
+  it('stores that photo on retry once there is space', async () => {
+    await captureOnFullDisk();
+    scenario.adapters.files.setDiskFull(false);
+
+    await pressButton('Try again');
+
+    expect((await scenario.saveRecord()).photoCount).toBe(1);
+  });
+});
+
+describe('gallery', () => {
+  it('keeps the time and position of the photo, not those of the device', async () => {
+    const { gallery, createImageFile } = scenario.adapters;
+    const exif = {
+      DateTimeOriginal: '2026:03:04 09:15:00',
+      OffsetTimeOriginal: '+00:00',
+      GPSLatitude: 10,
+      GPSLongitude: 20,
+    };
+    gallery.selectImages.mockResolvedValue([{ uri: createImageFile(), exif }]);
+    scenario.renderEditor();
+    await scenario.emitFix(FIX);
+
+    await pressButton('Gallery');
+
+    expect((await scenario.saveRecord()).photos).toMatchObject([
+      { captureSource: 'gallery', takenAt: '2026-03-04T09:15:00.000Z', lat: 10, lng: 20 },
+    ]);
+  });
+
+  it('explains a denied permission', async () => {
+    scenario.adapters.gallery.getPermission.mockResolvedValue(DENIED_PERMISSION);
+    scenario.renderEditor();
+
+    await pressButton('Gallery');
+
+    expect(await screen.findByText('Allow your photos')).toBeVisible();
+  });
+});
+
+describe('photo strip', () => {
+  it('saves a caption', async () => {
+    await renderDraftWithPhoto();
+
+    await pressButton('Photo 1 of 1');
+    await typeText('Caption', 'From the north');
+    await pressButton('Done');
+
+    expect((await scenario.saveRecord()).photos).toMatchObject([{ caption: 'From the north' }]);
+  });
+
+  it('removes a photo after confirmation', async () => {
+    await renderDraftWithPhoto();
+    await typeText('Title', 'Blocked gully');
+
+    await pressButton('Photo 1 of 1');
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+
+    expect((await scenario.saveRecord()).photos).toEqual([]);
+  });
+});
