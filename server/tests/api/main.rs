@@ -11,6 +11,7 @@ mod orphaned_files;
 mod permissions;
 mod photos;
 mod process;
+mod reports;
 mod route_access;
 mod row_security;
 mod storage;

@@ -280,6 +280,13 @@ fn warns_of_a_script_that_no_font_covers() {
 }
 
 #[test]
+fn refuses_a_font_directory_that_does_not_exist() {
+    let parent = tempfile::tempdir().unwrap();
+
+    assert!(FontLibrary::load(Some(&parent.path().join("absent"))).is_err());
+}
+
+#[test]
 fn wraps_the_longest_title_without_losing_a_character() {
     let lines = render_largest_entry().list_lines(FIRST_ENTRY_PAGE);
 
@@ -295,6 +302,20 @@ fn continues_the_longest_description_and_fifty_photos_on_further_pages() {
 
     assert_eq!(lines.concat().matches("spalling").count(), 555);
     assert_contains_sequence(&lines, &["1.49 · 10:31", "1.50 · 10:31", "Coordinates"]);
+}
+
+#[test]
+fn prints_two_long_descriptions_that_share_a_page() {
+    let mut report = create_report(2, 0);
+    report.entries[0].description = "rust ".repeat(250);
+    report.entries[1].description = "leak ".repeat(300);
+
+    let text = render_and_parse(&report)
+        .list_lines(FIRST_ENTRY_PAGE)
+        .concat();
+
+    assert_eq!(text.matches("rust").count(), 250);
+    assert_eq!(text.matches("leak").count(), 300);
 }
 
 #[test]

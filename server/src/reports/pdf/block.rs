@@ -48,6 +48,8 @@ pub struct PagePosition {
 pub enum Content<'a> {
     /// The bounds' origin is the start of the baseline.
     Text(Rc<TextLine>, Color),
+    /// A description and the index of one of its lines, at the bounds' width. See `description`.
+    DeferredLine(&'a str, usize),
     /// A filled rectangle and its corner radius.
     Fill(Color, f32),
     /// A hairline around a rectangle, and its corner radius.

@@ -51,6 +51,7 @@ impl<'a> PdfCanvas<'a> {
                         surface.draw_glyphs(start, &run.glyphs, font, text, line.font_size, false);
                     }
                 }
+                Content::DeferredLine(..) => unreachable!("shape_deferred_lines runs first"),
                 Content::Fill(color, radius) => {
                     set_fill_color(&mut surface, color);
                     surface.draw_path(&build_rounded_rect(bounds, radius));

@@ -2,6 +2,7 @@
 
 use super::block::{Block, Content, PagePosition, Rect};
 use super::components::ReportLayout;
+use super::description::create_description_lines;
 use super::pagination::Paginator;
 use super::styles::TextStyle;
 use crate::reports::model::{Color, Entry, Fact, PhotoSize, TemplateField};
@@ -108,9 +109,8 @@ impl<'a> ReportLayout<'a> {
         rows
     }
 
-    fn create_description_rows(&mut self, entry: &Entry, width: f32) -> Vec<Block<'a>> {
-        let text = self.shaper.shape_body(&entry.description, width);
-        let mut rows = Block::split_lines(&text, Color::TEXT);
+    fn create_description_rows(&mut self, entry: &'a Entry, width: f32) -> Vec<Block<'a>> {
+        let mut rows = create_description_lines(&mut self.shaper, &entry.description, width);
         if let Some(last_row) = rows.last_mut() {
             last_row.height += GAP;
         }

@@ -5,6 +5,7 @@
 mod block;
 mod components;
 mod cover;
+mod description;
 mod drawing;
 mod entry;
 mod fonts;

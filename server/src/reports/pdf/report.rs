@@ -8,6 +8,7 @@ use krilla::outline::{Outline, OutlineNode};
 
 use super::block::{Block, PagePosition};
 use super::components::ReportLayout;
+use super::description::shape_deferred_lines;
 use super::drawing::{PdfCanvas, create_destination};
 use super::fonts::FontLibrary;
 use super::page_frame::{PageFrame, PageSize};
@@ -40,8 +41,8 @@ pub fn render_pdf(
     let (pages, outline) = layout.create_pages(page_size, |fraction| {
         report_progress(0.0, LAYOUT_END, fraction);
     });
-    let has_missing_glyphs = layout.shaper.has_missing_glyphs;
-    drop(layout);
+    let mut shaper = layout.shaper;
+    shaper.clear_cache();
 
     let logo = (report.template.logo.as_ref())
         .map(|logo| Image::from_png(logo.png.clone().into(), true))
@@ -49,7 +50,8 @@ pub fn render_pdf(
         .map_err(RenderError::from_encoder)?;
     let mut canvas = PdfCanvas::new(page_size, logo);
     let page_count = pages.len() as f32;
-    for (page_index, page) in pages.into_iter().enumerate() {
+    for (page_index, mut page) in pages.into_iter().enumerate() {
+        shape_deferred_lines(&mut shaper, &mut page);
         canvas.draw_page(page);
         report_progress(LAYOUT_END, DRAWING_END, page_index as f32 / page_count);
     }
@@ -66,7 +68,9 @@ pub fn render_pdf(
     };
     (canvas.placeholders).write_with_photos(pdf, &embedding_context, file)?;
     Ok(Vec::from_iter(
-        has_missing_glyphs.then_some(ReportWarning::MissingGlyphs),
+        shaper
+            .has_missing_glyphs
+            .then_some(ReportWarning::MissingGlyphs),
     ))
 }
 

@@ -45,7 +45,7 @@ pub struct GlyphRun {
     pub glyphs: Box<[Glyph]>,
 }
 
-/// Half the size of krilla's own type; a report's glyphs all stay in memory until it is drawn.
+/// Half the size of krilla's own type, since glyphs stay in memory until their page is drawn.
 /// Lengths are fractions of the font size.
 pub struct Glyph {
     id: u32,
@@ -105,6 +105,11 @@ impl TextShaper {
             width,
             style,
         }
+    }
+
+    /// Lets each line be freed as soon as its last page has been drawn.
+    pub fn clear_cache(&mut self) {
+        self.cache = HashMap::new();
     }
 
     fn shape_paragraph(
