@@ -11,6 +11,7 @@ use tokio::sync::watch;
 use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
+use super::docx::render_docx;
 use super::job_state::{
     JobParameters, StoredReport, mark_done, mark_failed, mark_running, save_progress,
 };
@@ -18,7 +19,9 @@ use super::loader::{LoadError, LoadedReport, load_report};
 use super::model::{RenderContext, RenderError, Report, ReportWarning};
 use super::pdf::{FontLibrary, render_pdf};
 use super::photo_source::{StoredPhotoSource, derive_variants};
+use super::pptx::render_pptx;
 use super::types::{ReportErrorCode, ReportFormat};
+use super::xlsx::render_xlsx;
 use crate::auth::Tenant;
 use crate::jobs::{Job, JobError};
 use crate::state::AppState;
@@ -138,6 +141,9 @@ fn render_format(
 ) -> Result<Vec<ReportWarning>, RenderError> {
     match format {
         ReportFormat::Pdf => render_pdf(fonts, report, context, file),
+        ReportFormat::Pptx => render_pptx(report, context, file),
+        ReportFormat::Docx => render_docx(report, context, file),
+        ReportFormat::Xlsx => render_xlsx(report, context, file),
     }
 }
 

@@ -45,7 +45,7 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
 
 /// Queues a report of an event. Poll it until its status is `done` or `failed`.
 #[utoipa::path(post, path = "/reports", tag = "reports", params(TenantHeader),
-    responses((status = CREATED, body = ReportRow)))]
+    request_body = ReportRequest, responses((status = CREATED, body = ReportRow)))]
 async fn create_report(
     tenant: Tenant,
     ValidatedJson(request): ValidatedJson<ReportRequest>,
@@ -92,7 +92,7 @@ async fn create_report(
 
 /// Counts what a report with these filters would hold, and what the server may still lack.
 #[utoipa::path(post, path = "/reports/preview", tag = "reports", params(TenantHeader),
-    responses((status = OK, body = ReportPreview)))]
+    request_body = ReportPreviewRequest, responses((status = OK, body = ReportPreview)))]
 async fn preview_report(
     tenant: Tenant,
     ValidatedJson(request): ValidatedJson<ReportPreviewRequest>,

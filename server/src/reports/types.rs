@@ -15,18 +15,29 @@ use crate::http::text::deserialize_optional_trimmed;
 #[sqlx(type_name = "report_format", rename_all = "lowercase")]
 pub enum ReportFormat {
     Pdf,
+    Pptx,
+    Docx,
+    Xlsx,
 }
 
 impl ReportFormat {
     pub fn get_extension(self) -> &'static str {
         match self {
             Self::Pdf => "pdf",
+            Self::Pptx => "pptx",
+            Self::Docx => "docx",
+            Self::Xlsx => "xlsx",
         }
     }
 
     pub fn get_media_type(self) -> &'static str {
         match self {
             Self::Pdf => "application/pdf",
+            Self::Pptx => {
+                "application/vnd.openxmlformats-officedocument.presentationml.presentation"
+            }
+            Self::Docx => "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
+            Self::Xlsx => "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
         }
     }
 }

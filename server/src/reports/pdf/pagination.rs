@@ -3,7 +3,7 @@
 use super::block::{Block, PagePosition, Rect};
 
 /// Content that could fit on one page is split anyway, rather than leave this much of a page empty.
-const MAX_EMPTY_PAGE_FRACTION: f32 = 0.65;
+const MAX_EMPTY_PAGE_FRACTION: f32 = 0.55;
 
 pub struct Paginator<'a> {
     /// The part of each page between its header, footer and margins.
