@@ -5,6 +5,8 @@ import { createResponseError, hasContentType, readJsonBody } from './responses';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const TRANSFER_TIMEOUT_MS = 180_000;
+// The server answers `unauthenticated` to an access token signed with its previous TOKEN_SECRET.
+const REFRESHABLE_ERROR_CODES = ['token_expired', 'unauthenticated'];
 
 /**
  * @typedef {{ accessToken: string, refreshToken: string }} Tokens
@@ -79,14 +81,14 @@ export const createClient = ({ baseUrl, tokenStore, onSessionRevoked }) => {
   };
 
   /**
-   * Resolves with the response of any status, after one refresh if the access token has expired.
+   * Resolves with the response of any status, after one refresh if the access token is refused.
    *
    * @param {RequestConfig} config
    */
   const sendRequest = async (config) => {
     const sentAccessToken = getAccessToken();
     const response = await sendOnce(config);
-    if (config.isPublic || readErrorCode(response) !== 'token_expired') {
+    if (config.isPublic || !REFRESHABLE_ERROR_CODES.includes(readErrorCode(response))) {
       return response;
     }
     // A slow response can arrive after another request has already replaced the token.

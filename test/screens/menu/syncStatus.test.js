@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeLocation, createFakeSpeech } from '../../support/fakeCaptureAdapters';
 import { navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
@@ -11,7 +12,10 @@ const listServerEvidence = () => scenario.server.listRows(scenario.orgId, 'evide
 const waitUntilSynced = () => scenario.getState().workspace.sync.waitUntilIdle();
 
 beforeEach(async () => {
-  await scenario.renderApp({ user: scenario.agent });
+  await scenario.renderApp({
+    user: scenario.agent,
+    adapters: { location: createFakeLocation(), speech: createFakeSpeech() },
+  });
   await navigateTo('SyncStatus');
 });
 
@@ -96,6 +100,34 @@ describe('with a record that a closed event refused', () => {
     await findEmptyState();
     expect(scenario.adapters.files.listPaths()).toEqual([]);
   });
+});
+
+it('resumes a draft in the editor', async () => {
+  const { drafts } = scenario.getState().workspace;
+  const { id } = await drafts.openDraft({ eventId: scenario.eventId });
+  await drafts.updateDraft(id, { title: 'Cracked kerb' });
+
+  await pressButton('Continue');
+
+  expect(await screen.findByDisplayValue('Cracked kerb')).toBeOnTheScreen();
+});
+
+it('opens a record that the server found invalid for correction', async () => {
+  const sendSync = scenario.server.routes['POST /sync'];
+  scenario.server.routes['POST /sync'] = (request) => ({
+    ...sendSync({ ...request, body: { ...request.body, mutations: [] } }),
+    results: request.body.mutations.map(({ mutationId }) => ({
+      mutationId,
+      status: 422,
+      code: 'validation_failed',
+      row: null,
+    })),
+  });
+  await scenario.saveEvidence();
+
+  await pressButton('Correct');
+
+  expect(await screen.findByDisplayValue('Loose handrail')).toBeOnTheScreen();
 });
 
 it('sends a refused photo again on "Retry all"', async () => {

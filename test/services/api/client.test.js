@@ -95,6 +95,13 @@ describe('behind a captive portal', () => {
   });
 });
 
+it('refreshes an access token that the server no longer recognizes', async () => {
+  server.failNext('unauthenticated');
+
+  await expect(api.account.getAccount()).resolves.toMatchObject({ user: { id: user.id } });
+  expect(countRefreshRequests()).toBe(1);
+});
+
 it('rejects with the code and status of an error body', async () => {
   server.failNext('rate_limited');
 
