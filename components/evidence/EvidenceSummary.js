@@ -19,11 +19,7 @@ const EvidenceSummary = ({ evidence }) => {
         <SeverityBadge severity={evidence.severity} />
         {category ? <Badge label={category} /> : null}
         <View style={styles.syncBadge}>
-          <SyncBadge
-            syncState={evidence.syncState}
-            photoCount={evidence.photoCount}
-            uploadedPhotoCount={evidence.uploadedPhotoCount}
-          />
+          <SyncBadge {...evidence} hasConflict={false} />
         </View>
       </View>
       <AppText variant="displaySmall" role="heading" selectable>
