@@ -21,7 +21,7 @@ const useDraftPhotos = (draftId) => {
   const reportError = useReportError();
   const galleryPermission = useDevicePermission(adapters.gallery);
   const allImports = usePhotoImportStore((state) => state.imports);
-  // Read with the draft, so that a photo is never counted as both or neither stored and pending.
+  // The count is read with the draft, so that a photo stays pending until `photos` includes it.
   const { data } = useLocalQuery(
     async (workspace) => ({
       draft: await workspace.drafts.getDraft(draftId),
@@ -30,10 +30,11 @@ const useDraftPhotos = (draftId) => {
     [draftId, allImports],
   );
 
-  const { draft, pendingCount = 0 } = data ?? {};
+  const draft = data?.draft;
   const photos = draft?.photos ?? [];
   const imports = allImports.filter((entry) => entry.draftId === draftId);
   const failedImports = imports.filter(({ error }) => error);
+  const pendingCount = Math.max(data?.pendingCount ?? 0, imports.length - failedImports.length);
   const remainingCount =
     MAX_PHOTOS_PER_RECORD - photos.length - pendingCount - failedImports.length;
 
@@ -94,7 +95,7 @@ const useDraftPhotos = (draftId) => {
     pendingCount,
     failedImports,
     isFull: remainingCount <= 0,
-    hasDraftContent: Boolean(draft?.hasContent) || pendingCount > 0 || imports.length > 0,
+    hasDraftContent: Boolean(draft?.hasContent) || pendingCount + failedImports.length > 0,
     galleryPermission,
     addPhoto,
     importFromGallery,

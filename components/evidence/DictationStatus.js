@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import useAdapters from '../../hooks/useAdapters';
 import useAsyncAction from '../../hooks/useAsyncAction';
@@ -9,9 +10,13 @@ import AppText from '../AppText';
 import PickerSheet from '../PickerSheet';
 import Notice from './Notice';
 
+// The status is pinned above Save, which must stay on screen at large font sizes.
+const MAX_HEIGHT_RATIO = 0.4;
+
 /** The live transcript while listening, or why the last session failed, with the language choice. */
 const DictationStatus = ({ dictation, language }) => {
   const { t } = useTranslation('evidence');
+  const { height: windowHeight } = useWindowDimensions();
   const { speech } = useAdapters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { isListening, partialTranscript, problem } = dictation;
@@ -57,28 +62,32 @@ const DictationStatus = ({ dictation, language }) => {
 
   return (
     <>
-      {isListening && (
-        <Notice
-          tone="primary"
-          icon="mic"
-          title={t('dictation.listening')}
-          actions={[languageAction, stopAction]}
-        >
-          {partialTranscript ? (
-            <AppText variant="bodyLarge">{extractTranscriptTail(partialTranscript)}</AppText>
-          ) : null}
-        </Notice>
-      )}
-      {problem && (
-        <Notice
-          tone="warning"
-          icon="mic-off"
-          message={t(`dictation.problems.${problem}`, {
-            language: languageName,
-            context: speech.canDownloadModel() ? undefined : 'manual',
-          })}
-          actions={[languageAction, downloadAction, closeAction]}
-        />
+      {(isListening || problem) && (
+        <ScrollView style={{ width: '100%', maxHeight: windowHeight * MAX_HEIGHT_RATIO }}>
+          {isListening && (
+            <Notice
+              tone="primary"
+              icon="mic"
+              title={t('dictation.listening')}
+              actions={[languageAction, stopAction]}
+            >
+              {partialTranscript ? (
+                <AppText variant="bodyLarge">{extractTranscriptTail(partialTranscript)}</AppText>
+              ) : null}
+            </Notice>
+          )}
+          {problem && (
+            <Notice
+              tone="warning"
+              icon="mic-off"
+              message={t(`dictation.problems.${problem}`, {
+                language: languageName,
+                context: speech.canDownloadModel() ? undefined : 'manual',
+              })}
+              actions={[languageAction, downloadAction, closeAction]}
+            />
+          )}
+        </ScrollView>
       )}
       <PickerSheet
         isVisible={isPickerVisible}

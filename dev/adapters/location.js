@@ -2,38 +2,44 @@ import { location as nativeLocation } from '../../services/device/location';
 
 const FIX_INTERVAL_MS = 1000;
 
+const listeners = new Set();
+let coordinates = null;
+let stopSharedWatch = null;
+
+const emitFix = (listener) => {
+  if (!coordinates) return;
+  const { latitude, longitude, accuracy } = coordinates;
+  // An emulated position keeps the time at which it was set, and would count as stale.
+  listener({ lat: latitude, lng: longitude, accuracyM: accuracy, timestamp: Date.now() });
+};
+
+// A phone reports a fix every second to every watch; a browser reports only changes.
+const startSharedWatch = () => {
+  const watchId = navigator.geolocation.watchPosition(({ coords }) => {
+    coordinates = coords;
+    listeners.forEach(emitFix);
+  });
+  const intervalId = setInterval(() => listeners.forEach(emitFix), FIX_INTERVAL_MS);
+  return () => {
+    navigator.geolocation.clearWatch(watchId);
+    clearInterval(intervalId);
+    coordinates = null;
+  };
+};
+
 /**
- * The location adapter with a watch on the Geolocation API. The browser build of expo-location
- * confuses its own watch ids with the browser's and then drops every fix.
+ * The location adapter on the Geolocation API. The browser build of expo-location labels fixes
+ * with the browser's watch id, and drops them whenever that differs from its own.
  */
 export const location = {
   ...nativeLocation,
 
   watchPosition: async (listener) => {
-    let position = null;
-    const emitFix = () =>
-      position &&
-      listener({
-        lat: position.coords.latitude,
-        lng: position.coords.longitude,
-        accuracyM: position.coords.accuracy,
-        // An emulated position keeps the time at which it was set, and would count as stale.
-        timestamp: Date.now(),
-      });
-    const watchId = navigator.geolocation.watchPosition(
-      (newPosition) => {
-        position = newPosition;
-        emitFix();
-      },
-      null,
-      { maximumAge: Infinity },
-    );
-    // A phone reports a fix every second; a browser reports only changes.
-    const intervalId = setInterval(emitFix, FIX_INTERVAL_MS);
-
+    if (listeners.size === 0) stopSharedWatch = startSharedWatch();
+    listeners.add(listener);
+    queueMicrotask(() => emitFix(listener));
     return () => {
-      clearInterval(intervalId);
-      navigator.geolocation.clearWatch(watchId);
+      if (listeners.delete(listener) && listeners.size === 0) stopSharedWatch();
     };
   },
 };
