@@ -17,13 +17,13 @@ fn create_image(width: u32, height: u32, format: ImageFormat) -> Vec<u8> {
 }
 
 async fn upload_logo(fixture: &Fixture, file: &[u8]) -> TestResponse {
-    let request = fixture.app.put(&format!("{}/logo", fixture.template_path));
+    let request = fixture.app.put(format!("{}/logo", fixture.template_path));
     let request = request.with_user(&fixture.administrator);
     request.with_file(file).await
 }
 
 async fn download_logo(fixture: &Fixture, template_path: &str) -> TestResponse {
-    let request = fixture.app.get(&format!("{template_path}/logo"));
+    let request = fixture.app.get(format!("{template_path}/logo"));
     request.with_user(&fixture.manager).await
 }
 
@@ -56,7 +56,7 @@ async fn hides_a_logo_from_another_organization(pool: PgPool) {
     let fixture = create_fixture_with_logo(pool).await;
     let other_administrator = fixture.app.create_organization().await.administrator;
 
-    let request = fixture.app.get(&format!("{}/logo", fixture.template_path));
+    let request = fixture.app.get(format!("{}/logo", fixture.template_path));
     let response = request.with_user(&other_administrator).await;
 
     response.assert_error(404, "not_found");
@@ -124,7 +124,7 @@ async fn deletes_a_logo(pool: PgPool) {
     let fixture = create_fixture_with_logo(pool).await;
     let path = &fixture.template_path;
 
-    let request = fixture.app.delete(&format!("{path}/logo"));
+    let request = fixture.app.delete(format!("{path}/logo"));
     let response = request.with_user(&fixture.administrator).await;
 
     response.assert_status(204);

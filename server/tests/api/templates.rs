@@ -33,7 +33,7 @@ impl Fixture {
     }
 
     pub async fn duplicate_template(&self, path: &str) -> Value {
-        let request = self.app.post(&format!("{path}/duplicate"));
+        let request = self.app.post(format!("{path}/duplicate"));
         let response = request.with_user(&self.administrator).await;
         response.expect_json(200)
     }
@@ -100,10 +100,10 @@ async fn refuses_changes_without_permission(pool: PgPool) {
     let requests = [
         app.post("/templates").with_json(create_request_body()),
         app.put(path).with_json(create_request_body()),
-        app.post(&format!("{path}/duplicate")),
+        app.post(format!("{path}/duplicate")),
         app.delete(path),
-        app.put(&format!("{path}/logo")).with_file(b"logo"),
-        app.delete(&format!("{path}/logo")),
+        app.put(format!("{path}/logo")).with_file(b"logo"),
+        app.delete(format!("{path}/logo")),
     ];
 
     for request in requests {
@@ -132,9 +132,9 @@ async fn hides_the_templates_of_another_organization(pool: PgPool) {
     let other_administrator = app.create_organization().await.administrator;
     let requests = [
         app.put(path).with_json(create_request_body()),
-        app.post(&format!("{path}/duplicate")),
+        app.post(format!("{path}/duplicate")),
         app.delete(path),
-        app.delete(&format!("{path}/logo")),
+        app.delete(format!("{path}/logo")),
     ];
 
     for request in requests {

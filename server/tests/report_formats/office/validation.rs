@@ -46,6 +46,14 @@ fn validates_one_entry_without_optional_content() {
 }
 
 #[test]
+fn validates_one_entry_with_photos_and_a_logo() {
+    let mut report = create_report(1, 2);
+    report.template.logo = Some(create_logo());
+
+    assert_valid(&report);
+}
+
+#[test]
 fn validates_200_entries_with_photos_a_logo_and_unusual_text() {
     let mut report = create_report(200, 1);
     report.template.logo = Some(create_logo());
