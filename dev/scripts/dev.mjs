@@ -1,4 +1,5 @@
 // Starts the SMTP sink, the server and both bundlers, seeds demo data, and stops them on Ctrl-C.
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -12,6 +13,17 @@ import { CACHE_DIRECTORY } from '../support/paths.mjs';
 import { findFreePort, runScript, waitForUrl } from '../support/processes.mjs';
 import { createTokenSecret, startServer } from '../support/server.mjs';
 import { startSmtpSink } from '../support/smtpSink.mjs';
+
+const TOKEN_SECRET_PATH = path.join(CACHE_DIRECTORY, 'token-secret');
+
+/** The secret is kept between runs, because a new one would end every session. */
+function loadTokenSecret() {
+  if (!existsSync(TOKEN_SECRET_PATH)) {
+    mkdirSync(CACHE_DIRECTORY, { recursive: true });
+    writeFileSync(TOKEN_SECRET_PATH, createTokenSecret(), { mode: 0o600 });
+  }
+  return readFileSync(TOKEN_SECRET_PATH, 'utf8');
+}
 
 /** Ties `child` to this process: when either one exits, so does the other. */
 function superviseProcess(child) {
@@ -64,8 +76,7 @@ await runScript(async () => {
       SMTP_URL: smtpUrl,
       CORS_ORIGINS: previewUrl,
       STORAGE_DIRECTORY: process.env.STORAGE_DIRECTORY ?? path.join(CACHE_DIRECTORY, 'storage'),
-      // A new secret invalidates only access tokens, which the app then refreshes.
-      TOKEN_SECRET: createTokenSecret(),
+      TOKEN_SECRET: loadTokenSecret(),
     },
   });
   superviseProcess(server.child);
