@@ -10,6 +10,10 @@ CREATE TYPE capture_source AS ENUM ('camera', 'gallery');
 CREATE TYPE audit_action AS ENUM ('create', 'edit', 'delete', 'restore', 'aiAccept');
 
 -- Tables. Foreign keys ignore policies, so each one includes the organization and the project.
+--
+-- The indexes that start with project_id are partial, with a condition that every row meets.
+-- Otherwise a foreign key check that was planned while its table was empty may use one, and then
+-- scans the whole project for each insert. A query opts in by repeating the condition.
 
 CREATE TABLE projects (
     id uuid PRIMARY KEY,
@@ -39,10 +43,10 @@ CREATE TABLE events (
     version integer NOT NULL DEFAULT 1,
     updated_at timestamptz NOT NULL DEFAULT now(),
     change_sequence bigint NOT NULL,
-    UNIQUE (org_id, project_id, id),
+    UNIQUE (id, project_id, org_id),
     FOREIGN KEY (org_id, project_id) REFERENCES projects (org_id, id)
 );
-CREATE INDEX events_changes ON events (project_id, change_sequence);
+CREATE INDEX events_changes ON events (project_id, change_sequence) WHERE change_sequence > 0;
 
 CREATE TABLE evidence (
     id uuid PRIMARY KEY,
@@ -67,10 +71,10 @@ CREATE TABLE evidence (
     updated_at timestamptz NOT NULL DEFAULT now(),
     change_sequence bigint NOT NULL,
     UNIQUE (id, project_id, org_id),
-    UNIQUE (project_id, record_number),
     FOREIGN KEY (org_id, project_id, event_id) REFERENCES events (org_id, project_id, id)
 );
-CREATE INDEX evidence_changes ON evidence (project_id, change_sequence);
+CREATE INDEX evidence_changes ON evidence (project_id, change_sequence) WHERE change_sequence > 0;
+CREATE UNIQUE INDEX evidence_numbers ON evidence (project_id, record_number) WHERE record_number > 0;
 CREATE INDEX evidence_by_event ON evidence (event_id, captured_at);
 
 CREATE TABLE photos (
@@ -97,7 +101,7 @@ CREATE TABLE photos (
     UNIQUE (evidence_id, id),
     FOREIGN KEY (evidence_id, project_id, org_id) REFERENCES evidence (id, project_id, org_id)
 );
-CREATE INDEX photos_changes ON photos (project_id, change_sequence);
+CREATE INDEX photos_changes ON photos (project_id, change_sequence) WHERE change_sequence > 0;
 
 CREATE TABLE audit_entries (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -114,7 +118,8 @@ CREATE TABLE audit_entries (
     FOREIGN KEY (evidence_id, project_id, org_id) REFERENCES evidence (id, project_id, org_id),
     FOREIGN KEY (evidence_id, photo_id) REFERENCES photos (evidence_id, id)
 );
-CREATE INDEX audit_entries_changes ON audit_entries (project_id, change_sequence);
+CREATE INDEX audit_entries_changes ON audit_entries (project_id, change_sequence)
+    WHERE change_sequence > 0;
 
 -- Grants. A column that is absent from a list is set by the database, or never changes.
 
@@ -283,7 +288,7 @@ BEGIN
         PERFORM raise_api_error('parent_missing');
     END IF;
     NEW.record_number := 1 + coalesce((
-        SELECT record_number FROM evidence WHERE project_id = NEW.project_id
+        SELECT record_number FROM evidence WHERE project_id = NEW.project_id AND record_number > 0
         ORDER BY record_number DESC LIMIT 1), 0);
     RETURN NEW;
 END $$;

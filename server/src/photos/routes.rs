@@ -12,6 +12,7 @@ use super::upload::{receive_file, store_photo};
 use super::variants::{PhotoVariant, get_variant_key};
 use crate::auth::{Tenant, TenantHeader};
 use crate::error::{ApiError, ApiResult};
+use crate::http::openapi::BinaryFile;
 use crate::state::AppState;
 use crate::sync::load_photos;
 use crate::sync::rows::Photo;
@@ -58,7 +59,7 @@ async fn upload_photo(
 /// Returns the uploaded file, or 404 while `uploadedAt` is null.
 #[utoipa::path(
     get, path = "/photos/{id}/original", tag = "photos", params(TenantHeader, ("id" = Uuid, Path)),
-    responses((status = OK, content_type = "image/jpeg")),
+    responses((status = OK, body = BinaryFile, content_type = "image/jpeg")),
 )]
 async fn download_original(
     State(state): State<AppState>,
@@ -71,7 +72,7 @@ async fn download_original(
 /// Returns the thumbnail, or 404 while `hasVariants` is false.
 #[utoipa::path(
     get, path = "/photos/{id}/thumbnail", tag = "photos", params(TenantHeader, ("id" = Uuid, Path)),
-    responses((status = OK, content_type = "image/jpeg")),
+    responses((status = OK, body = BinaryFile, content_type = "image/jpeg")),
 )]
 async fn download_thumbnail(
     State(state): State<AppState>,
