@@ -3,6 +3,7 @@
 mod client_address;
 mod json;
 pub mod middleware;
+pub mod multipart;
 pub mod openapi;
 pub mod text;
 mod validation;

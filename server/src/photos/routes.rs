@@ -1,8 +1,7 @@
 use axum::Json;
-use axum::extract::{DefaultBodyLimit, Multipart, Path, State};
+use axum::extract::{Multipart, Path, State};
 use axum::http::header::{CONTENT_LENGTH, CONTENT_TYPE};
 use axum::response::{IntoResponse, Response};
-use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -12,36 +11,26 @@ use super::upload::{receive_file, store_photo};
 use super::variants::{PhotoVariant, get_variant_key};
 use crate::auth::{Tenant, TenantHeader};
 use crate::error::{ApiError, ApiResult};
+use crate::http::multipart::{FileUpload, create_upload_body_limit};
 use crate::http::openapi::BinaryFile;
 use crate::state::AppState;
 use crate::sync::load_photos;
 use crate::sync::rows::Photo;
 
-/// Room for the multipart boundaries and headers around the largest file.
-const MULTIPART_OVERHEAD_BYTES: usize = 64 * 1024;
-
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(upload_photo))
-        .layer(DefaultBodyLimit::max(
-            PHOTO_BYTE_LIMIT.value as usize + MULTIPART_OVERHEAD_BYTES,
-        ))
+        .layer(create_upload_body_limit(PHOTO_BYTE_LIMIT))
         .routes(routes!(download_original))
         .routes(routes!(download_thumbnail))
 }
 
-#[derive(ToSchema)]
-#[expect(dead_code, reason = "describes the request in the OpenAPI document")]
-struct PhotoUpload {
-    /// A JPEG whose SHA-256 equals the photo's `sha256`.
-    #[schema(format = Binary, content_media_type = "image/jpeg")]
-    file: String,
-}
-
 /// Stores the file of a synced photo. It is durable on success, and repeating it is harmless.
+///
+/// The file must be a JPEG whose SHA-256 equals the photo's `sha256`.
 #[utoipa::path(
     put, path = "/photos/{id}", tag = "photos", params(TenantHeader, ("id" = Uuid, Path)),
-    request_body(content = PhotoUpload, content_type = "multipart/form-data"),
+    request_body(content = FileUpload, content_type = "multipart/form-data"),
     responses((status = OK, body = Photo)),
 )]
 async fn upload_photo(

@@ -1,3 +1,4 @@
+use pinproof_server::sync::delete_expired_mutation_results;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -326,4 +327,29 @@ async fn accepts_manual_location_for_record_without_one(pool: PgPool) {
 
     assert_eq!(row["lat"], 1.5);
     assert_eq!(row["locationSource"], "manual");
+}
+
+#[sqlx::test(migrations = false)]
+async fn keeps_results_for_180_days(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let fixture = app.create_event_fixture().await;
+    app.execute_sql(
+        "UPDATE mutation_results
+         SET created_at = now() - interval '1 day' * CASE entity WHEN 'project' THEN 179 ELSE 181 END",
+    )
+    .await;
+    delete_expired_mutation_results(&app.pool).await.unwrap();
+
+    let response = app
+        .send_sync(
+            &fixture.administrator,
+            &Value::Null,
+            &[fixture.project, fixture.event],
+        )
+        .await;
+
+    assert_eq!(
+        collect_field(&response.expect_json(200)["results"], "status"),
+        json!([200, 409])
+    );
 }
