@@ -79,7 +79,7 @@ export const createWorld = async (office, sessions) => {
     /** Removes every reason for a refusal. Only exhausted uploads are retried by the user. */
     restoreAccess: async () => {
       await grantAllAccess();
-      await synchronizeAll();
+      await runOnAllDevices(sendQueuedWork);
       const { events } = await office.readRows();
       for (const event of events.filter(({ status }) => status === 'closed')) {
         await office.writeRow('event', { ...event, status: 'open' });

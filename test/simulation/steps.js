@@ -26,12 +26,15 @@ export const listRecords = async (world, device) => {
   return records;
 };
 
-/** Runs `action` on a record that the user can edit when they have their full access. */
-const withRecord = (action) => async (world, device, step) => {
+/** Lists the records that the user can edit when they have their full access. */
+const listEditableRecords = async (world, device) => {
   const isLead = DEVICE_ROLES[device.index] === 'lead';
   const records = await listRecords(world, device);
-  const candidates = records.filter((record) => isLead || record.authorId === device.userId);
-  const record = selectItem(candidates, step.choice);
+  return records.filter((record) => isLead || record.authorId === device.userId);
+};
+
+const withRecord = (action) => async (world, device, step) => {
+  const record = selectItem(await listEditableRecords(world, device), step.choice);
   return record && action(world, device, step, record);
 };
 
@@ -63,21 +66,35 @@ const captureRecord = async (world, device, step) => {
   }
 };
 
-const editRecord = withRecord(async (world, device, step, { id }) => {
+const editRecord = async (world, device, step, { id }) => {
   await device.workspace.drafts.openDraft({ evidenceId: id });
   await saveDraft(world, device, id, { ...step, title: createTitle(device, step) });
-});
+};
+
+const editOnAllDevices = async (world, _, step, record) => {
+  for (const device of world.devices) {
+    if ((await listEditableRecords(world, device)).some(({ id }) => id === record.id)) {
+      await editRecord(world, device, step, record);
+    }
+  }
+};
 
 const getLead = (world) => world.devices[DEVICE_ROLES.indexOf('lead')];
 
 /** Each action takes the world, the acting device and the step, and has a relative frequency. */
 const ACTIONS = {
   captureRecord: [6, captureRecord],
-  editRecord: [8, editRecord],
+  editRecord: [6, withRecord(editRecord)],
+  editEverywhere: [4, withRecord(editOnAllDevices)],
 
   captureEverywhere: [
     2,
-    (world, _, step) => world.runOnAllDevices((device) => captureRecord(world, device, step)),
+    // Every device finishes its save before a failure ends the step.
+    async (world, _, step) => {
+      const captures = world.devices.map((device) => captureRecord(world, device, step));
+      await Promise.allSettled(captures);
+      await Promise.all(captures);
+    },
   ],
 
   // Leaves a draft that a later edit saves, based on a version that may be stale by then.
