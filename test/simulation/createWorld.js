@@ -48,10 +48,18 @@ export const createWorld = async (office, sessions) => {
     await waitUntilIdle();
   };
 
-  /** Ends the faults, lets every device send, then lets every device pull. */
+  /** Sends the backlog through `faults`, and leaves the connection without any. */
+  const sendBacklog = (faults) =>
+    runOnAllDevices(async (device) => {
+      await device.waitUntilIdle();
+      await device.proxy.clearFaults();
+      device.proxy.addFaults(faults);
+      await sendQueuedWork(device);
+      await device.proxy.clearFaults();
+    });
+
+  /** Lets every device send, then lets every device pull. */
   const synchronizeAll = async () => {
-    await runOnAllDevices((device) => device.waitUntilIdle());
-    await runOnAllDevices((device) => device.proxy.clearFaults());
     // One device's event change can unblock another's refused work, which the third round pulls.
     for (let round = 0; round < 3; round += 1) {
       await runOnAllDevices(sendQueuedWork);
@@ -74,11 +82,14 @@ export const createWorld = async (office, sessions) => {
     updateProject,
     toggleViewerProfile,
     runOnAllDevices,
+    sendBacklog,
     synchronizeAll,
 
     /** Removes every reason for a refusal. Only exhausted uploads are retried by the user. */
     restoreAccess: async () => {
       await grantAllAccess();
+      // The first request learns of the new access; the second carries the refused work.
+      await sendBacklog([null, 'lostResponse']);
       await runOnAllDevices(sendQueuedWork);
       const { events } = await office.readRows();
       for (const event of events.filter(({ status }) => status === 'closed')) {

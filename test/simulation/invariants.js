@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { pickFields } from '../../services/database/entities';
 import { computeSha256 } from '../support/createMemoryAdapters';
-import { listRecords } from './steps';
+import { listRecords } from './actions';
 
 const listSavedUnsentItems = async ({ workspace }) =>
   (await workspace.unsent.listUnsent()).filter((item) => item.entity !== 'draft');

@@ -80,8 +80,8 @@ export const startFaultProxy = async (apiUrl) => {
     setOnline: (value) => {
       isOnline = value;
     },
-    /** Applies one fault to each of the next requests; a null lets one pass. */
-    addFaults: (names) => pendingFaults.push(...names),
+    /** Applies one fault to each of the next requests, before any earlier faults; a null lets one pass. */
+    addFaults: (names) => pendingFaults.unshift(...names),
     /** Restores the connection and waits for the requests that the server is still processing. */
     clearFaults: async () => {
       isOnline = true;

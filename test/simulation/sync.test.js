@@ -32,6 +32,7 @@ it.each(SEEDS)('loses and duplicates nothing with seed %i', (seed) =>
     fc.asyncProperty(stepsArbitrary, async (steps) => {
       await runSteps(world, steps);
 
+      await world.sendBacklog(['lostResponse']);
       await world.synchronizeAll();
       expect(await listViolations(world)).toEqual([]);
 

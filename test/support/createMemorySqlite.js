@@ -11,17 +11,25 @@ const loadSqlJs = () => {
   return sqlJsPromise;
 };
 
-const selectRows = (database, sql, parameters) => {
-  const statement = database.prepare(sql, parameters);
-  try {
-    const rows = [];
-    while (statement.step()) {
-      rows.push(statement.getAsObject());
+/** Returns a function that runs a statement. Statements are cached, since preparing them is slow. */
+const createRowSelector = (database) => {
+  const statements = new Map();
+  return (sql, parameters) => {
+    if (!statements.has(sql)) {
+      statements.set(sql, database.prepare(sql));
     }
-    return rows;
-  } finally {
-    statement.free();
-  }
+    const statement = statements.get(sql);
+    const rows = [];
+    try {
+      statement.bind(parameters);
+      while (statement.step()) {
+        rows.push(statement.getAsObject());
+      }
+      return rows;
+    } finally {
+      statement.reset();
+    }
+  };
 };
 
 /** The SQLite adapter on sql.js. A closed database keeps its content for the next open. */
@@ -33,6 +41,7 @@ export const createMemorySqlite = () => {
     openDatabase: async (name) => {
       const { Database } = await loadSqlJs();
       const database = new Database(storedDatabases.get(name));
+      const selectRows = createRowSelector(database);
       return {
         execAsync: async (sql) => {
           if (isDiskFull && sql === 'COMMIT') {
@@ -42,11 +51,11 @@ export const createMemorySqlite = () => {
           database.exec(sql);
         },
         runAsync: async (sql, parameters) => {
-          selectRows(database, sql, parameters);
+          selectRows(sql, parameters);
           return { changes: database.getRowsModified() };
         },
-        getAllAsync: async (sql, parameters) => selectRows(database, sql, parameters),
-        getFirstAsync: async (sql, parameters) => selectRows(database, sql, parameters)[0] ?? null,
+        getAllAsync: async (sql, parameters) => selectRows(sql, parameters),
+        getFirstAsync: async (sql, parameters) => selectRows(sql, parameters)[0] ?? null,
         closeAsync: async () => {
           storedDatabases.set(name, database.export());
           database.close();
