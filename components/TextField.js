@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '../theme';
+import { countCharacters } from '../utils/text';
 import AppText from './AppText';
 import Field from './Field';
 import IconButton from './IconButton';
@@ -37,7 +38,7 @@ const TextField = ({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
-  const characterCount = [...(value ?? '')].length;
+  const characterCount = countCharacters(value ?? '');
   const highlightColor = (error && colors.danger) || (isFocused && colors.primary);
 
   const handleFocus = (event) => {

@@ -1,8 +1,4 @@
-const normalizeSearchText = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+import { normalizeSearchText } from './text';
 
 /** Returns whether every word of `query` occurs in `values`, ignoring case and diacritics. */
 export const matchesSearch = (query, values) => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import CardList from '../../../components/CardList';
 import { enterText, pressButton } from '../../support/renderApp';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
@@ -93,6 +94,17 @@ describe('Event detail', () => {
     await pressButton('Reopen event');
 
     await waitFor(() => expect(scenario.listRows('event')).toMatchObject([{ status: 'open' }]));
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    Array.from({ length: 60 }, () => scenario.createEvidence());
+    await scenario.openRoute('EventDetail', { user: scenario.agent });
+    const getList = () => screen.UNSAFE_getByType(CardList);
+    await waitFor(() => expect(getList().props.items).toHaveLength(50));
+
+    fireEvent(getList(), 'endReached');
+
+    await waitFor(() => expect(getList().props.items).toHaveLength(60));
   });
 
   it('lists deleted records on their own screen', async () => {

@@ -51,6 +51,23 @@ describe('Projects', () => {
     expect(await screen.findByText('Projects aren’t here yet')).toBeVisible();
   });
 
+  it('offers a retry when the local database cannot be read', async () => {
+    await scenario.renderApp({ user: scenario.agent });
+    await screen.findByText('Riverside Depot');
+    const { projects } = scenario.getState().workspace;
+    const listProjects = jest
+      .spyOn(projects, 'listProjects')
+      .mockRejectedValue(new Error('SQLITE_IOERR'));
+    await enterText('Search projects', 'depot');
+    await screen.findByText('This didn’t load');
+    listProjects.mockRestore();
+    scenario.adapters.crashReporter.errors.length = 0;
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Riverside Depot')).toBeVisible();
+  });
+
   it('counts the records that wait for a connection', async () => {
     await scenario.renderApp({ user: scenario.agent });
     act(() => scenario.disconnect());
