@@ -96,14 +96,13 @@ describe('Event detail', () => {
     await waitFor(() => expect(scenario.listRows('event')).toMatchObject([{ status: 'open' }]));
   });
 
-  it('loads the next page at the end of the list', async () => {
+  it('loads past the first page of 50 when the end of the list is in view', async () => {
     Array.from({ length: 60 }, () => scenario.createEvidence());
+
+    // Rows have no height in Jest, so the end of the list is always in view.
     await scenario.openRoute('EventDetail', { user: scenario.agent });
-    const getList = () => screen.UNSAFE_getByType(CardList);
-    await waitFor(() => expect(getList().props.items).toHaveLength(50));
 
-    fireEvent(getList(), 'endReached');
-
+    const getList = () => screen.UNSAFE_getAllByType(CardList).at(-1);
     await waitFor(() => expect(getList().props.items).toHaveLength(60));
   });
 

@@ -57,6 +57,7 @@ describe('Map', () => {
   it('shows only the chosen event', async () => {
     scenario.createRow('event', { projectId: scenario.projectId, title: 'Roof inspection' });
     await openMap();
+    await screen.findByLabelText(/^Pin:/);
 
     await pressButton(/All events/);
     fireEvent.press(await screen.findByRole('radio', { name: /Roof inspection/ }));
