@@ -1,21 +1,19 @@
 use axum::Json;
-use axum::extract::multipart::MultipartError;
 use axum::extract::{Multipart, Path};
 use axum::http::{StatusCode, header};
 use axum::response::IntoResponse;
-use bytes::Bytes;
 use pinproof_imaging::{EncodedImage, ImagingError, MAX_LOGO_PIXELS, normalize_logo};
 use tokio::task::spawn_blocking;
-use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{Template, begin_template_change, commit_template_change};
 use crate::auth::{Tenant, TenantHeader};
 use crate::database::require_affected_row;
-use crate::error::{ApiError, ApiResult, FieldCode, Limit};
+use crate::error::{ApiError, ApiResult, Limit};
+use crate::http::multipart::{FileUpload, copy_uploaded_file};
 use crate::organizations::{Permission, require_permission};
 
-const LOGO_BYTE_LIMIT: Limit = Limit {
+pub const LOGO_BYTE_LIMIT: Limit = Limit {
     name: "max_logo_bytes",
     value: 5 * 1024 * 1024,
 };
@@ -23,16 +21,6 @@ const LOGO_PIXEL_LIMIT: Limit = Limit {
     name: "max_logo_pixels",
     value: MAX_LOGO_PIXELS,
 };
-/// Leaves room for the multipart boundaries and headers.
-pub const MAX_REQUEST_BYTES: usize = LOGO_BYTE_LIMIT.value as usize + 16 * 1024;
-
-#[derive(ToSchema)]
-#[expect(dead_code, reason = "describes the multipart body in OpenAPI")]
-struct LogoUpload {
-    /// A PNG, JPEG or WebP file.
-    #[schema(value_type = String, format = Binary)]
-    file: Vec<u8>,
-}
 
 /// Returns the logo as a PNG of at most 1024 pixels on its long edge.
 #[utoipa::path(
@@ -49,10 +37,10 @@ pub async fn download_logo(tenant: Tenant, Path(id): Path<Uuid>) -> ApiResult<im
     Ok(([(header::CONTENT_TYPE, "image/png")], png))
 }
 
-/// Sets or replaces the logo. Needs `template.manage`.
+/// Sets or replaces the logo with a PNG, JPEG or WebP file. Needs `template.manage`.
 #[utoipa::path(
     put, path = "/templates/{id}/logo", tag = "templates", params(TenantHeader),
-    request_body(content = LogoUpload, content_type = "multipart/form-data"),
+    request_body(content = FileUpload, content_type = "multipart/form-data"),
     responses((status = OK, body = Template)),
 )]
 pub async fn upload_logo(
@@ -60,7 +48,8 @@ pub async fn upload_logo(
     Path(id): Path<Uuid>,
     multipart: Multipart,
 ) -> ApiResult<Json<Template>> {
-    let file = receive_file(multipart).await?;
+    let mut file = Vec::new();
+    copy_uploaded_file(multipart, LOGO_BYTE_LIMIT, &mut file).await?;
     // Decoding is costly, so it follows a permission check and holds no connection or lock.
     require_permission(&mut *tenant.begin_read().await?, Permission::TemplateManage).await?;
     let logo = spawn_blocking(move || normalize_logo(&file))
@@ -94,21 +83,4 @@ async fn store_logo(tenant: &Tenant, id: Uuid, logo: Option<&EncodedImage>) -> A
     );
     require_affected_row(query.execute(&mut *transaction).await?)?;
     commit_template_change(transaction, id).await
-}
-
-async fn receive_file(mut multipart: Multipart) -> ApiResult<Bytes> {
-    let convert_error = |error: MultipartError| match error.status() {
-        StatusCode::PAYLOAD_TOO_LARGE => ApiError::PayloadTooLarge(LOGO_BYTE_LIMIT),
-        _ => ApiError::invalid_request(error.body_text()),
-    };
-    while let Some(field) = multipart.next_field().await.map_err(convert_error)? {
-        if field.name() == Some("file") {
-            let file = field.bytes().await.map_err(convert_error)?;
-            if file.len() as u64 > LOGO_BYTE_LIMIT.value {
-                return Err(ApiError::PayloadTooLarge(LOGO_BYTE_LIMIT));
-            }
-            return Ok(file);
-        }
-    }
-    Err(ApiError::invalid_field("file", FieldCode::Required))
 }

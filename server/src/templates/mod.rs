@@ -4,7 +4,6 @@ mod logo;
 mod request;
 mod routes;
 
-use axum::extract::DefaultBodyLimit;
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -16,6 +15,7 @@ use uuid::Uuid;
 use crate::auth::Tenant;
 use crate::database::Transaction;
 use crate::error::{ApiError, ApiResult};
+use crate::http::multipart::create_upload_body_limit;
 use crate::organizations::{Permission, require_permission};
 use crate::reports::model::TemplateField;
 use crate::state::AppState;
@@ -27,7 +27,7 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
             logo::upload_logo,
             logo::delete_logo
         ))
-        .layer(DefaultBodyLimit::max(logo::MAX_REQUEST_BYTES));
+        .layer(create_upload_body_limit(logo::LOGO_BYTE_LIMIT));
     OpenApiRouter::new()
         .routes(routes!(routes::list_templates, routes::create_template))
         .routes(routes!(routes::update_template, routes::delete_template))
