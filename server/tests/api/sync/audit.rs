@@ -51,7 +51,7 @@ async fn records_nothing_for_an_edit_that_returns_the_server_copy(pool: PgPool) 
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
     let evidence = TestMutation::new_evidence(fixture.event.id)
-        .with_fields(json!({ "lat": 51.507_421_234_567_896, "locationSource": "manual" }));
+        .with_fields(json!({ "lat": 51.507_421_234_567_89, "locationSource": "manual" }));
     let server_copy = app.send_mutation(&fixture.agent, &evidence).await["row"].take();
 
     app.save_row(&fixture.agent, evidence.create_edit(1, server_copy))
