@@ -3,7 +3,7 @@
 CREATE FUNCTION list_all_template_fields() RETURNS text[]
 LANGUAGE sql IMMUTABLE
 RETURN ARRAY[
-    'recordNumber', 'title', 'category', 'severity', 'description', 'photos', 'coordinates',
+    'recordNumber', 'title', 'category', 'severity', 'photos', 'description', 'coordinates',
     'author', 'capturedAt'
 ];
 

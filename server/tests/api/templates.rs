@@ -85,7 +85,7 @@ async fn lists_the_first_template_to_any_member(pool: PgPool) {
         "headerText": null,
         "footerText": null,
         "fields": [
-            "recordNumber", "title", "category", "severity", "description", "photos",
+            "recordNumber", "title", "category", "severity", "photos", "description",
             "coordinates", "author", "capturedAt",
         ],
     });
