@@ -1,13 +1,11 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import usePhotoUri from '../../hooks/usePhotoUri';
 import { colors, pressedStyle } from '../../theme';
-import IconLabel from '../IconLabel';
+import PhotoPlaceholder from './PhotoPlaceholder';
 
 const PhotoPage = ({ photo, label, style, onPress }) => {
-  const { t } = useTranslation('evidence');
   const uri = usePhotoUri(photo, 'original');
 
   return (
@@ -20,11 +18,7 @@ const PhotoPage = ({ photo, label, style, onPress }) => {
       {uri ? (
         <Image source={uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
       ) : (
-        <IconLabel
-          icon="cloud-download-outline"
-          label={t('photos.unavailable')}
-          color={colors.onDark}
-        />
+        <PhotoPlaceholder photo={photo} />
       )}
     </Pressable>
   );

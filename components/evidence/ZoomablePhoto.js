@@ -6,9 +6,9 @@ import Animated from 'react-native-reanimated';
 
 import usePhotoUri from '../../hooks/usePhotoUri';
 import usePhotoZoom from '../../hooks/usePhotoZoom';
-import { colors, spacing } from '../../theme';
-import AppText from '../AppText';
+import { spacing } from '../../theme';
 import IconButton from '../IconButton';
+import PhotoPlaceholder from './PhotoPlaceholder';
 
 /** A photo that fills its parent. The buttons and a tap are the alternatives to pinch and pan. */
 const ZoomablePhoto = ({ photo, label }) => {
@@ -49,9 +49,7 @@ const ZoomablePhoto = ({ photo, label }) => {
           </View>
         </>
       ) : (
-        <AppText variant="bodyLarge" color={colors.onDark} align="center">
-          {t('photos.unavailable')}
-        </AppText>
+        <PhotoPlaceholder photo={photo} />
       )}
     </View>
   );
