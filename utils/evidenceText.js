@@ -1,4 +1,5 @@
 import i18n from '../locales';
+import { formatDate } from './formatDate';
 import { formatCoordinates } from './formatLocation';
 
 const LOCATION_FIELD_NAMES = ['lat', 'lng', 'accuracyM', 'locationSource'];
@@ -7,7 +8,11 @@ const DISPLAYED_FIELD_NAMES = [
   'category',
   'severity',
   'description',
+  'status',
+  'ownerId',
+  'dueDate',
   'caption',
+  'markup',
   'deleted',
 ];
 const PHOTO_BATCH_INTERVAL_MS = 60_000;
@@ -19,6 +24,12 @@ const formatFieldValue = (fieldName, record) => {
   const value = record[fieldName];
   if (fieldName === 'location') return formatCoordinates(record);
   if (fieldName === 'severity') return i18n.t(`common:severity.${value ?? 'none'}`);
+  if (fieldName === 'status') return i18n.t(`findings:status.${value}`);
+  if (fieldName === 'ownerId' && value) return record.ownerName ?? translate('unknownUser');
+  if (fieldName === 'dueDate' && value) return formatDate(value);
+  if (fieldName === 'markup') {
+    return value.length > 0 ? translate('values.shapeCount', { count: value.length }) : '';
+  }
   if (fieldName === 'deleted') return translate(value ? 'values.deleted' : 'values.notDeleted');
   return value ?? '';
 };

@@ -17,6 +17,7 @@ const DEFAULT_DATA = {
     endDate: null,
     status: 'open',
     assigneeIds: [],
+    previousEventId: null,
   },
   evidence: {
     eventId: null,
@@ -29,7 +30,12 @@ const DEFAULT_DATA = {
     accuracyM: null,
     capturedAt: '2026-01-08T10:42:00Z',
     locationSource: 'none',
+    isLocationMocked: false,
     aiImproved: false,
+    status: 'open',
+    ownerId: null,
+    dueDate: null,
+    previousEvidenceId: null,
     deleted: false,
   },
   photo: {
@@ -41,9 +47,11 @@ const DEFAULT_DATA = {
     lat: null,
     lng: null,
     accuracyM: null,
+    isLocationMocked: false,
     takenAt: null,
     captureSource: 'camera',
     caption: null,
+    markup: [],
     deleted: false,
   },
 };

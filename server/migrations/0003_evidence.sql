@@ -5,6 +5,7 @@
 CREATE TYPE project_status AS ENUM ('active', 'archived');
 CREATE TYPE event_status AS ENUM ('open', 'closed');
 CREATE TYPE severity AS ENUM ('low', 'medium', 'high');
+CREATE TYPE finding_status AS ENUM ('open', 'fixed', 'verified', 'noAction');
 CREATE TYPE location_source AS ENUM ('gps', 'manual', 'none');
 CREATE TYPE capture_source AS ENUM ('camera', 'gallery');
 CREATE TYPE audit_action AS ENUM ('create', 'edit', 'delete', 'restore', 'aiAccept');
@@ -40,11 +41,13 @@ CREATE TABLE events (
     end_date date,
     status event_status NOT NULL DEFAULT 'open',
     assignee_ids uuid[] NOT NULL DEFAULT '{}',
+    previous_event_id uuid,
     version integer NOT NULL DEFAULT 1,
     updated_at timestamptz NOT NULL DEFAULT now(),
     change_sequence bigint NOT NULL,
     UNIQUE (id, project_id, org_id),
-    FOREIGN KEY (org_id, project_id) REFERENCES projects (org_id, id)
+    FOREIGN KEY (org_id, project_id) REFERENCES projects (org_id, id),
+    FOREIGN KEY (previous_event_id, project_id, org_id) REFERENCES events (id, project_id, org_id)
 );
 CREATE INDEX events_changes ON events (project_id, change_sequence) WHERE change_sequence > 0;
 
@@ -63,19 +66,30 @@ CREATE TABLE evidence (
     lng double precision,
     accuracy_m double precision,
     location_source location_source NOT NULL DEFAULT 'none',
+    is_location_mocked boolean NOT NULL DEFAULT false,
     captured_at timestamptz NOT NULL,
     received_at timestamptz NOT NULL DEFAULT now(),
     ai_improved boolean NOT NULL DEFAULT false,
+    status finding_status NOT NULL DEFAULT 'open',
+    owner_id uuid REFERENCES users,
+    due_date date,
+    previous_evidence_id uuid,
+    -- A finding is the records that share a finding_id, which is the id of the first. Its latest
+    -- record is the undeleted one with the greatest (inspection_order, id). See docs/follow-up.md.
+    finding_id uuid NOT NULL,
+    inspection_order bigint NOT NULL,
     deleted boolean NOT NULL DEFAULT false,
     version integer NOT NULL DEFAULT 1,
     updated_at timestamptz NOT NULL DEFAULT now(),
     change_sequence bigint NOT NULL,
     UNIQUE (id, project_id, org_id),
-    FOREIGN KEY (org_id, project_id, event_id) REFERENCES events (org_id, project_id, id)
+    FOREIGN KEY (org_id, project_id, event_id) REFERENCES events (org_id, project_id, id),
+    FOREIGN KEY (previous_evidence_id, project_id, org_id) REFERENCES evidence (id, project_id, org_id)
 );
 CREATE INDEX evidence_changes ON evidence (project_id, change_sequence) WHERE change_sequence > 0;
 CREATE UNIQUE INDEX evidence_numbers ON evidence (project_id, record_number) WHERE record_number > 0;
 CREATE INDEX evidence_by_event ON evidence (event_id, captured_at);
+CREATE INDEX evidence_by_finding ON evidence (finding_id, inspection_order);
 
 CREATE TABLE photos (
     id uuid PRIMARY KEY,
@@ -90,9 +104,11 @@ CREATE TABLE photos (
     lat double precision,
     lng double precision,
     accuracy_m double precision,
+    is_location_mocked boolean NOT NULL DEFAULT false,
     taken_at timestamptz NOT NULL,
     capture_source capture_source NOT NULL,
     caption text,
+    markup jsonb NOT NULL DEFAULT '[]',
     deleted boolean NOT NULL DEFAULT false,
     uploaded_at timestamptz,
     has_variants boolean NOT NULL DEFAULT false,
@@ -127,17 +143,19 @@ GRANT SELECT ON projects, events, evidence, photos, audit_entries TO pinproof_te
 GRANT INSERT (id, name, client, description, status, member_ids),
     UPDATE (name, client, description, status, member_ids)
     ON projects TO pinproof_tenant;
-GRANT INSERT (id, project_id, title, site_name, start_date, end_date, status, assignee_ids),
+GRANT INSERT (id, project_id, title, site_name, start_date, end_date, status, assignee_ids,
+        previous_event_id),
     UPDATE (title, site_name, start_date, end_date, status, assignee_ids)
     ON events TO pinproof_tenant;
 GRANT INSERT (id, event_id, title, category, description, severity, lat, lng, accuracy_m,
-        location_source, captured_at, ai_improved, deleted),
+        location_source, is_location_mocked, captured_at, ai_improved, status, owner_id, due_date,
+        previous_evidence_id, deleted),
     UPDATE (title, category, description, severity, lat, lng, accuracy_m, location_source,
-        ai_improved, deleted)
+        ai_improved, status, owner_id, due_date, deleted)
     ON evidence TO pinproof_tenant;
-GRANT INSERT (id, evidence_id, width, height, sha256, byte_size, lat, lng, accuracy_m, taken_at,
-        capture_source, caption, deleted),
-    UPDATE (caption, deleted)
+GRANT INSERT (id, evidence_id, width, height, sha256, byte_size, lat, lng, accuracy_m,
+        is_location_mocked, taken_at, capture_source, caption, markup, deleted),
+    UPDATE (caption, markup, deleted)
     ON photos TO pinproof_tenant;
 GRANT INSERT (project_id, evidence_id, photo_id, action, is_conflict, diff)
     ON audit_entries TO pinproof_tenant;
@@ -251,7 +269,7 @@ CREATE TRIGGER t2_increment_version BEFORE UPDATE ON events
 CREATE TRIGGER t2_increment_version BEFORE UPDATE ON evidence
     FOR EACH ROW EXECUTE FUNCTION increment_version();
 -- Upload state is not versioned: it would make an offline caption edit conflict.
-CREATE TRIGGER t2_increment_version BEFORE UPDATE OF caption, deleted ON photos
+CREATE TRIGGER t2_increment_version BEFORE UPDATE OF caption, markup, deleted ON photos
     FOR EACH ROW EXECUTE FUNCTION increment_version();
 
 -- A device that was offline may list someone who has left, so such ids are dropped, not refused.
@@ -275,6 +293,11 @@ BEGIN
     IF NOT EXISTS (SELECT FROM projects WHERE id = NEW.project_id AND org_id = NEW.org_id) THEN
         PERFORM raise_api_error('parent_missing');
     END IF;
+    IF NEW.previous_event_id IS NOT NULL AND NOT EXISTS (
+        SELECT FROM events WHERE id = NEW.previous_event_id AND project_id = NEW.project_id
+    ) THEN
+        PERFORM raise_api_error('parent_missing');
+    END IF;
     NEW.assignee_ids := filter_active_member_ids(NEW.org_id, NEW.assignee_ids);
     RETURN NEW;
 END $$;
@@ -290,6 +313,36 @@ BEGIN
     NEW.record_number := 1 + coalesce((
         SELECT record_number FROM evidence WHERE project_id = NEW.project_id AND record_number > 0
         ORDER BY record_number DESC LIMIT 1), 0);
+    RETURN NEW;
+END $$;
+
+-- inspection_order is the capture time in milliseconds. A re-inspection always follows the record
+-- that it re-inspects, even if its device's clock is behind.
+CREATE FUNCTION link_finding() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    previous evidence;
+BEGIN
+    IF NEW.previous_evidence_id IS NOT NULL THEN
+        SELECT * INTO previous FROM evidence
+        WHERE id = NEW.previous_evidence_id AND project_id = NEW.project_id;
+        IF NOT FOUND THEN
+            PERFORM raise_api_error('parent_missing');
+        END IF;
+    END IF;
+    NEW.finding_id := coalesce(previous.finding_id, NEW.id);
+    NEW.inspection_order := greatest(
+        floor(extract(epoch FROM NEW.captured_at) * 1000), previous.inspection_order + 1);
+    RETURN NEW;
+END $$;
+
+-- An owner who leaves stays on the records that already name them.
+CREATE FUNCTION prepare_owner() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    IF NEW.owner_id IS DISTINCT FROM OLD.owner_id THEN
+        NEW.owner_id := (filter_active_member_ids(NEW.org_id, ARRAY[NEW.owner_id]))[1];
+    END IF;
     RETURN NEW;
 END $$;
 
@@ -309,6 +362,10 @@ CREATE TRIGGER t3_prepare_event BEFORE INSERT OR UPDATE ON events
     FOR EACH ROW EXECUTE FUNCTION prepare_event();
 CREATE TRIGGER t3_prepare_evidence BEFORE INSERT ON evidence
     FOR EACH ROW EXECUTE FUNCTION prepare_evidence();
+CREATE TRIGGER t3_prepare_owner BEFORE INSERT OR UPDATE ON evidence
+    FOR EACH ROW WHEN (NEW.owner_id IS NOT NULL) EXECUTE FUNCTION prepare_owner();
+CREATE TRIGGER t4_link_finding BEFORE INSERT ON evidence
+    FOR EACH ROW EXECUTE FUNCTION link_finding();
 CREATE TRIGGER t3_prepare_photo BEFORE INSERT ON photos
     FOR EACH ROW EXECUTE FUNCTION prepare_photo();
 
@@ -320,10 +377,11 @@ RETURN jsonb_build_object(
     'title', source.title, 'category', source.category, 'description', source.description,
     'severity', source.severity, 'lat', source.lat, 'lng', source.lng,
     'accuracyM', source.accuracy_m, 'locationSource', source.location_source,
-    'aiImproved', source.ai_improved, 'deleted', source.deleted);
+    'aiImproved', source.ai_improved, 'status', source.status, 'ownerId', source.owner_id,
+    'dueDate', source.due_date, 'deleted', source.deleted);
 
 CREATE FUNCTION get_audited_fields(source photos) RETURNS jsonb LANGUAGE sql STABLE
-RETURN jsonb_build_object('caption', source.caption, 'deleted', source.deleted);
+RETURN jsonb_build_object('caption', source.caption, 'markup', source.markup, 'deleted', source.deleted);
 
 CREATE FUNCTION can_change_location(old_source location_source, new_source location_source)
 RETURNS boolean LANGUAGE sql IMMUTABLE
@@ -348,6 +406,12 @@ BEGIN
         <> (OLD.author_id, OLD.event_id, OLD.record_number, OLD.captured_at) THEN
         RAISE insufficient_privilege
             USING MESSAGE = 'author_id, event_id, record_number and captured_at are immutable';
+    END IF;
+    IF (NEW.previous_evidence_id, NEW.finding_id, NEW.inspection_order, NEW.is_location_mocked)
+        IS DISTINCT FROM
+        (OLD.previous_evidence_id, OLD.finding_id, OLD.inspection_order, OLD.is_location_mocked) THEN
+        RAISE insufficient_privilege USING MESSAGE =
+            'previous_evidence_id, finding_id, inspection_order and is_location_mocked are immutable';
     END IF;
     RETURN NEW;
 END $$;
@@ -408,7 +472,7 @@ BEGIN
     RETURN NULL;
 END $$;
 
-CREATE TRIGGER t4_check_photo_change AFTER INSERT OR UPDATE OF caption, deleted ON photos
+CREATE TRIGGER t4_check_photo_change AFTER INSERT OR UPDATE OF caption, markup, deleted ON photos
     FOR EACH ROW EXECUTE FUNCTION check_photo_change();
 
 -- Audit trail.
@@ -458,7 +522,7 @@ END $$;
 
 CREATE TRIGGER t5_audit_change AFTER INSERT OR UPDATE ON evidence
     FOR EACH ROW EXECUTE FUNCTION audit_change();
-CREATE TRIGGER t5_audit_change AFTER INSERT OR UPDATE OF caption, deleted ON photos
+CREATE TRIGGER t5_audit_change AFTER INSERT OR UPDATE OF caption, markup, deleted ON photos
     FOR EACH ROW EXECUTE FUNCTION audit_change();
 
 -- A trigger, because grants do not bind the table's owner.

@@ -87,9 +87,10 @@ BEGIN
     SELECT * INTO stored FROM events WHERE id = row_id FOR NO KEY UPDATE;
     IF NOT FOUND THEN
         PERFORM check_is_create(base_version);
-        INSERT INTO events (id, project_id, title, site_name, start_date, end_date, status, assignee_ids)
+        INSERT INTO events (id, project_id, title, site_name, start_date, end_date, status, assignee_ids,
+            previous_event_id)
         VALUES (row_id, edited.project_id, edited.title, edited.site_name, edited.start_date,
-            edited.end_date, edited.status, edited.assignee_ids)
+            edited.end_date, edited.status, edited.assignee_ids, edited.previous_event_id)
         RETURNING * INTO stored;
         RETURN (false, to_json(stored));
     END IF;
@@ -126,10 +127,12 @@ BEGIN
     IF NOT FOUND THEN
         PERFORM check_is_create(base_version);
         INSERT INTO evidence (id, event_id, title, category, description, severity, lat, lng,
-            accuracy_m, location_source, captured_at, ai_improved, deleted)
+            accuracy_m, location_source, is_location_mocked, captured_at, ai_improved, status,
+            owner_id, due_date, previous_evidence_id, deleted)
         VALUES (row_id, edited.event_id, edited.title, edited.category, edited.description,
             edited.severity, edited.lat, edited.lng, edited.accuracy_m, edited.location_source,
-            edited.captured_at, edited.ai_improved, edited.deleted)
+            edited.is_location_mocked, edited.captured_at, edited.ai_improved, edited.status,
+            edited.owner_id, edited.due_date, edited.previous_evidence_id, edited.deleted)
         RETURNING * INTO stored;
     ELSE
         PERFORM check_same_parent(stored.event_id, edited.event_id);
@@ -149,7 +152,8 @@ BEGIN
         SET title = edited.title, category = edited.category, description = edited.description,
             severity = edited.severity, lat = edited.lat, lng = edited.lng,
             accuracy_m = edited.accuracy_m, location_source = edited.location_source,
-            ai_improved = edited.ai_improved, deleted = edited.deleted
+            ai_improved = edited.ai_improved, status = edited.status, owner_id = edited.owner_id,
+            due_date = edited.due_date, deleted = edited.deleted
         WHERE id = row_id RETURNING * INTO STRICT stored;
     END IF;
 
@@ -171,10 +175,10 @@ BEGIN
     IF NOT FOUND THEN
         PERFORM check_is_create(base_version);
         INSERT INTO photos (id, evidence_id, width, height, sha256, byte_size, lat, lng, accuracy_m,
-            taken_at, capture_source, caption, deleted)
+            is_location_mocked, taken_at, capture_source, caption, markup, deleted)
         VALUES (row_id, edited.evidence_id, edited.width, edited.height, edited.sha256,
-            edited.byte_size, edited.lat, edited.lng, edited.accuracy_m, edited.taken_at,
-            edited.capture_source, edited.caption, edited.deleted)
+            edited.byte_size, edited.lat, edited.lng, edited.accuracy_m, edited.is_location_mocked,
+            edited.taken_at, edited.capture_source, edited.caption, edited.markup, edited.deleted)
         RETURNING * INTO stored;
         RETURN (false, to_json(stored));
     END IF;
@@ -192,7 +196,7 @@ BEGIN
         RETURN (true, to_json(stored));
     END IF;
 
-    UPDATE photos SET caption = edited.caption, deleted = edited.deleted
+    UPDATE photos SET caption = edited.caption, markup = edited.markup, deleted = edited.deleted
     WHERE id = row_id RETURNING * INTO STRICT stored;
     RETURN (false, to_json(stored));
 END $$;

@@ -1,5 +1,6 @@
 /**
- * The synchronized entities, parents first. `dataFields` are the fields of a mutation's `data`.
+ * The synchronized entities, parents first. `dataFields` are the fields of a mutation's `data`,
+ * and `defaults` the values of those that may be omitted and are never null.
  *
  * @typedef {keyof typeof ENTITIES} Entity
  */
@@ -11,7 +12,16 @@ export const ENTITIES = {
   },
   event: {
     table: 'events',
-    dataFields: ['projectId', 'title', 'siteName', 'startDate', 'endDate', 'status', 'assigneeIds'],
+    dataFields: [
+      'projectId',
+      'title',
+      'siteName',
+      'startDate',
+      'endDate',
+      'status',
+      'assigneeIds',
+      'previousEventId',
+    ],
     searchFields: [],
   },
   evidence: {
@@ -27,9 +37,15 @@ export const ENTITIES = {
       'accuracyM',
       'capturedAt',
       'locationSource',
+      'isLocationMocked',
       'aiImproved',
+      'status',
+      'ownerId',
+      'dueDate',
+      'previousEvidenceId',
       'deleted',
     ],
+    defaults: { isLocationMocked: false, status: 'open' },
     searchFields: ['recordNumber', 'title', 'category', 'description'],
   },
   photo: {
@@ -43,11 +59,14 @@ export const ENTITIES = {
       'lat',
       'lng',
       'accuracyM',
+      'isLocationMocked',
       'takenAt',
       'captureSource',
       'caption',
+      'markup',
       'deleted',
     ],
+    defaults: { isLocationMocked: false, markup: [] },
     searchFields: [],
   },
 };
@@ -55,19 +74,24 @@ export const ENTITIES = {
 // Immutable after creation, and formatted differently by the server.
 const TIMESTAMP_FIELDS = ['capturedAt', 'takenAt'];
 
-const serializeValue = (value = null) =>
-  JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
+const UNORDERED_FIELDS = ['memberIds', 'assigneeIds'];
 
-/** Copies `fieldNames` from `row`; a missing field becomes null. */
-export const pickFields = (row, fieldNames) =>
-  Object.fromEntries(fieldNames.map((name) => [name, row[name] ?? null]));
+const serializeField = (row, name) => {
+  const value = row[name] ?? null;
+  return JSON.stringify(value && UNORDERED_FIELDS.includes(name) ? [...value].sort() : value);
+};
+
+/** Copies `fieldNames` from `row`; a missing field takes its default, or null. */
+export const pickFields = (row, fieldNames, defaults = {}) =>
+  Object.fromEntries(fieldNames.map((name) => [name, row[name] ?? defaults[name] ?? null]));
 
 /** @param {Entity} entity */
-export const pickData = (entity, row) => pickFields(row, ENTITIES[entity].dataFields);
+export const pickData = (entity, row) =>
+  pickFields(row, ENTITIES[entity].dataFields, ENTITIES[entity].defaults);
 
-/** Lists the `fieldNames` whose values differ. Arrays are compared as sets. */
+/** Lists the `fieldNames` whose values differ. Id lists are compared as sets. */
 export const listDifferentFields = (left, right, fieldNames) =>
-  fieldNames.filter((name) => serializeValue(left[name]) !== serializeValue(right[name]));
+  fieldNames.filter((name) => serializeField(left, name) !== serializeField(right, name));
 
 /**
  * Lists the writable fields that differ between two copies of a row.

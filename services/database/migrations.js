@@ -1,3 +1,5 @@
+import { FINDINGS_SCHEMA } from './findingsSchema';
+
 // Columns of every synchronized table:
 //   local_row           JSON that screens show: the server copy, or the latest queued edit.
 //   server_row          JSON of the newest server copy; null until the server accepts the row.
@@ -35,6 +37,7 @@ const INITIAL_SCHEMA = `
   CREATE TABLE events (
     ${ROW_COLUMNS},
     project_id TEXT AS (local_row ->> 'projectId') STORED,
+    previous_event_id TEXT AS (local_row ->> 'previousEventId') STORED,
     last_used_order INTEGER
   );
   CREATE INDEX events_by_project ON events (project_id);
@@ -48,6 +51,8 @@ const INITIAL_SCHEMA = `
     severity TEXT AS (local_row ->> 'severity') STORED,
     category TEXT AS (local_row ->> 'category') STORED,
     lat REAL AS (local_row ->> 'lat') STORED,
+    finding_id TEXT AS (local_row ->> 'findingId') STORED,
+    inspection_order INTEGER AS (local_row ->> 'inspectionOrder') STORED,
     captured_at REAL AS (julianday(local_row ->> 'capturedAt')) STORED
   );
   CREATE INDEX evidence_by_event ON evidence (event_id, is_deleted, captured_at, id);
@@ -97,6 +102,8 @@ const INITIAL_SCHEMA = `
   CREATE TRIGGER count_deleted_evidence AFTER DELETE ON evidence BEGIN
     ${createCountStatement('OLD', -1)}
   END;
+
+  ${FINDINGS_SCHEMA}
 
   -- mutation_id is null until the first send. record_id is a photo's evidence, else row_id.
   CREATE TABLE mutation_queue (

@@ -40,5 +40,5 @@ export const loadUserNameLookup = async (connection, orgId) => {
   const names = new Map(
     directory?.members.map((member) => [member.userId, member.displayName ?? member.email]),
   );
-  return (userId) => names.get(userId) ?? null;
+  return (userId) => (userId && names.get(userId)) ?? null;
 };

@@ -1,4 +1,5 @@
 import { listChangedFields } from '../database/entities';
+import { loadUserNameLookup } from '../database/organizations';
 import { pickFrozenEvidenceFields, requireLocalRow, updateRow } from './localWrites';
 import { requireFound } from './RecordError';
 
@@ -11,9 +12,13 @@ export const queryConflict = async (connection, id) => {
   const { entity } = stored;
   const row = await requireLocalRow(connection, entity, id);
   const losingData = JSON.parse(stored.localData);
+  const getUserName = await loadUserNameLookup(connection, row.orgId);
   const localData = {
     ...losingData,
-    ...(entity === 'evidence' && pickFrozenEvidenceFields(row, losingData)),
+    ...(entity === 'evidence' && {
+      ...pickFrozenEvidenceFields(row, losingData),
+      ownerName: getUserName(losingData.ownerId),
+    }),
   };
   return { entity, localData, changedFields: listChangedFields(entity, row, localData) };
 };

@@ -1,4 +1,6 @@
+import { computeFindingFields } from '../../utils/findings';
 import { listDifferentFields, pickFields } from '../database/entities';
+import { getStoredRow } from '../database/rows';
 import {
   createRow,
   LOCATION_FIELDS,
@@ -32,11 +34,26 @@ export const EMPTY_FIELDS = {
   accuracyM: null,
   capturedAt: null,
   locationSource: 'none',
+  isLocationMocked: false,
   aiImproved: false,
   aiOriginalText: null,
+  status: 'open',
+  ownerId: null,
+  dueDate: null,
+  previousEvidenceId: null,
 };
 
-const CONTENT_FIELDS = ['title', 'category', 'description', 'severity', 'aiImproved'];
+const CONTENT_FIELDS = [
+  'title',
+  'category',
+  'description',
+  'severity',
+  'aiImproved',
+  'status',
+  'ownerId',
+  'dueDate',
+];
+const EDITABLE_PHOTO_FIELDS = ['caption', 'markup'];
 
 const listEditedFields = ({ fields, initialFields }) => {
   const isMoved = listDifferentFields(fields, initialFields, LOCATION_FIELDS).length > 0;
@@ -46,14 +63,16 @@ const listEditedFields = ({ fields, initialFields }) => {
   ];
 };
 
-/** Lists the removals and caption edits of the photos that the record already had. */
+/** Lists the removals and edits of the photos that the record already had. */
 const listPhotoEdits = ({ photos, initialPhotos }) =>
-  initialPhotos.flatMap(({ id, version, caption }) => {
+  initialPhotos.flatMap((initialPhoto) => {
+    const { id, version } = initialPhoto;
     const photo = photos.find((candidate) => candidate.id === id);
     if (!photo) {
       return [{ id, version, changes: { deleted: true } }];
     }
-    return photo.caption === caption ? [] : [{ id, version, changes: { caption: photo.caption } }];
+    const fieldNames = listDifferentFields(photo, initialPhoto, EDITABLE_PHOTO_FIELDS);
+    return fieldNames.length > 0 ? [{ id, version, changes: pickFields(photo, fieldNames) }] : [];
   });
 
 /** @param {Draft} draft */
@@ -107,8 +126,10 @@ export const commitDraft = async (connection, draft, userId) => {
   const { projectId } = await requireLocalRow(connection, 'event', eventId);
 
   if (draft.isNew) {
+    const previous = await getStoredRow(connection, 'evidence', fields.previousEvidenceId);
     await createRow(connection, 'evidence', {
       ...fields,
+      ...computeFindingFields({ ...fields, id }, previous?.localRow),
       id,
       orgId,
       projectId,

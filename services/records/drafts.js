@@ -1,6 +1,6 @@
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { MAX_PHOTO_PIXELS, MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
-import { pickData, pickFields } from '../database/entities';
+import { ENTITIES, pickData, pickFields } from '../database/entities';
 import { commitDraft, deleteDraft, EMPTY_FIELDS, queryDraft, writeDraft } from './draftStorage';
 import { markEventUsed, pickFrozenEvidenceFields, requireLocalRow } from './localWrites';
 import { queryPhotos } from './photos';
@@ -12,7 +12,11 @@ const FIELD_NAMES = Object.keys(EMPTY_FIELDS);
 
 const mergeFields = (draft, changes) => {
   const frozenFields = draft.isNew ? {} : pickFrozenEvidenceFields(draft.fields, changes);
-  const fields = pickFields({ ...draft.fields, ...changes, ...frozenFields }, FIELD_NAMES);
+  const fields = pickFields(
+    { ...draft.fields, ...changes, ...frozenFields },
+    FIELD_NAMES,
+    ENTITIES.evidence.defaults,
+  );
   return { ...draft, fields };
 };
 
@@ -137,7 +141,8 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
      *
      * @param {string} id
      * @param {{ sourceUri: string, width: number, height: number, takenAt?: string,
-     *   captureSource: 'camera' | 'gallery', lat?: number, lng?: number, accuracyM?: number }} photo
+     *   captureSource: 'camera' | 'gallery', lat?: number, lng?: number, accuracyM?: number,
+     *   isLocationMocked?: boolean }} photo
      * @returns {Promise<string>} The photo's id.
      */
     addPhoto: (id, photo) =>
@@ -152,7 +157,7 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
         return photoId;
       }),
 
-    /** Sets a photo's caption or, for a photo added in this draft, its position. */
+    /** Sets a photo's caption or markup or, for a photo added in this draft, its position. */
     updatePhoto: (id, photoId, changes) =>
       enqueueTask(() =>
         transformDraft(id, (draft) => ({

@@ -84,7 +84,7 @@ export const createEvents = (context) => {
     /**
      * @param {string} projectId
      * @param {{ title: string, startDate: string, endDate?: string, siteName?: string,
-     *   assigneeIds?: string[] }} fields Dates are YYYY-MM-DD.
+     *   assigneeIds?: string[], previousEventId?: string }} fields Dates are YYYY-MM-DD.
      * @returns {Promise<string>} The event's id.
      */
     createEvent: (projectId, fields) =>

@@ -19,6 +19,14 @@ const hasImpossibleCaptureTime = ({ capturedAt, receivedAt }) => {
   return delayMs < -CLOCK_TOLERANCE_MS || delayMs > MAX_PLAUSIBLE_SYNC_DELAY_MS;
 };
 
+/** Adds an `ownerName` change to a diff that changes `ownerId`. */
+const addOwnerNames = (diff, getUserName) => {
+  const { before, after } = diff.ownerId ?? {};
+  return diff.ownerId
+    ? { ...diff, ownerName: { before: getUserName(before), after: getUserName(after) } }
+    : diff;
+};
+
 const queryHistory = async (connection, { id, orgId }) => {
   const getUserName = await loadUserNameLookup(connection, orgId);
   const rows = await connection.getAll(
@@ -28,7 +36,11 @@ const queryHistory = async (connection, { id, orgId }) => {
   );
   return rows
     .map((row) => JSON.parse(row.entry))
-    .map((entry) => ({ ...entry, userName: getUserName(entry.userId) }));
+    .map((entry) => ({
+      ...entry,
+      userName: getUserName(entry.userId),
+      diff: addOwnerNames(entry.diff, getUserName),
+    }));
 };
 
 const selectAdjacentId = (operator, direction) => `
@@ -74,7 +86,11 @@ export const createEvidence = (context) => {
     });
     const items = rows.map(parseRecord);
     const getUserName = await loadUserNameLookup(connection, items[0]?.orgId);
-    return items.map((item) => ({ ...item, authorName: getUserName(item.authorId) }));
+    return items.map((item) => ({
+      ...item,
+      authorName: getUserName(item.authorId),
+      ownerName: getUserName(item.ownerId),
+    }));
   };
 
   const queryItem = async (connection, id) =>

@@ -26,6 +26,8 @@ export const pickFrozenEvidenceFields = (evidence, changes) => {
   return pickFields(evidence, [
     'eventId',
     'capturedAt',
+    'isLocationMocked',
+    'previousEvidenceId',
     ...(isLocationChangeAllowed ? [] : LOCATION_FIELDS),
   ]);
 };

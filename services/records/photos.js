@@ -1,4 +1,5 @@
 import { getStoredRow } from '../database/rows';
+import { updateRow } from './localWrites';
 import { PHOTO_JSON } from './selections';
 
 /** Reads the photos of a record that are not deleted, in capture order. */
@@ -12,7 +13,10 @@ export const queryPhotos = async (connection, photoFiles, evidenceId) => {
 };
 
 /** @param {import('../workspace').Context} context */
-export const createPhotos = ({ database, adapters: { files }, photoFiles }, photoDownloads) => ({
+export const createPhotos = (
+  { database, save, adapters: { files }, photoFiles },
+  photoDownloads,
+) => ({
   /**
    * Resolves with the URI of a photo's file, downloading it if needed, or with null if it is not
    * available now. An original on the device also serves as the thumbnail.
@@ -33,4 +37,14 @@ export const createPhotos = ({ database, adapters: { files }, photoFiles }, phot
       hasThumbnail || (stored && (await photoDownloads.downloadPhoto(stored, variant)));
     return isAvailable ? files.getUri(photoFiles.getPath(photoId, variant)) : null;
   },
+
+  /**
+   * Replaces the markup of a saved record's photo. For a draft's, use `drafts.updatePhoto`.
+   *
+   * @param {string} photoId
+   * @param {import('./markupValidation').Shape[]} markup
+   * @param {number} [baseVersion] The photo's version when editing began.
+   */
+  updatePhotoMarkup: (photoId, markup, baseVersion) =>
+    save((connection) => updateRow(connection, 'photo', photoId, { markup }, baseVersion)),
 });

@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 
+import { FINDING_STATUSES } from '../../utils/findings';
 import { MAX_LENGTHS } from '../../utils/limits';
 import { cleanLine, cleanText, countCharacters } from '../../utils/text';
 import { pickData } from '../database/entities';
+import { cleanMarkup, isValidMarkup } from './markupValidation';
 import { RecordError } from './RecordError';
 
 const cleanOptionalLine = (text) => cleanLine(text) || null;
@@ -22,8 +24,13 @@ const FIELD_CLEANERS = {
     endDate: cleanOptionalLine,
     assigneeIds: removeDuplicates,
   },
-  evidence: { title: cleanLine, category: cleanOptionalLine, description: cleanText },
-  photo: { caption: cleanOptionalLine },
+  evidence: {
+    title: cleanLine,
+    category: cleanOptionalLine,
+    description: cleanText,
+    dueDate: cleanOptionalLine,
+  },
+  photo: { caption: cleanOptionalLine, markup: cleanMarkup },
 };
 
 const REQUIRED_FIELDS = ['name', 'title', 'startDate'];
@@ -35,6 +42,9 @@ const isCoordinate = (value, maximum) => Number.isFinite(value) && Math.abs(valu
 const FIELD_VALIDATORS = {
   startDate: isDate,
   endDate: (endDate, { startDate }) => isDate(endDate) && endDate >= startDate,
+  dueDate: isDate,
+  status: (status, data, entity) => entity !== 'evidence' || FINDING_STATUSES.includes(status),
+  markup: isValidMarkup,
   severity: (severity) => ['low', 'medium', 'high'].includes(severity),
   lat: (lat, { lng }) => isCoordinate(lat, 90) && lng !== null,
   lng: (lng, { lat }) => isCoordinate(lng, 180) && lat !== null,
@@ -42,7 +52,7 @@ const FIELD_VALIDATORS = {
   locationSource: (locationSource, { lat }) => (locationSource === 'none') === (lat === null),
 };
 
-const getFieldCode = (name, data) => {
+const getFieldCode = (entity, name, data) => {
   const value = data[name];
   if (value === null || value === '') {
     return REQUIRED_FIELDS.includes(name) ? 'required' : null;
@@ -50,7 +60,7 @@ const getFieldCode = (name, data) => {
   if (name in MAX_LENGTHS && countCharacters(value) > MAX_LENGTHS[name]) {
     return 'too_long';
   }
-  return FIELD_VALIDATORS[name]?.(value, data) === false ? 'invalid' : null;
+  return FIELD_VALIDATORS[name]?.(value, data, entity) === false ? 'invalid' : null;
 };
 
 /**
@@ -66,7 +76,7 @@ export const validateData = (entity, row) => {
   }
 
   const fieldCodes = Object.keys(data)
-    .map((name) => [name, getFieldCode(name, data)])
+    .map((name) => [name, getFieldCode(entity, name, data)])
     .filter(([, code]) => code !== null);
   if (fieldCodes.length > 0) {
     const fields = Object.fromEntries(fieldCodes);

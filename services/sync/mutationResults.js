@@ -3,7 +3,7 @@ import { getStoredRow, writeLocalRow } from '../database/rows';
 
 /** Stores `localData` for "Use my version", unless it equals the server copy. */
 export const recordConflict = async (connection, entity, serverRow, localData) => {
-  // A losing caption edit or photo removal appears only in the record's history.
+  // A losing edit or removal of a photo appears only in the record's history.
   if (entity !== 'photo' && listChangedFields(entity, serverRow, localData).length > 0) {
     await connection.run(
       'REPLACE INTO conflicts (row_id, entity, local_data) VALUES ($id, $entity, $data)',

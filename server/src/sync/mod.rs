@@ -3,6 +3,7 @@
 mod changes;
 mod cursor;
 mod maintenance;
+pub mod markup;
 mod mutation_data;
 mod mutations;
 mod routes;

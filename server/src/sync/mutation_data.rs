@@ -8,7 +8,10 @@ use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::rows::{CaptureSource, EventStatus, LocationSource, ProjectStatus, Severity};
+use super::markup::{MAX_SHAPE_COUNT, Shape, check_total_point_count};
+use super::rows::{
+    CaptureSource, EventStatus, FindingStatus, LocationSource, ProjectStatus, Severity,
+};
 use crate::http::text::{deserialize_optional_trimmed, deserialize_trimmed};
 
 const MAX_NAME_LENGTH: usize = 120;
@@ -61,10 +64,12 @@ pub struct EventData {
     /// User ids. Those of users who are not active members are dropped.
     #[garde(length(max = MAX_USER_COUNT))]
     assignee_ids: Vec<Uuid>,
+    /// The event that this one follows up, in the same project. An update ignores it.
+    previous_event_id: Option<Uuid>,
 }
 
-/// An update ignores `capturedAt`, and the location unless it changes from `none` or `manual` to
-/// `manual`.
+/// An update ignores `capturedAt`, `isLocationMocked`, `previousEvidenceId`, and the location unless
+/// it changes from `none` or `manual` to `manual`.
 #[derive(Deserialize, Serialize, ToSchema, Validate)]
 #[serde(rename_all(deserialize = "camelCase"))]
 #[schema(rename_all = "camelCase")]
@@ -93,16 +98,26 @@ pub struct EvidenceData {
     accuracy_m: Option<f64>,
     /// `none` exactly when `lat` and `lng` are null.
     location_source: LocationSource,
+    #[serde(default)]
+    is_location_mocked: bool,
     #[garde(custom(check_year))]
     captured_at: DateTime<Utc>,
     ai_improved: bool,
+    #[serde(default)]
+    status: FindingStatus,
+    /// A user id. It becomes null if it changes to a user who is not an active member.
+    owner_id: Option<Uuid>,
+    #[garde(inner(custom(check_year)))]
+    due_date: Option<NaiveDate>,
+    /// The record that this one re-inspects, in the same project.
+    previous_evidence_id: Option<Uuid>,
     deleted: bool,
     /// The description before the user accepted a suggestion. It adds an `aiAccept` audit entry.
     #[garde(length(chars, max = MAX_DESCRIPTION_LENGTH))]
     ai_original_text: Option<String>,
 }
 
-/// An update changes only `caption` and `deleted`.
+/// An update changes only `caption`, `markup` and `deleted`.
 #[derive(Deserialize, Serialize, ToSchema, Validate)]
 #[serde(rename_all(deserialize = "camelCase"))]
 #[schema(rename_all = "camelCase")]
@@ -127,12 +142,17 @@ pub struct PhotoData {
     #[serde(default, deserialize_with = "deserialize_measurement")]
     #[garde(range(min = 0.0, max = MAX_ACCURACY_M))]
     accuracy_m: Option<f64>,
+    #[serde(default)]
+    is_location_mocked: bool,
     #[garde(custom(check_year))]
     taken_at: DateTime<Utc>,
     capture_source: CaptureSource,
     #[serde(default, deserialize_with = "deserialize_optional_trimmed")]
     #[garde(length(chars, max = MAX_CAPTION_LENGTH))]
     caption: Option<String>,
+    #[serde(default)]
+    #[garde(length(max = MAX_SHAPE_COUNT), custom(check_total_point_count), dive)]
+    markup: Vec<Shape>,
     deleted: bool,
 }
 
@@ -176,7 +196,7 @@ fn check_presence(is_expected: bool) -> impl FnOnce(&Option<f64>, &()) -> garde:
     }
 }
 
-fn check_condition(is_valid: bool, message: &'static str) -> garde::Result {
+pub(super) fn check_condition(is_valid: bool, message: &'static str) -> garde::Result {
     is_valid
         .then_some(())
         .ok_or_else(|| garde::Error::new(message))

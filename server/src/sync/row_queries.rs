@@ -24,7 +24,7 @@ pub async fn load_events(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::R
     sqlx::query_as!(
         Event,
         r#"SELECT id, org_id, project_id, title, site_name, start_date, end_date,
-            status AS "status: _", assignee_ids, version, updated_at
+            status AS "status: _", assignee_ids, previous_event_id, version, updated_at
         FROM events WHERE id = ANY ($1) ORDER BY change_sequence"#,
         ids
     )
@@ -40,8 +40,9 @@ pub async fn load_evidence(
         Evidence,
         r#"SELECT id, org_id, project_id, event_id, author_id, record_number, title, category,
             description, severity AS "severity: _", lat, lng, accuracy_m,
-            location_source AS "location_source: _", captured_at, received_at, ai_improved,
-            deleted, version, updated_at
+            location_source AS "location_source: _", is_location_mocked, captured_at, received_at,
+            ai_improved, status AS "status: _", owner_id, due_date, previous_evidence_id,
+            finding_id, inspection_order, deleted, version, updated_at
         FROM evidence WHERE id = ANY ($1) ORDER BY change_sequence"#,
         ids
     )
@@ -53,8 +54,8 @@ pub async fn load_photos(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::R
     sqlx::query_as!(
         Photo,
         r#"SELECT id, org_id, project_id, evidence_id, width, height, sha256, byte_size, lat, lng,
-            accuracy_m, taken_at, capture_source AS "capture_source: _", caption, deleted,
-            uploaded_at, has_variants, version
+            accuracy_m, is_location_mocked, taken_at, capture_source AS "capture_source: _",
+            caption, markup AS "markup: _", deleted, uploaded_at, has_variants, version
         FROM photos WHERE id = ANY ($1) ORDER BY change_sequence"#,
         ids
     )

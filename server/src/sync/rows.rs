@@ -10,6 +10,8 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::markup::Shape;
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "project_status", rename_all = "lowercase")]
@@ -33,6 +35,19 @@ pub enum Severity {
     Low,
     Medium,
     High,
+}
+
+#[derive(
+    Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
+#[serde(rename_all = "camelCase")]
+#[sqlx(type_name = "finding_status", rename_all = "camelCase")]
+pub enum FindingStatus {
+    #[default]
+    Open,
+    Fixed,
+    Verified,
+    NoAction,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -96,6 +111,8 @@ pub struct Event {
     pub end_date: Option<NaiveDate>,
     pub status: EventStatus,
     pub assignee_ids: Vec<Uuid>,
+    #[schema(required)]
+    pub previous_event_id: Option<Uuid>,
     pub version: i32,
     pub updated_at: DateTime<Utc>,
 }
@@ -124,9 +141,21 @@ pub struct Evidence {
     #[schema(required)]
     pub accuracy_m: Option<f64>,
     pub location_source: LocationSource,
+    pub is_location_mocked: bool,
     pub captured_at: DateTime<Utc>,
     pub received_at: DateTime<Utc>,
     pub ai_improved: bool,
+    pub status: FindingStatus,
+    #[schema(required)]
+    pub owner_id: Option<Uuid>,
+    #[schema(required)]
+    pub due_date: Option<NaiveDate>,
+    #[schema(required)]
+    pub previous_evidence_id: Option<Uuid>,
+    /// The id of the finding's first record.
+    pub finding_id: Uuid,
+    /// A finding's latest record is the undeleted one with the greatest `inspectionOrder`, then `id`.
+    pub inspection_order: i64,
     pub deleted: bool,
     pub version: i32,
     pub updated_at: DateTime<Utc>,
@@ -150,15 +179,18 @@ pub struct Photo {
     pub lng: Option<f64>,
     #[schema(required)]
     pub accuracy_m: Option<f64>,
+    pub is_location_mocked: bool,
     pub taken_at: DateTime<Utc>,
     pub capture_source: CaptureSource,
     #[schema(required)]
     pub caption: Option<String>,
+    #[schema(value_type = Vec<Shape>)]
+    pub markup: Json<Vec<Shape>>,
     pub deleted: bool,
     #[schema(required)]
     pub uploaded_at: Option<DateTime<Utc>>,
     pub has_variants: bool,
-    /// Changes with `caption` and `deleted`, not with `uploadedAt` or `hasVariants`.
+    /// Changes with `caption`, `markup` and `deleted`, not with `uploadedAt` or `hasVariants`.
     pub version: i32,
 }
 

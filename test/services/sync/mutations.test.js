@@ -81,7 +81,7 @@ describe('sending', () => {
 
     await device.connect();
 
-    expect(listSentEntities().map((entities) => entities.length)).toEqual([39, 11]);
+    expect(listSentEntities().map((entities) => entities.length)).toEqual([38, 12]);
   });
 
   it('sends edits before the archiving that followed them', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { listChangedFields, pickData } from '../../../services/database/entities';
+import { computeFindingFields } from '../../../utils/findings';
 import { MAX_PHOTOS_PER_RECORD } from '../../../utils/limits';
 import { getDenialCode } from '../../../utils/permissions';
 import { findProfile } from './accounts';
@@ -50,7 +51,17 @@ const getAction = (entity, current, data) => {
   return entity === 'photo' ? 'evidence.edit' : `${entity}.edit`;
 };
 
-const createServerFields = (organization, entity, { project, evidence }, userId) => {
+/** Returns the row that a new event or record follows up, which must be in the same project. */
+const findPreviousRow = (organization, { entity, data }, project) => {
+  const previousId = data.previousEventId ?? data.previousEvidenceId;
+  const previous = getRow(organization, entity, previousId);
+  requireValue(!previousId || previous?.projectId === project.id, 'parent_missing');
+  return previous;
+};
+
+const createServerFields = (organization, mutation, { project, evidence }, userId) => {
+  const { entity, id, data } = mutation;
+  const previous = findPreviousRow(organization, mutation, project);
   if (entity === 'photo') {
     const siblings = listRows(organization, 'photo').filter(
       (photo) => photo.evidenceId === evidence.id && !photo.deleted,
@@ -63,6 +74,7 @@ const createServerFields = (organization, entity, { project, evidence }, userId)
     return {
       projectId: project.id,
       authorId: userId,
+      ...computeFindingFields({ ...data, id }, previous),
       recordNumber: siblings.length + 1,
       receivedAt: new Date().toISOString(),
     };
@@ -115,7 +127,7 @@ const executeMutation = (organization, userId, mutation) => {
     return { status: 409, code: 'version_conflict', row: current };
   }
   const row = writeRow(organization, entity, {
-    ...(current ?? createServerFields(organization, entity, target, userId)),
+    ...(current ?? createServerFields(organization, mutation, target, userId)),
     ...pickData(entity, data),
     ...(entity !== 'photo' && { updatedAt: new Date().toISOString() }),
     id,
