@@ -11,6 +11,7 @@ use lettre::message::Mailbox;
 use reqwest::Url;
 
 use crate::storage::StorageConfig;
+use crate::text_suggestions::LanguageModelConfig;
 
 #[derive(Args, Clone)]
 pub struct DatabaseConfig {
@@ -59,6 +60,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub storage: StorageConfig,
+
+    #[command(flatten)]
+    pub language_model: LanguageModelConfig,
 
     /// Directory of additional fonts for PDF files.
     #[arg(long, env)]

@@ -1,4 +1,4 @@
-//! The languages of emails and reports.
+//! The languages of emails, reports and text suggestions.
 
 use fluent_templates::{LanguageIdentifier, langid};
 use serde::{Deserialize, Serialize};
@@ -22,13 +22,19 @@ pub enum Language {
 }
 
 impl Language {
-    /// Matches a device's BCP 47 tag by its primary subtag. English is the default.
-    pub fn from_tag(tag: &str) -> Self {
-        match tag.to_ascii_lowercase().split(['-', '_']).next() {
-            Some("pt") => Self::Portuguese,
-            Some("es") => Self::Spanish,
-            _ => Self::English,
+    /// Matches a device's BCP 47 tag by its primary subtag.
+    pub fn parse_tag(tag: &str) -> Option<Self> {
+        match tag.to_ascii_lowercase().split(['-', '_']).next()? {
+            "en" => Some(Self::English),
+            "pt" => Some(Self::Portuguese),
+            "es" => Some(Self::Spanish),
+            _ => None,
         }
+    }
+
+    /// Like `parse_tag`, with English as the default.
+    pub fn from_tag(tag: &str) -> Self {
+        Self::parse_tag(tag).unwrap_or_default()
     }
 
     pub fn to_identifier(self) -> LanguageIdentifier {

@@ -22,3 +22,4 @@ pub mod storage;
 pub mod sync;
 pub mod templates;
 pub mod terms;
+pub mod text_suggestions;

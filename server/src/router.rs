@@ -20,6 +20,7 @@ fn create_routes() -> OpenApiRouter<AppState> {
         .merge(crate::reports::create_routes())
         .merge(crate::sync::create_routes())
         .merge(crate::terms::create_routes())
+        .merge(crate::text_suggestions::create_routes())
 }
 
 pub fn create_router(state: AppState) -> Router {

@@ -12,6 +12,7 @@ use crate::live_updates::Subscriptions;
 use crate::mail::MailTransport;
 use crate::reports::pdf::FontLibrary;
 use crate::storage::Storage;
+use crate::text_suggestions::Suggester;
 
 #[derive(Clone)]
 pub struct AppState {
@@ -23,6 +24,7 @@ pub struct AppState {
     pub fonts: FontLibrary,
     pub storage: Storage,
     pub subscriptions: Subscriptions,
+    pub suggester: Arc<Suggester>,
     /// Cancelled when the server begins to shut down.
     pub shutdown: CancellationToken,
 }
@@ -40,6 +42,7 @@ impl AppState {
                 .map_err(|error| format!("cannot read FONT_DIRECTORY: {error}"))?,
             storage: Storage::connect(&config.storage).await?,
             subscriptions: Subscriptions::default(),
+            suggester: Arc::new(Suggester::new(&config.language_model)?),
             shutdown: CancellationToken::new(),
             pool,
             config: Arc::new(config),

@@ -20,3 +20,4 @@ mod sync;
 mod template_logos;
 mod templates;
 mod terms;
+mod text_suggestions;
