@@ -61,6 +61,17 @@ export const severityStyles = {
   high: { tone: 'danger', icon: 'alert-circle' },
 };
 
+/** The preset colours of a report template. White on each has a contrast of 4.5:1 or more. */
+export const templateColors = {
+  blue: '#1D4ED8',
+  teal: '#0F766E',
+  green: '#15803D',
+  orange: '#C2410C',
+  red: '#B91C1C',
+  violet: '#7C3AED',
+  charcoal: '#1F2937',
+};
+
 export const fonts = {
   display: 'Raleway_700Bold',
   regular: 'Inter_400Regular',

@@ -15,7 +15,8 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /**
  * A virtualized list of local `items` that syncs when pulled. Below `header` it shows the error or
- * loading state of `query` (from useLocalQuery), or `emptyState`.
+ * loading state of `query` (from useLocalQuery), or `emptyState`. `onRefresh` replaces the sync, and
+ * `errorState` the default error.
  */
 const CardList = ({
   query,
@@ -23,6 +24,8 @@ const CardList = ({
   renderCard,
   header,
   emptyState,
+  errorState = <ErrorState onRetry={query.reload} />,
+  onRefresh,
   spinnerColor = colors.primary,
   bottomInset = 0,
   ...listProps
@@ -30,15 +33,19 @@ const CardList = ({
   const { sync } = useWorkspace();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const handleRefresh = async () => {
-    setIsRefreshing(true);
+  const syncWorkspace = async () => {
     const { errorCode } = await sync.syncNow();
-    setIsRefreshing(false);
     if (errorCode) showErrorToast(errorCode);
   };
 
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
+    await (onRefresh ?? syncWorkspace)();
+    setIsRefreshing(false);
+  };
+
   const renderPlaceholder = () => {
-    if (query.error) return <ErrorState onRetry={query.reload} />;
+    if (query.error) return errorState;
     return items ? emptyState : <SkeletonList />;
   };
 

@@ -8,6 +8,8 @@ export const MAX_LENGTHS = {
   description: 5_000,
   caption: 200,
   displayName: 80,
+  pageText: 120,
+  summary: 5_000,
 };
 
 export const MAX_PHOTOS_PER_RECORD = 50;
@@ -17,4 +19,5 @@ export const MAX_SHAPES_PER_PHOTO = 100;
 export const MAX_POINTS_PER_SHAPE = 500;
 export const MAX_POINTS_PER_PHOTO = 5_000;
 export const MAX_SHAPE_TEXT_LENGTH = 80;
+export const MAX_LOGO_BYTES = 5 * 1024 * 1024;
 export const MAX_MUTATIONS_PER_REQUEST = 200;

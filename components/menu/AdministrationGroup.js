@@ -6,7 +6,14 @@ import Row from '../Row';
 import RowGroup from '../RowGroup';
 
 /** @type {{ routeName: string, labelKey: string, icon: string, permission: string }[]} */
-const ADMINISTRATION_ROWS = [];
+const ADMINISTRATION_ROWS = [
+  {
+    routeName: 'Templates',
+    labelKey: 'reports:templates.title',
+    icon: 'color-palette-outline',
+    permission: 'template.manage',
+  },
+];
 
 /** The Menu's rows that need a permission. It renders nothing for a user who holds none of them. */
 const AdministrationGroup = () => {

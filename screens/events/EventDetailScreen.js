@@ -11,18 +11,19 @@ import EvidenceMap from '../../components/map/EvidenceMap';
 import PendingScreen from '../../components/PendingScreen';
 import DetailTabs from '../../components/projects/DetailTabs';
 import SyncNotice from '../../components/projects/SyncNotice';
+import ReportList from '../../components/reports/ReportList';
 import Screen from '../../components/Screen';
 import useEventOverview from '../../hooks/useEventOverview';
 import usePermissions from '../../hooks/usePermissions';
 import { getErrorText } from '../../utils/errorText';
 
-const TAB_NAMES = ['evidence', 'map'];
+const TAB_NAMES = ['evidence', 'map', 'reports'];
 
 const EventDetailScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
   const { t } = useTranslation('events');
   const insets = useSafeAreaInsets();
-  const { getDenialCode } = usePermissions();
+  const { getDenialCode, hasPermission } = usePermissions();
   const [tabName, setTabName] = useState('evidence');
   const query = useEventOverview(eventId);
 
@@ -31,6 +32,9 @@ const EventDetailScreen = ({ navigation, route }) => {
   const { event, counts, drafts } = query.data;
   const denialCode = getDenialCode('evidence.create', { event });
   const hasAddButton = tabName === 'evidence' && denialCode !== 'permission_denied';
+  const hasExportButton = tabName !== 'map' && hasPermission('report.export');
+  const hasActions = hasAddButton || hasExportButton;
+  const bottomInset = hasActions ? 0 : insets.bottom;
 
   const heading = (
     <DetailTabs
@@ -51,15 +55,27 @@ const EventDetailScreen = ({ navigation, route }) => {
         />
       }
       actionsFollowKeyboard={false}
-      actionNote={denialCode && getErrorText(denialCode)}
+      actionNote={hasAddButton && denialCode && getErrorText(denialCode)}
       actions={
-        hasAddButton && (
-          <Button
-            icon="camera"
-            label={t('detail.addEvidence')}
-            isDisabled={denialCode !== null}
-            onPress={() => navigation.navigate('EvidenceEditor', { eventId })}
-          />
+        hasActions && (
+          <>
+            {hasExportButton && (
+              <Button
+                variant={hasAddButton ? 'secondary' : 'primary'}
+                icon="share-outline"
+                label={t(hasAddButton ? 'reports:export.open' : 'reports:export.title')}
+                onPress={() => navigation.navigate('Export', { eventId })}
+              />
+            )}
+            {hasAddButton && (
+              <Button
+                icon="camera"
+                label={t('detail.addEvidence')}
+                isDisabled={denialCode !== null}
+                onPress={() => navigation.navigate('EvidenceEditor', { eventId })}
+              />
+            )}
+          </>
         )
       }
     >
@@ -69,7 +85,7 @@ const EventDetailScreen = ({ navigation, route }) => {
           counts={counts}
           drafts={drafts}
           canCreate={denialCode === null}
-          bottomInset={hasAddButton ? 0 : insets.bottom}
+          bottomInset={bottomInset}
           header={
             <>
               {heading}
@@ -79,7 +95,10 @@ const EventDetailScreen = ({ navigation, route }) => {
         />
       )}
       {tabName === 'map' && (
-        <EvidenceMap eventId={eventId} header={heading} bottomInset={insets.bottom} />
+        <EvidenceMap eventId={eventId} header={heading} bottomInset={bottomInset} />
+      )}
+      {tabName === 'reports' && (
+        <ReportList eventId={eventId} header={heading} bottomInset={bottomInset} />
       )}
     </Screen>
   );

@@ -1,24 +1,12 @@
-import { captureEmailedCode } from '../../dev/support/inbox.mjs';
+import { signUp } from './support/accountSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { createTestEmail } from './support/testData.mjs';
 
 test('a new user signs in, accepts the terms and administers an empty organization', async ({
   openDevice,
 }) => {
-  const email = createTestEmail();
   const page = await openDevice();
 
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  const code = await captureEmailedCode(process.env.E2E_INBOX_URL, email, () =>
-    page.getByRole('button', { name: 'Email me a sign-in link' }).click(),
-  );
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Accept' }).click();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Ana Souza');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('textbox', { name: 'Organization name' }).fill('Harbour Inspections');
-  await page.getByRole('button', { name: 'Create organization' }).click();
+  await signUp(page);
 
   await expect(page.getByText('No projects yet')).toBeVisible();
   await page.getByRole('tab', { name: 'Menu' }).click();

@@ -1,9 +1,7 @@
-import { openEvent, openRecord, pressButton } from './support/evidenceSteps.mjs';
+import { fillField, openEvent, openRecord, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 const DESCRIPTION = 'um crack runs the the full height of bay';
-
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 const pullRecord = async (client) => (await client.pullAllRows()).evidence[0];
 

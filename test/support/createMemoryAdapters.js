@@ -1,5 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import axios from 'axios';
+
 import { createMemorySqlite } from './createMemorySqlite';
 
 export const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -36,6 +38,14 @@ const createMemoryFiles = () => {
     hasFile: async (path) => documents.has(path),
     getUri: async (path) => `${documentsUri}/${path}`,
     createUploadPart: async (path, type) => new Blob([readEntry(documents, path)], { type }),
+    downloadFile: async ({ url, headers, path }) => {
+      const { data } = await axios
+        .get(url, { headers, responseType: 'arraybuffer' })
+        .catch((error) => {
+          throw Object.assign(new Error(error.message), { status: error.status ?? null });
+        });
+      await writeBytes(path, data);
+    },
     deleteFile: async (path) => {
       documents.delete(path);
     },

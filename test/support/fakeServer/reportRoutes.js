@@ -6,25 +6,66 @@ import { getActor, getRow, listRows } from './mutations';
 
 const DAILY_SUGGESTION_QUOTA = 50;
 
-/** Reports are queued when created and done at the first poll. Suggestions fix only the capital and full stop. */
+/**
+ * A queued report is done at the first poll, and only the severity filter applies. Suggestions fix
+ * only the capital and full stop.
+ */
 export const createReportRoutes = (accounts) => {
   const reports = new Map();
   const suggestionCounts = new Map();
 
   const requireReport = ({ id }) => requireValue(reports.get(id), 'not_found');
 
+  const selectRows = ({ user, orgId, body: { eventId, filters } }) => {
+    const organization = accounts.requireOrganization(orgId, user.id);
+    const { permissions } = getActor(organization, user.id);
+    requireValue(permissions.includes('report.export'), 'permission_denied');
+    const event = requireValue(getRow(organization, 'event', eventId), 'not_found');
+    const evidenceIds = listRows(organization, 'evidence')
+      .filter((row) => row.eventId === eventId && !row.deleted)
+      .filter((row) => !filters.severities.length || filters.severities.includes(row.severity))
+      .map((row) => row.id);
+    const photos = listRows(organization, 'photo').filter(
+      (row) => evidenceIds.includes(row.evidenceId) && !row.deleted,
+    );
+    const assignees = organization.members.filter(({ userId }) =>
+      event.assigneeIds.includes(userId),
+    );
+    return { event, evidenceIds, photos, assignees };
+  };
+
   return {
-    'POST /reports': ({ user, orgId, body: { eventId, format, filters } }) => {
-      const organization = accounts.requireOrganization(orgId, user.id);
-      const { permissions } = getActor(organization, user.id);
-      requireValue(permissions.includes('report.export'), 'permission_denied');
-      const event = requireValue(getRow(organization, 'event', eventId), 'not_found');
-      const evidenceIds = listRows(organization, 'evidence')
-        .filter((row) => row.eventId === eventId && !row.deleted)
-        .map((row) => row.id);
-      const photos = listRows(organization, 'photo').filter(
-        (row) => evidenceIds.includes(row.evidenceId) && !row.deleted,
-      );
+    'POST /reports/preview': (request) => {
+      const { evidenceIds, photos, assignees } = selectRows(request);
+      const photoCount = photos.filter(({ uploadedAt }) => uploadedAt).length;
+      return {
+        recordCount: evidenceIds.length,
+        photoCount,
+        outstandingPhotoCount: photos.length - photoCount,
+        assignees: assignees.map(({ userId, lastSyncAt = null }) => ({
+          userId,
+          displayName: accounts.users.get(userId).displayName,
+          lastSyncAt,
+        })),
+      };
+    },
+
+    'GET /reports': ({ query: { eventId, before, limit } }) =>
+      [...reports.values()]
+        .filter((report) => !eventId || report.eventId === eventId)
+        .filter((report) => !before || report.createdAt < before)
+        .reverse()
+        .slice(0, limit),
+
+    'POST /reports/{id}/retry': (request) =>
+      Object.assign(requireReport(request), { status: 'queued', progress: 0, errorCode: null }),
+
+    'POST /reports': (request) => {
+      const {
+        user,
+        body: { eventId, format, filters },
+      } = request;
+      const { event, evidenceIds, photos } = selectRows(request);
       const report = {
         id: randomUUID(),
         eventId,
@@ -47,12 +88,11 @@ export const createReportRoutes = (accounts) => {
       return report;
     },
 
-    'GET /reports/{id}': (request) =>
-      Object.assign(requireReport(request), {
-        status: 'done',
-        progress: 1,
-        byteSize: PDF_BYTES.length,
-      }),
+    'GET /reports/{id}': (request) => {
+      const report = requireReport(request);
+      if (report.status !== 'queued') return report;
+      return Object.assign(report, { status: 'done', progress: 1, byteSize: PDF_BYTES.length });
+    },
 
     'GET /reports/{id}/file': (request) =>
       requireReport(request) && { contentType: 'application/pdf', bytes: PDF_BYTES },

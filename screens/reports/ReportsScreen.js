@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import Hero from '../../components/Hero';
+import HeroScreen from '../../components/HeroScreen';
+import IconButton from '../../components/IconButton';
+import ReportList from '../../components/reports/ReportList';
+import usePermissions from '../../hooks/usePermissions';
+import useSession from '../../hooks/useSession';
+import { colors } from '../../theme';
+
+const ReportsScreen = ({ navigation }) => {
+  const { t } = useTranslation('reports');
+  const { organization } = useSession();
+  const { hasPermission } = usePermissions();
+
+  const templatesButton = hasPermission('template.manage') && (
+    <IconButton
+      variant="floating"
+      icon="color-palette-outline"
+      color={colors.primary}
+      label={t('templates.title')}
+      onPress={() => navigation.navigate('Templates')}
+    />
+  );
+
+  return (
+    <HeroScreen>
+      <ReportList
+        header={
+          <Hero eyebrow={organization?.name} title={t('list.title')} right={templatesButton} />
+        }
+        spinnerColor={colors.onPrimary}
+      />
+    </HeroScreen>
+  );
+};
+
+export default ReportsScreen;

@@ -1,0 +1,25 @@
+import { formatByteSize } from '../../../utils/reports';
+import { parseColor } from '../../../utils/templates';
+
+describe('parseColor', () => {
+  it.each([
+    ['#1D4ED8', '#1D4ED8'],
+    [' 1d4ed8 ', '#1D4ED8'],
+    ['#0af', '#00AAFF'],
+    ['#1D4E', null],
+    ['blue', null],
+    ['', null],
+  ])('converts %j to %j', (text, expectedColor) => {
+    expect(parseColor(text)).toBe(expectedColor);
+  });
+});
+
+describe('formatByteSize', () => {
+  it.each([
+    [12, '1 KB'],
+    [840_000, '840 KB'],
+    [12_440_000, '12.4 MB'],
+  ])('formats %d bytes as %s', (byteSize, expectedText) => {
+    expect(formatByteSize(byteSize)).toBe(expectedText);
+  });
+});
