@@ -129,7 +129,7 @@ test('a new user records evidence offline, reconnects and shares it as a PDF', a
   await fillField(page, 'Description', 'It runs the full height of bay 3.');
   await pressButton(page, 'Save');
   await pressButton(page, 'Export');
-  await expect(page.getByText("1 record hasn't synced yet")).toBeVisible();
+  await expect(page.getByText('1 record hasn’t synced yet')).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(page.getByText('1 record and 2 photos are ready')).toBeVisible();

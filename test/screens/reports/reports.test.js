@@ -52,7 +52,7 @@ describe('Export', () => {
     await scenario.saveEvidence();
     await scenario.saveEvidence({ hasPhoto: true });
 
-    expect(await screen.findByText("2 records haven't synced yet")).toBeOnTheScreen();
+    expect(await screen.findByText('2 records haven’t synced yet')).toBeOnTheScreen();
     expect(getCreateButton()).toBeDisabled();
   });
 
@@ -60,7 +60,7 @@ describe('Export', () => {
     await openExport();
     scenario.server.failAll('disconnect', { route: 'POST /sync' });
     await scenario.saveEvidence();
-    await screen.findByText("1 record hasn't synced yet");
+    await screen.findByText('1 record hasn’t synced yet');
     scenario.server.clearFaults();
 
     await pressButton('Sync now');
@@ -105,7 +105,7 @@ describe('Export', () => {
   it('is not permitted without report.export', async () => {
     await openExport(scenario.agent);
 
-    expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+    expect(await screen.findByText('You don’t have access')).toBeOnTheScreen();
   });
 
   it('sends the selected options', async () => {
@@ -263,7 +263,7 @@ describe('Templates', () => {
     await screen.findByRole('button', { name: 'Remove logo' });
     scenario.server.failNext('disconnect', { route: 'PUT /templates/{id}/logo' });
     await pressButton('Save template');
-    await screen.findAllByText(/^The logo wasn't sent/);
+    await screen.findAllByText(/^The logo wasn’t sent/);
 
     const createdTemplates = await saveTemplate();
 
