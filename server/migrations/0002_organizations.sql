@@ -151,15 +151,29 @@ BEGIN
 END
 $$;
 
+-- Advances the counter, which locks it, by a block of numbers at a time. The transaction keeps its
+-- position in the block in local settings, which a savepoint rolls back together with the counter.
+-- One UPDATE per number would leave hundreds of row versions for each later statement to skip.
 CREATE FUNCTION allocate_change_sequence(org_id uuid) RETURNS bigint
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
+    block_size constant integer := 100;
     allocated_sequence bigint;
+    block_end bigint;
 BEGIN
-    UPDATE organization_counters AS counters SET change_sequence = change_sequence + 1
-    WHERE counters.org_id = allocate_change_sequence.org_id
-    RETURNING change_sequence INTO STRICT allocated_sequence;
-    RETURN allocated_sequence;
+    IF current_setting('pinproof.block_org_id', true) = org_id::text THEN
+        allocated_sequence := current_setting('pinproof.block_position')::bigint + 1;
+        block_end := current_setting('pinproof.block_end');
+    END IF;
+    IF block_end IS NULL OR allocated_sequence > block_end THEN
+        UPDATE organization_counters AS counters SET change_sequence = change_sequence + block_size
+        WHERE counters.org_id = allocate_change_sequence.org_id
+        RETURNING change_sequence - block_size + 1, change_sequence
+        INTO STRICT allocated_sequence, block_end;
+        PERFORM set_config('pinproof.block_org_id', org_id::text, true),
+            set_config('pinproof.block_end', block_end::text, true);
+    END IF;
+    RETURN set_config('pinproof.block_position', allocated_sequence::text, true);
 END
 $$;
 
