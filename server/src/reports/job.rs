@@ -96,7 +96,6 @@ async fn store_report(
     }
     let photo_count = report.count_photos();
 
-    let (mut file, path) = state.storage.create_temporary_file()?.into_parts();
     let fonts = state.fonts.clone();
     let photos = StoredPhotoSource {
         storage: state.storage.clone(),
@@ -112,9 +111,11 @@ async fn store_report(
                     .send_replace(rendering_start + (RENDERING_END - rendering_start) * fraction);
             },
         };
-        render_format(format, &fonts, &report, &context, &mut file)
+        (photos.storage)
+            .write_temporary_file(|file| render_format(format, &fonts, &report, &context, file))
     });
-    warnings.extend(rendering.await??);
+    let (render_result, path) = rendering.await??;
+    warnings.extend(render_result?);
 
     let byte_size = tokio::fs::metadata(&path).await?.len();
     let file_key = format!(

@@ -7,6 +7,7 @@ mod directory;
 mod orphaned_files;
 mod s3;
 
+use std::fs::File;
 use std::io;
 use std::time::SystemTime;
 
@@ -15,7 +16,7 @@ use bytes::Bytes;
 use tempfile::{NamedTempFile, TempPath};
 
 pub use config::{S3Config, StorageConfig};
-use directory::DirectoryStore;
+use directory::{DirectoryStore, write_while_flushing};
 pub use orphaned_files::delete_orphaned_files;
 use s3::S3Store;
 
@@ -85,6 +86,19 @@ impl Storage {
             Self::Directory(store) => store.create_temporary_file()?,
             Self::S3(_) => NamedTempFile::new()?,
         })
+    }
+
+    /// Creates a large file for `put_file`, and blocks while `write_content` fills it.
+    pub fn write_temporary_file<T>(
+        &self,
+        write_content: impl FnOnce(&mut File) -> T,
+    ) -> Result<(T, TempPath), StorageError> {
+        let (mut file, path) = self.create_temporary_file()?.into_parts();
+        let output = match self {
+            Self::Directory(_) => write_while_flushing(&mut file, write_content)?,
+            Self::S3(_) => write_content(&mut file),
+        };
+        Ok((output, path))
     }
 
     /// Stores a file from `create_temporary_file` under `key`, replacing any earlier content.

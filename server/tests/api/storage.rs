@@ -2,6 +2,7 @@
 //!
 //! That server must have the bucket and accept the credentials below.
 
+use std::io::Write;
 use std::time::Duration;
 
 use axum::body::{Bytes, to_bytes};
@@ -64,6 +65,7 @@ test_each_store!(
     reports_missing_key,
     replaces_earlier_content,
     streams_a_stored_file,
+    stores_what_a_writer_produced,
     deletes_idempotently,
     lists_files_below_a_prefix,
 );
@@ -92,6 +94,17 @@ async fn replaces_earlier_content(storage: Storage, key: &str) {
     storage.put_bytes(key, "second".into()).await.unwrap();
 
     assert_eq!(storage.get_bytes(key).await.unwrap(), "second");
+}
+
+async fn stores_what_a_writer_produced(storage: Storage, key: &str) {
+    let (write_result, path) = storage
+        .write_temporary_file(|file| file.write_all(b"content"))
+        .unwrap();
+    write_result.unwrap();
+
+    storage.put_file(key, path).await.unwrap();
+
+    assert_eq!(storage.get_bytes(key).await.unwrap(), "content");
 }
 
 async fn streams_a_stored_file(storage: Storage, key: &str) {

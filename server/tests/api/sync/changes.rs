@@ -3,6 +3,7 @@ use std::collections::HashSet;
 use pinproof_server::sync::rotate_epoch;
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use crate::support::*;
 
@@ -98,6 +99,28 @@ async fn delivers_every_row_once_in_pages_of_1000(pool: PgPool) {
         [&first_page["hasMore"], &second_page["hasMore"]],
         [true, false]
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn gives_distinct_sequences_within_the_counter_despite_refusals(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let fixture = app.create_event_fixture().await;
+    let event_ids = [Uuid::new_v4(), fixture.event.id].repeat(100);
+    let mutations = Vec::from_iter(event_ids.into_iter().map(TestMutation::new_evidence));
+
+    app.send_sync(&fixture.agent, &Value::Null, &mutations)
+        .await
+        .assert_status(200);
+
+    let sequence_count: i64 = sqlx::query_scalar(
+        "SELECT count(*) FROM (
+            SELECT change_sequence FROM evidence UNION SELECT change_sequence FROM audit_entries
+        ) AS changes WHERE change_sequence <= (SELECT change_sequence FROM organization_counters)",
+    )
+    .fetch_one(&app.pool)
+    .await
+    .unwrap();
+    assert_eq!(sequence_count, 200);
 }
 
 #[sqlx::test(migrations = false)]
