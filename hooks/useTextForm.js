@@ -59,6 +59,7 @@ const useTextForm = ({ rules, initialTexts = {}, onSubmit }) => {
   });
 
   return {
+    texts,
     values,
     getFieldProps,
     validateFields,

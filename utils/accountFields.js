@@ -12,7 +12,8 @@ const MAX_PASSWORD_LENGTH = 128;
  * @property {(value: string) => string | null} validate Returns the translation key of an error.
  */
 
-const createNameRule = (maxLength, requiredKey) => ({
+/** Returns the rule of a required line of text. `requiredKey` is the error for a blank one. */
+export const createNameRule = (maxLength, requiredKey) => ({
   normalize: cleanLine,
   validate: (name) => {
     if (name === '') return requiredKey;

@@ -10,6 +10,8 @@ export const MAX_LENGTHS = {
   displayName: 80,
   pageText: 120,
   summary: 5_000,
+  termsVersion: 40,
+  termsBody: 100_000,
 };
 
 export const MAX_PHOTOS_PER_RECORD = 50;
@@ -21,3 +23,5 @@ export const MAX_POINTS_PER_PHOTO = 5_000;
 export const MAX_SHAPE_TEXT_LENGTH = 80;
 export const MAX_LOGO_BYTES = 5 * 1024 * 1024;
 export const MAX_MUTATIONS_PER_REQUEST = 200;
+export const MAX_EMAILS_PER_INVITE = 100;
+export const MAX_CATEGORIES = 100;

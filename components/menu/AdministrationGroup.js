@@ -8,6 +8,24 @@ import RowGroup from '../RowGroup';
 /** @type {{ routeName: string, labelKey: string, icon: string, permission: string }[]} */
 const ADMINISTRATION_ROWS = [
   {
+    routeName: 'Members',
+    labelKey: 'team:title',
+    icon: 'people-outline',
+    permission: 'member.manage',
+  },
+  {
+    routeName: 'OrganizationSettings',
+    labelKey: 'team:settings.title',
+    icon: 'settings-outline',
+    permission: 'member.manage',
+  },
+  {
+    routeName: 'TermsAcceptances',
+    labelKey: 'team:terms.title',
+    icon: 'shield-checkmark-outline',
+    permission: 'member.manage',
+  },
+  {
     routeName: 'Templates',
     labelKey: 'reports:templates.title',
     icon: 'color-palette-outline',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import { showToast } from '../../utils/toast';
-import FormError from '../account/FormError';
+import Banner from '../Banner';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import FormScrollView from '../FormScrollView';
@@ -13,7 +13,7 @@ import OfflineBanner from '../OfflineBanner';
 import Screen from '../Screen';
 
 /** The screen around the fields of a `useTextForm`. It goes back once the form is saved. */
-const SettingsForm = ({ title, savedMessage, form, children }) => {
+const SettingsForm = ({ title, savedMessage, submitLabel, disabledReason, form, children }) => {
   const { t } = useTranslation('menu');
   const navigation = useNavigation();
   const guard = useDiscardGuard(form.hasChanges && !form.isSubmitted);
@@ -30,17 +30,19 @@ const SettingsForm = ({ title, savedMessage, form, children }) => {
       header={<Header title={title} onBack={navigation.goBack} />}
       actions={
         <Button
-          label={t('common:actions.save')}
+          label={submitLabel ?? t('common:actions.save')}
+          disabledReason={disabledReason}
           isLoading={form.isSubmitting}
           onPress={form.submit}
         />
       }
     >
-      <OfflineBanner message={t('needsConnection')} />
-      <FormScrollView>
-        {children}
-        <FormError message={form.errorText} />
-      </FormScrollView>
+      {form.errorText ? (
+        <Banner isFullWidth tone="danger" message={form.errorText} />
+      ) : (
+        <OfflineBanner message={t('needsConnection')} />
+      )}
+      <FormScrollView>{children}</FormScrollView>
       <ConfirmSheet {...guard.sheetProps} />
     </Screen>
   );

@@ -1,5 +1,8 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+// The server answers after it has sent up to 100 emails.
+const INVITE_TIMEOUT_MS = 120_000;
+
 /** @param {import('./client').Client} client */
 export const createMembersApi = ({ requestJson, requestNoContent }) => ({
   /** @returns {Promise<Schemas['Member'][]>} */
@@ -27,7 +30,8 @@ export const createMembersApi = ({ requestJson, requestNoContent }) => ({
    * @param {{ emails: string[], profileId: string, projectIds: string[] }} data
    * @returns {Promise<Schemas['InviteResult'][]>}
    */
-  sendInvites: (orgId, data) => requestJson({ method: 'post', url: '/invites', orgId, data }),
+  sendInvites: (orgId, data) =>
+    requestJson({ method: 'post', url: '/invites', orgId, data, timeout: INVITE_TIMEOUT_MS }),
 
   resendInvite: (orgId, memberId) =>
     requestNoContent({ method: 'post', url: `/invites/${memberId}/resend`, orgId }),

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import useMemberProjects from '../../hooks/useMemberProjects';
+import usePermissions from '../../hooks/usePermissions';
+import Row from '../Row';
+import ProjectsSheet from './ProjectsSheet';
+import { formatProjectNames } from './teamText';
+
+/** The projects of a member or invite. A user with `project.manage` can change a member's. */
+const MemberProjectsRow = ({ member }) => {
+  const { t } = useTranslation('team');
+  const { isAllowed } = usePermissions();
+  const { projects, projectIds, assignment } = useMemberProjects(member);
+  const [selectedIds, setSelectedIds] = useState(null);
+
+  const isEditable = member.status === 'active' && isAllowed('project.edit');
+  const seesAllProjects = member.profile?.permissions.includes('project.manage');
+
+  const handleClose = () => {
+    setSelectedIds(null);
+    assignment.run(selectedIds);
+  };
+
+  return (
+    <>
+      <Row
+        icon="folder-outline"
+        label={t('projects.label')}
+        description={
+          seesAllProjects
+            ? t('projects.all')
+            : formatProjectNames(projects, projectIds) || t('projects.none')
+        }
+        onPress={isEditable ? () => setSelectedIds(projectIds) : undefined}
+      />
+      {selectedIds && (
+        <ProjectsSheet
+          isVisible
+          projects={projects}
+          values={selectedIds}
+          onChange={setSelectedIds}
+          onClose={handleClose}
+        />
+      )}
+    </>
+  );
+};
+
+export default MemberProjectsRow;

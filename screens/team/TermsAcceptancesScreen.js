@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import AcceptanceList from '../../components/team/AcceptanceList';
+import ResourceView from '../../components/team/ResourceView';
+import useTermsAcceptances from '../../hooks/useTermsAcceptances';
+import useTermsDraft from '../../hooks/useTermsDraft';
+import { suggestNextVersion } from '../../utils/teamFields';
+
+const TermsAcceptancesScreen = ({ navigation }) => {
+  const { t } = useTranslation('team');
+  const resource = useTermsAcceptances();
+  const { draft, isLoading: isDraftLoading } = useTermsDraft();
+
+  const terms = resource.data?.terms;
+
+  const openEditor = () =>
+    navigation.navigate('TermsEditor', {
+      initialTexts: draft ?? { version: suggestNextVersion(terms.version), body: terms.body },
+    });
+
+  return (
+    <Screen
+      header={<Header title={t('terms.title')} onBack={navigation.goBack} />}
+      actions={
+        terms &&
+        !isDraftLoading && (
+          <Button
+            icon="create-outline"
+            label={t(draft ? 'terms.continueDraft' : 'terms.write')}
+            onPress={openEditor}
+          />
+        )
+      }
+    >
+      <ResourceView resource={resource} renderContent={(data) => <AcceptanceList {...data} />} />
+    </Screen>
+  );
+};
+
+export default TermsAcceptancesScreen;
