@@ -36,6 +36,7 @@ const useInviteForm = (initialEmail) => {
 
   return {
     form,
+    isLoading: team.isLoading,
     recipients: {
       newEmails: emails.filter((email) => !isMember(email)),
       memberEmails: emails.filter(isMember),

@@ -6,7 +6,7 @@ import useTermsDraft from './useTermsDraft';
 import useTextForm from './useTextForm';
 
 /** A `useTextForm` that publishes `version` and `body`, and stores every edit as the draft. */
-const useTermsForm = (initialTexts, onPublished) => {
+const useTermsForm = (initialTexts) => {
   const api = useApi();
   const { orgId } = useSession();
   const refreshAccount = useSessionStore((state) => state.refreshAccount);
@@ -16,10 +16,9 @@ const useTermsForm = (initialTexts, onPublished) => {
     rules: { version: TEAM_FIELD_RULES.termsVersion, body: TEAM_FIELD_RULES.termsBody },
     initialTexts,
     onSubmit: async (values) => {
-      const terms = await api.terms.publishTerms(orgId, values);
+      await api.terms.publishTerms(orgId, values);
       await storeDraft(null);
       refreshAccount();
-      onPublished(terms);
     },
   });
 

@@ -17,8 +17,8 @@ const isAdministrator = ({ status, profile }) =>
   status === 'active' && includesPermissions(profile?.permissions ?? [], ALL_PERMISSIONS);
 
 /**
- * Joins the server's members and profiles. Members are sorted by `name`. The resulting `profiles`
- * omit custom ones, and are sorted from most to fewest permissions.
+ * Joins the server's members and profiles. Members are sorted by status, then `name`. The resulting
+ * `profiles` omit custom ones, and are sorted from most to fewest permissions.
  */
 export const buildTeam = ({ members, profiles }) => {
   const joinedMembers = members.map((member) => ({
@@ -38,7 +38,10 @@ export const buildTeam = ({ members, profiles }) => {
         ...member,
         isLastAdministrator: administratorCount === 1 && isAdministrator(member),
       }))
-      .sort((left, right) => left.name.localeCompare(right.name)),
+      .sort(
+        (left, right) =>
+          left.status.localeCompare(right.status) || left.name.localeCompare(right.name),
+      ),
     profiles: profiles
       .filter(({ customForUserId }) => customForUserId === null)
       .map((profile) => ({ ...profile, memberCount: countHolders(profile) }))
@@ -47,7 +50,7 @@ export const buildTeam = ({ members, profiles }) => {
 };
 
 /**
- * Returns the grantable profile with the fewest permissions that can add evidence, if any.
+ * Returns the grantable profile with the fewest permissions that can add and edit evidence, if any.
  *
  * @param {object[]} profiles From `buildTeam`.
  * @param {string[]} heldPermissions
@@ -55,7 +58,7 @@ export const buildTeam = ({ members, profiles }) => {
 export const findDefaultInviteProfile = (profiles, heldPermissions) =>
   profiles.findLast(
     ({ permissions }) =>
-      permissions.includes('evidence.create') &&
+      includesPermissions(permissions, ['evidence.create', 'evidence.editOwn']) &&
       !permissions.includes('member.manage') &&
       includesPermissions(heldPermissions, permissions),
   );

@@ -41,6 +41,7 @@ export const searchTimeZones = (query) => {
   const matches = TIME_ZONES.filter(({ name, label, description, keywords }) =>
     matchesSearch(query, [name, label, description, ...keywords]),
   );
-  const labelMatches = matches.filter(({ label }) => matchesSearch(query, [label]));
-  return [...new Set([...labelMatches, ...matches])];
+  const countLabelWords = ({ label }) =>
+    query.split(/\s+/).filter((word) => matchesSearch(word, [label])).length;
+  return matches.sort((left, right) => countLabelWords(right) - countLabelWords(left));
 };

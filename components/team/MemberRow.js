@@ -8,6 +8,9 @@ import MemberAvatar from './MemberAvatar';
 import MemberBadge from './MemberBadge';
 import { formatProfileName } from './teamText';
 
+const NAME_PROPS = { variant: 'title', numberOfLines: 2 };
+const EMAIL_PROPS = { variant: 'label', numberOfLines: 1, ellipsizeMode: 'middle' };
+
 const MemberRow = ({ member, isCurrentUser, onPress }) => {
   const { t } = useTranslation('team');
 
@@ -19,7 +22,7 @@ const MemberRow = ({ member, isCurrentUser, onPress }) => {
     >
       <MemberAvatar member={member} size={40} />
       <View style={styles.texts}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText {...(member.displayName ? NAME_PROPS : EMAIL_PROPS)}>
           {isCurrentUser ? t('member.ownName', { name: member.name }) : member.name}
         </AppText>
         <View style={styles.details}>

@@ -8,7 +8,7 @@ import Badge from '../Badge';
 import Button from '../Button';
 import Field from '../Field';
 
-const COLLAPSED_ENTRY_COUNT = 6;
+const COLLAPSED_ENTRY_COUNT = 3;
 
 const EntryGroup = ({ labelKey, entries, ...badgeProps }) => {
   const { t } = useTranslation('team');

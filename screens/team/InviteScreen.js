@@ -15,8 +15,17 @@ import { sizes } from '../../theme';
 
 const InviteScreen = ({ route }) => {
   const { t } = useTranslation('team');
-  const { form, recipients, profiles, profile, setProfileId, projectIds, setProjectIds, results } =
-    useInviteForm(route.params?.email);
+  const {
+    form,
+    isLoading,
+    recipients,
+    profiles,
+    profile,
+    setProfileId,
+    projectIds,
+    setProjectIds,
+    results,
+  } = useInviteForm(route.params?.email);
   const projects = useAssignableProjects();
   const [openSheet, setOpenSheet] = useState(null);
 
@@ -28,9 +37,9 @@ const InviteScreen = ({ route }) => {
     <SettingsForm
       title={t('tabs.members.action')}
       submitLabel={t('invite.send', { count: recipients.newEmails.length })}
-      disabledReason={profile ? undefined : t('invite.profileRequired')}
+      disabledReason={profile || isLoading ? undefined : t('invite.profileRequired')}
       savedMessage={t('invite.sent', { count: sentCount })}
-      form={form}
+      form={{ ...form, isSubmitting: form.isSubmitting || isLoading }}
     >
       <ValidatedField
         multiline

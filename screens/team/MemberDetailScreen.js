@@ -37,7 +37,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
   const handleRemove = async () => {
     await removeMember(member.id);
     showToast(t(isInvite ? 'revoke.done' : 'remove.done', { name: member.name }));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   const renderAction = () => {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -19,12 +20,19 @@ import { showToast } from '../../utils/toast';
 const TermsEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation('team');
   const [step, setStep] = useState('write');
-  const form = useTermsForm(route.params.initialTexts, ({ version }) => {
-    showToast(t('terms.published', { version }));
-    navigation.goBack();
-  });
+  const form = useTermsForm(route.params.initialTexts);
 
   const isWriting = step === 'write';
+  const { version } = form.values;
+
+  usePreventRemove(!isWriting && !form.isSubmitted, () => setStep('write'));
+
+  useEffect(() => {
+    if (form.isSubmitted) {
+      showToast(t('terms.published', { version }));
+      navigation.goBack();
+    }
+  }, [form.isSubmitted, navigation, t, version]);
 
   const showPreview = () => {
     if (form.validateFields(['version', 'body'])) {
@@ -36,17 +44,18 @@ const TermsEditorScreen = ({ navigation, route }) => {
   // A refusal is shown with the fields, where it can be corrected.
   const handlePublish = async () => setStep((await form.submit()) ? 'preview' : 'write');
 
-  const discardAction = form.hasDraft && {
-    label: t('terms.discard'),
-    icon: 'trash-outline',
-    isDestructive: true,
-    confirmation: {
-      title: t('terms.discardTitle'),
-      message: t('terms.discardMessage'),
-      confirmLabel: t('terms.discard'),
-    },
-    onPress: () => form.discardDraft().then(navigation.goBack),
-  };
+  const discardAction = isWriting &&
+    form.hasDraft && {
+      label: t('terms.discard'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      confirmation: {
+        title: t('terms.discardTitle'),
+        message: t('terms.discardMessage'),
+        confirmLabel: t('terms.discard'),
+      },
+      onPress: () => form.discardDraft().then(navigation.goBack),
+    };
 
   const writingActions = (
     <Button icon="eye-outline" label={t('terms.preview')} onPress={showPreview} />
@@ -85,7 +94,7 @@ const TermsEditorScreen = ({ navigation, route }) => {
       )}
       <ConfirmSheet
         isVisible={step === 'confirm'}
-        title={t('terms.publishTitle', { version: form.values.version })}
+        title={t('terms.publishTitle', { version })}
         message={t('terms.publishMessage')}
         confirmLabel={t('terms.publishConfirm')}
         isLoading={form.isSubmitting}

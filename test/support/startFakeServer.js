@@ -10,6 +10,7 @@ import { createRecordControls } from './fakeServer/records';
 import { createReportRoutes } from './fakeServer/reportRoutes';
 import { createSyncRoutes, getSyncStatus } from './fakeServer/syncRoutes';
 import { createTemplateRoutes } from './fakeServer/templateRoutes';
+import { createTeamRoutes } from './fakeServer/teamRoutes';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_ROUTE_PATTERN = /^POST \/auth\/(password|magic|refresh)/;
@@ -69,6 +70,7 @@ export const startFakeServer = async ({ pageSize = 1_000 } = {}) => {
   const routes = {
     ...createAccountRoutes(accounts),
     ...createSyncRoutes(accounts, { pageSize }),
+    ...createTeamRoutes(accounts),
     ...createReportRoutes(accounts),
     ...createTemplateRoutes(),
   };
