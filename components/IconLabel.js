@@ -16,7 +16,7 @@ const IconLabel = ({ icon, label, variant = 'body', color = colors.textSecondary
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
 
 export default IconLabel;

@@ -10,7 +10,7 @@ import useWorkspace from './useWorkspace';
  */
 const useMemberProjects = ({ status, userId, projectIds: invitedProjectIds }) => {
   const workspace = useWorkspace();
-  const projects = useAssignableProjects();
+  const { projects, isLoading } = useAssignableProjects();
 
   const isAssigned = ({ id, memberIds }) =>
     status === 'invited' ? invitedProjectIds.includes(id) : memberIds.includes(userId);
@@ -27,7 +27,12 @@ const useMemberProjects = ({ status, userId, projectIds: invitedProjectIds }) =>
     { onError: showErrorToast },
   );
 
-  return { projects, projectIds: projects.filter(isAssigned).map(({ id }) => id), assignment };
+  return {
+    projects,
+    isLoading,
+    projectIds: projects.filter(isAssigned).map(({ id }) => id),
+    assignment,
+  };
 };
 
 export default useMemberProjects;

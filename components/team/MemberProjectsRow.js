@@ -11,10 +11,10 @@ import { formatProjectNames } from './teamText';
 const MemberProjectsRow = ({ member }) => {
   const { t } = useTranslation('team');
   const { isAllowed } = usePermissions();
-  const { projects, projectIds, assignment } = useMemberProjects(member);
+  const { projects, isLoading, projectIds, assignment } = useMemberProjects(member);
   const [selectedIds, setSelectedIds] = useState(null);
 
-  const isEditable = member.status === 'active' && isAllowed('project.edit');
+  const isEditable = !isLoading && member.status === 'active' && isAllowed('project.edit');
   const seesAllProjects = member.profile?.permissions.includes('project.manage');
 
   const handleClose = () => {
@@ -30,7 +30,8 @@ const MemberProjectsRow = ({ member }) => {
         description={
           seesAllProjects
             ? t('projects.all')
-            : formatProjectNames(projects, projectIds) || t('projects.none')
+            : formatProjectNames(projects, projectIds) ||
+              t(isLoading ? 'common:states.loading' : 'projects.none')
         }
         onPress={isEditable ? () => setSelectedIds(projectIds) : undefined}
       />

@@ -26,7 +26,7 @@ const InviteScreen = ({ route }) => {
     setProjectIds,
     results,
   } = useInviteForm(route.params?.email);
-  const projects = useAssignableProjects();
+  const { projects } = useAssignableProjects();
   const [openSheet, setOpenSheet] = useState(null);
 
   const closeSheet = () => setOpenSheet(null);

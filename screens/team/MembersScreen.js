@@ -35,7 +35,7 @@ const MembersScreen = ({ navigation }) => {
 
   return (
     <Screen
-      header={<Header title={t('title')} onBack={navigation.goBack} />}
+      header={<Header title={t('shortTitle')} onBack={navigation.goBack} />}
       actionsFollowKeyboard={false}
       actions={
         <Button
