@@ -77,7 +77,7 @@ describe('members', () => {
 
   it('takes a member off a project', async () => {
     await openMember(/Dana Reyes/);
-    await pressButton(/Projects.*Riverside Depot/);
+    await pressButton('Riverside Depot');
 
     await pressControl('checkbox', /Riverside Depot/);
     await pressButton('Done');
@@ -133,8 +133,9 @@ describe('a member manager who lacks other permissions', () => {
   it('cannot add one to a profile, and is told why', async () => {
     await openScreen('ProfileForm', scenario.agent);
 
-    const name = /Export reports.*because you don’t have it/;
-    expect(await screen.findByRole('switch', { name })).toBeDisabled();
+    const toggle = await screen.findByRole('switch', { name: 'Export reports' });
+    expect(toggle).toBeDisabled();
+    expect(toggle).toHaveTextContent(/because you don’t have it/);
     expect(screen.getByRole('switch', { name: /Add evidence/ })).toBeEnabled();
   });
 
