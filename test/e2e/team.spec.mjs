@@ -38,7 +38,7 @@ test('an invitee joins with the emailed code, and loses the project as soon as t
 
   await pressButton(administratorPage, 'Tom Reid');
   await pressButton(administratorPage, 'Remove from organization');
-  await expect(administratorPage.getByText(/^Last synced/)).toBeVisible();
+  await expect(administratorPage.getByText(/^Last synced \d+ \w+ \d{4}/)).toBeVisible();
   await pressButton(administratorPage, /^Remove$/);
 
   await expect(inviteePage.getByRole('heading', { name: 'Set up your team' })).toBeVisible();
