@@ -30,7 +30,7 @@ impl PhotoSource for StoredPhotoSource {
             (PhotoSize::Full, PhotoQuality::Print) => PhotoVariant::Print,
         };
         let key = get_variant_key(self.org_id, photo.id, variant);
-        let bytes = self.runtime.block_on(self.storage.get_bytes(&key));
+        let bytes = self.storage.get_bytes_blocking(&key, &self.runtime);
         bytes.map_err(io::Error::other)
     }
 }

@@ -52,7 +52,14 @@ impl DirectoryStore {
     }
 
     pub(super) async fn get_bytes(&self, key: &str) -> Result<Bytes, StorageError> {
-        let content = fs::read(self.resolve_key(key)?).await;
+        let (store, key) = (self.clone(), key.to_owned());
+        spawn_blocking(move || store.get_bytes_blocking(&key))
+            .await
+            .map_err(io::Error::from)?
+    }
+
+    pub(super) fn get_bytes_blocking(&self, key: &str) -> Result<Bytes, StorageError> {
+        let content = std::fs::read(self.resolve_key(key)?);
         Ok(content
             .map_err(|error| convert_read_error(error, key))?
             .into())

@@ -14,6 +14,7 @@ use std::time::SystemTime;
 use axum::body::Body;
 use bytes::Bytes;
 use tempfile::{NamedTempFile, TempPath};
+use tokio::runtime::Handle;
 
 pub use config::{S3Config, StorageConfig};
 use directory::{DirectoryStore, write_while_flushing};
@@ -120,6 +121,14 @@ impl Storage {
         match self {
             Self::Directory(store) => store.get_bytes(key).await,
             Self::S3(store) => store.get_bytes(key).await,
+        }
+    }
+
+    /// For a thread outside `runtime`. It reads a local file itself, which saves two thread switches.
+    pub fn get_bytes_blocking(&self, key: &str, runtime: &Handle) -> Result<Bytes, StorageError> {
+        match self {
+            Self::Directory(store) => store.get_bytes_blocking(key),
+            Self::S3(store) => runtime.block_on(store.get_bytes(key)),
         }
     }
 

@@ -18,24 +18,22 @@ const HAIRLINE_WIDTH: f32 = 0.7;
 /// Distance from a corner to the control points of a Bézier quarter circle of radius 1.
 const CORNER_CONTROL_INSET: f32 = 0.447_715;
 
-pub struct PdfCanvas<'a> {
+pub struct PdfCanvas {
     pub document: Document,
-    pub placeholders: PhotoPlaceholders<'a>,
     page_size: PageSize,
     logo: Option<Image>,
 }
 
-impl<'a> PdfCanvas<'a> {
+impl PdfCanvas {
     pub fn new(page_size: PageSize, logo: Option<Image>) -> Self {
         Self {
             document: Document::new(),
-            placeholders: PhotoPlaceholders::default(),
             page_size,
             logo,
         }
     }
 
-    pub fn draw_page(&mut self, block: Block<'a>) {
+    pub fn draw_page<'a>(&mut self, block: Block<'a>, placeholders: &mut PhotoPlaceholders<'a>) {
         let settings = PageSettings::from_wh(self.page_size.width, self.page_size.height);
         let settings = settings.expect("page width and height are positive");
         let mut page = self.document.start_page_with(settings);
@@ -70,7 +68,7 @@ impl<'a> PdfCanvas<'a> {
                     surface.draw_path(&build_polyline(bounds, &corners));
                 }
                 Content::Photo(photo, size, radius) => {
-                    let image = self.placeholders.create_placeholder(photo, size);
+                    let image = placeholders.create_placeholder(photo, size);
                     surface.push_clip_path(&build_rounded_rect(bounds, radius), &FillRule::NonZero);
                     draw_image(&mut surface, image, bounds);
                     surface.pop();

@@ -2,6 +2,7 @@
 
 use std::fs::File;
 
+use krilla::Document;
 use krilla::image::Image;
 use krilla::metadata::Metadata;
 use krilla::outline::{Outline, OutlineNode};
@@ -13,14 +14,16 @@ use super::drawing::{PdfCanvas, create_destination};
 use super::fonts::FontLibrary;
 use super::page_frame::{PageFrame, PageSize};
 use super::pagination::Paginator;
+use super::photo_embedding::{PhotoPlaceholders, write_with_photos};
 use super::shaping::{TextShaper, replace_controls};
 use super::styles::TextStyle;
-use crate::reports::model::{RenderContext, RenderError, Report, ReportWarning};
+use crate::reports::model::{PhotoSize, RenderContext, RenderError, Report, ReportWarning};
 
 const COVER_PAGE_COUNT: usize = 1;
-/// The progress at which layout ends, and at which drawing ends. Embedding photos is the rest.
-const LAYOUT_END: f32 = 0.2;
-const DRAWING_END: f32 = 0.4;
+/// The progress at which drawing ends. Waiting for the remaining photos is the rest.
+const DRAWING_END: f32 = 0.6;
+/// The part of the work up to `DRAWING_END` that is layout.
+const LAYOUT_SHARE: f32 = 0.5;
 
 pub fn render_pdf(
     fonts: &FontLibrary,
@@ -28,9 +31,32 @@ pub fn render_pdf(
     context: &RenderContext,
     file: &mut File,
 ) -> Result<Vec<ReportWarning>, RenderError> {
-    let report_progress = |start: f32, end: f32, fraction: f32| {
-        (context.on_progress)(start + (end - start) * fraction);
+    let embedding_context = RenderContext {
+        photos: context.photos,
+        on_progress: &|fraction| {
+            (context.on_progress)(DRAWING_END + (1.0 - DRAWING_END) * fraction)
+        },
     };
+    let mut warnings = Vec::new();
+    write_with_photos(&embedding_context, file, |placeholders| {
+        for photo in report.entries.iter().flat_map(|entry| &entry.photos) {
+            placeholders.enqueue_photo(photo, PhotoSize::Full);
+        }
+        let on_progress = |fraction: f32| (context.on_progress)(DRAWING_END * fraction);
+        let (document, has_missing_glyphs) = draw_report(fonts, report, placeholders, on_progress)?;
+        warnings.extend(has_missing_glyphs.then_some(ReportWarning::MissingGlyphs));
+        document.finish().map_err(RenderError::from_encoder)
+    })?;
+    Ok(warnings)
+}
+
+/// Also returns whether any character is in no font.
+fn draw_report<'a>(
+    fonts: &FontLibrary,
+    report: &'a Report,
+    placeholders: &mut PhotoPlaceholders<'a>,
+    on_progress: impl Fn(f32),
+) -> Result<(Document, bool), RenderError> {
     let page_size = PageSize::from(report.paper_size);
     let mut layout = ReportLayout {
         report,
@@ -39,7 +65,7 @@ pub fn render_pdf(
         heading_color: report.template.primary_color.darken_for_text(),
     };
     let (pages, outline) = layout.create_pages(page_size, |fraction| {
-        report_progress(0.0, LAYOUT_END, fraction);
+        on_progress(LAYOUT_SHARE * fraction);
     });
     let mut shaper = layout.shaper;
     shaper.clear_cache();
@@ -52,26 +78,12 @@ pub fn render_pdf(
     let page_count = pages.len() as f32;
     for (page_index, mut page) in pages.into_iter().enumerate() {
         shape_deferred_lines(&mut shaper, &mut page);
-        canvas.draw_page(page);
-        report_progress(LAYOUT_END, DRAWING_END, page_index as f32 / page_count);
+        canvas.draw_page(page, placeholders);
+        on_progress(LAYOUT_SHARE + (1.0 - LAYOUT_SHARE) * page_index as f32 / page_count);
     }
     canvas.document.set_outline(outline);
     canvas.document.set_metadata(create_metadata(report));
-    let pdf = canvas
-        .document
-        .finish()
-        .map_err(RenderError::from_encoder)?;
-
-    let embedding_context = RenderContext {
-        photos: context.photos,
-        on_progress: &|fraction| report_progress(DRAWING_END, 1.0, fraction),
-    };
-    (canvas.placeholders).write_with_photos(pdf, &embedding_context, file)?;
-    Ok(Vec::from_iter(
-        shaper
-            .has_missing_glyphs
-            .then_some(ReportWarning::MissingGlyphs),
-    ))
+    Ok((canvas.document, shaper.has_missing_glyphs))
 }
 
 impl<'a> ReportLayout<'a> {

@@ -8,6 +8,7 @@ use super::drawing::PdfCanvas;
 use super::fonts::FontLibrary;
 use super::page_frame::{PageFrame, PageSize};
 use super::pagination::Paginator;
+use super::photo_embedding::PhotoPlaceholders;
 use super::shaping::TextShaper;
 use super::styles::TextStyle;
 use crate::language::Language;
@@ -66,7 +67,7 @@ pub fn render_terms_pdf(
 
     let mut canvas = PdfCanvas::new(page_size, None);
     for page in pages {
-        canvas.draw_page(page);
+        canvas.draw_page(page, &mut PhotoPlaceholders::default());
     }
     canvas.document.set_metadata(Metadata::new().title(title));
     canvas.document.finish().map_err(RenderError::from_encoder)
