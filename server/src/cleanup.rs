@@ -8,23 +8,22 @@ use crate::error::BoxError;
 use crate::state::AppState;
 use crate::{jobs, storage, sync};
 
-/// Hourly. The six fields start with seconds.
-const SCHEDULE: &str = "0 17 * * * *";
-
 /// An expired invite stays listed for this long, so that it can be resent.
 const EXPIRED_INVITE_RETENTION_DAYS: i32 = 30;
 
 /// Runs the schedule until the server shuts down.
 pub async fn run_cleanup_schedule(state: AppState) -> Result<(), BoxError> {
     let shutdown = state.shutdown.clone();
-    let job = Job::new_async(SCHEDULE, move |_, _| {
+    let schedule = state.config.cleanup_schedule.clone();
+    let job = Job::new_async(schedule.as_str(), move |_, _| {
         let state = state.clone();
         Box::pin(async move {
             if let Err(error) = run_cleanup(&state).await {
                 tracing::error!(%error, "cleanup failed");
             }
         })
-    })?;
+    })
+    .map_err(|error| format!("CLEANUP_SCHEDULE {schedule:?} is invalid: {error}"))?;
 
     let mut scheduler = JobScheduler::new().await?;
     scheduler.add(job).await?;

@@ -19,8 +19,8 @@ pub struct DatabaseConfig {
     #[arg(long, env, hide_env_values = true)]
     pub database_url: String,
 
-    /// Size of this instance's connection pool.
-    #[arg(long, env, default_value_t = 20)]
+    /// Size of this instance's connection pool. Three connections listen for notifications.
+    #[arg(long, env, default_value_t = 20, value_parser = clap::value_parser!(u32).range(5..))]
     pub database_max_connections: u32,
 }
 
@@ -63,6 +63,10 @@ pub struct Config {
 
     #[command(flatten)]
     pub language_model: LanguageModelConfig,
+
+    /// When to delete expired data: a cron expression in UTC whose six fields start with seconds.
+    #[arg(long, env, default_value = "0 17 * * * *")]
+    pub cleanup_schedule: String,
 
     /// Directory of additional fonts for PDF files.
     #[arg(long, env)]

@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use apalis_postgres::PostgresStorage;
-use sqlx::postgres::{PgPoolOptions, PgQueryResult};
+use sqlx::postgres::{PgListener, PgPoolOptions, PgQueryResult};
 use sqlx::{PgPool, Postgres};
 
 use crate::config::DatabaseConfig;
@@ -20,6 +20,14 @@ pub async fn connect(config: &DatabaseConfig) -> Result<PgPool, BoxError> {
         .connect(&config.database_url)
         .await
         .map_err(|error| format!("cannot connect to DATABASE_URL: {error}").into())
+}
+
+/// Listens on `channel`. When the connection is lost, `try_recv` returns `None` at once.
+pub async fn connect_listener(pool: &PgPool, channel: &str) -> sqlx::Result<PgListener> {
+    let mut listener = PgListener::connect_with(pool).await?;
+    listener.eager_reconnect(false);
+    listener.listen(channel).await?;
+    Ok(listener)
 }
 
 /// Applies pending migrations. An advisory lock serializes instances that start together.

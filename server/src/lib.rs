@@ -1,6 +1,7 @@
 //! The Pinproof server: one module per feature, and the modules that support them.
 
 pub mod auth;
+mod blocking;
 pub mod cleanup;
 pub mod config;
 pub mod database;

@@ -4,6 +4,7 @@ use clap::Parser;
 use pinproof_server::config::{Config, DatabaseConfig};
 use pinproof_server::error::BoxError;
 use pinproof_server::{database, router, server, sync};
+use tokio::runtime::Runtime;
 use tracing_subscriber::EnvFilter;
 
 /// The server of the Pinproof app.
@@ -20,17 +21,24 @@ enum Command {
     RotateSyncEpoch(DatabaseConfig),
 }
 
-#[tokio::main]
-async fn main() -> ExitCode {
+fn main() -> ExitCode {
     let command = Command::parse();
     initialize_logging();
-    match run_command(command).await {
+    match run_in_runtime(command) {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error}");
             ExitCode::FAILURE
         }
     }
+}
+
+fn run_in_runtime(command: Command) -> Result<(), BoxError> {
+    let runtime = Runtime::new()?;
+    let result = runtime.block_on(run_command(command));
+    // Dropping the runtime would wait without limit for a render that the drain has abandoned.
+    runtime.shutdown_background();
+    result
 }
 
 async fn run_command(command: Command) -> Result<(), BoxError> {

@@ -67,9 +67,12 @@ async fn serve_http(state: AppState) -> Result<(), BoxError> {
     tracing::info!(address = %listener.local_addr()?, "listening");
 
     let shutdown = state.shutdown.clone().cancelled_owned();
+    let sockets = state.sockets.clone();
     let service = router::create_router(state).into_make_service_with_connect_info::<SocketAddr>();
     axum::serve(listener, service)
         .with_graceful_shutdown(shutdown)
         .await?;
+    sockets.close();
+    sockets.wait().await;
     Ok(())
 }

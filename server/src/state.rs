@@ -4,6 +4,7 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
 
 use crate::auth::TokenKeys;
 use crate::config::Config;
@@ -25,6 +26,8 @@ pub struct AppState {
     pub storage: Storage,
     pub subscriptions: Subscriptions,
     pub suggester: Arc<Suggester>,
+    /// Open WebSockets, which the HTTP server no longer tracks after the upgrade.
+    pub sockets: TaskTracker,
     /// Cancelled when the server begins to shut down.
     pub shutdown: CancellationToken,
 }
@@ -43,6 +46,7 @@ impl AppState {
             storage: Storage::connect(&config.storage).await?,
             subscriptions: Subscriptions::default(),
             suggester: Arc::new(Suggester::new(&config.language_model)?),
+            sockets: TaskTracker::new(),
             shutdown: CancellationToken::new(),
             pool,
             config: Arc::new(config),

@@ -5,16 +5,19 @@ use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
 use tokio::sync::Semaphore;
 
+use crate::blocking::run_with_permit;
 use crate::error::{ApiError, ApiResult};
 
 /// Each hash takes 19 MiB, so a burst of sign-ins waits instead of exhausting memory.
 static HASHING_PERMITS: Semaphore = Semaphore::const_new(4);
 
 pub async fn hash_password(password: String) -> ApiResult<String> {
-    run_hashing(move || Argon2::default().hash_password(password.as_bytes()))
-        .await?
-        .map(|hash| hash.to_string())
-        .map_err(ApiError::internal)
+    run_with_permit(&HASHING_PERMITS, move || {
+        Argon2::default().hash_password(password.as_bytes())
+    })
+    .await?
+    .map(|hash| hash.to_string())
+    .map_err(ApiError::internal)
 }
 
 /// Takes as long without a `stored_hash` as with one, so that the response time does not reveal
@@ -25,23 +28,10 @@ pub async fn verify_password(password: String, stored_hash: Option<String>) -> A
         return Ok(false);
     };
     let hash = PasswordHash::new(&stored_hash).map_err(ApiError::internal)?;
-    run_hashing(move || {
+    run_with_permit(&HASHING_PERMITS, move || {
         Argon2::default()
             .verify_password(password.as_bytes(), &hash)
             .is_ok()
     })
     .await
-}
-
-async fn run_hashing<T: Send + 'static>(work: impl FnOnce() -> T + Send + 'static) -> ApiResult<T> {
-    let permit = HASHING_PERMITS
-        .acquire()
-        .await
-        .map_err(ApiError::internal)?;
-    // The task owns the permit, because it keeps running if the request is cancelled.
-    let task = tokio::task::spawn_blocking(move || {
-        let _permit = permit;
-        work()
-    });
-    Ok(task.await?)
 }

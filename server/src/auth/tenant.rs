@@ -65,8 +65,10 @@ impl Tenant {
     /// Begins a transaction that holds the organization's counter lock, and so blocks its other
     /// writers. Never keep it open during an upload, a render or an SMTP exchange.
     pub async fn begin_write(&self) -> ApiResult<Transaction> {
-        self.begin("READ WRITE", "SELECT lock_current_organization();")
-            .await
+        // The timeout releases the lock of an instance that is frozen or cut off from the database.
+        let lock_statement = "SET LOCAL idle_in_transaction_session_timeout = '15s';
+                              SELECT lock_current_organization();";
+        self.begin("READ WRITE", lock_statement).await
     }
 
     /// Membership is checked after the lock is granted, since the holder may have removed it.

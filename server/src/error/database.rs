@@ -8,8 +8,9 @@ use super::{ApiError, FieldCode};
 const API_ERROR_SQLSTATE: &str = "PP000";
 /// `insufficient_privilege`: a policy or a missing grant refused the write.
 const INSUFFICIENT_PRIVILEGE_SQLSTATE: &str = "42501";
-/// Connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+/// The classes connection exception, transaction rollback, insufficient resources and operator
+/// intervention, and the code `idle_in_transaction_session_timeout`.
+const TRANSIENT_SQLSTATE_PREFIXES: [&str; 5] = ["08", "40", "53", "57", "25P03"];
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
@@ -59,9 +60,9 @@ fn is_transient(error: &sqlx::Error) -> bool {
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(error) => error.code().is_some_and(|sqlstate| {
-            TRANSIENT_SQLSTATE_CLASSES
+            TRANSIENT_SQLSTATE_PREFIXES
                 .iter()
-                .any(|class| sqlstate.starts_with(class))
+                .any(|prefix| sqlstate.starts_with(prefix))
         }),
         _ => false,
     }

@@ -26,7 +26,7 @@ pub fn create_upload_body_limit(byte_limit: Limit) -> DefaultBodyLimit {
 
 /// Streams the file to `destination`, and stops reading as soon as it exceeds `byte_limit`.
 pub async fn copy_uploaded_file(
-    mut multipart: Multipart,
+    multipart: &mut Multipart,
     byte_limit: Limit,
     destination: &mut (impl AsyncWrite + Unpin),
 ) -> ApiResult<()> {
@@ -55,4 +55,10 @@ pub async fn copy_uploaded_file(
         FILE_FIELD_NAME,
         FieldCode::Required,
     ))
+}
+
+/// Reads the rest of the body, up to the route's limit. A client that is still sending when the
+/// response is written sees a reset connection instead.
+pub async fn discard_remaining_fields(multipart: &mut Multipart) {
+    while let Ok(Some(_)) = multipart.next_field().await {}
 }

@@ -8,6 +8,9 @@ use serde::{Deserialize, Deserializer};
 
 use crate::error::{ApiError, ApiResult, FieldCode};
 
+/// A list can hold an error per item, which would make the response larger than the request.
+const MAX_REPORTED_ERRORS: usize = 100;
+
 /// Deserializes `T`, from JSON text or a `serde_json::Value`, and applies its garde rules.
 pub fn deserialize_and_validate<'de, T>(
     deserializer: impl Deserializer<'de, Error = serde_json::Error>,
@@ -42,13 +45,15 @@ fn map_serde_error(error: serde_path_to_error::Error<serde_json::Error>) -> ApiE
 impl From<garde::Report> for ApiError {
     fn from(report: garde::Report) -> Self {
         let mut fields = BTreeMap::new();
-        for (path, error) in report.iter() {
+        let mut messages = Vec::new();
+        for (path, error) in report.iter().take(MAX_REPORTED_ERRORS) {
+            messages.push(format!("{path}: {error}"));
             fields
                 .entry(convert_to_camel_case(&path.to_string()))
                 .or_insert_with(|| classify_garde_message(error.message()));
         }
         Self::ValidationFailed {
-            message: report.to_string().trim_end().replace('\n', "; "),
+            message: messages.join("; "),
             fields,
         }
     }

@@ -2,6 +2,7 @@
 //!
 //! To add a job, implement [`Job`] and register the type in `workers::create_monitor`.
 
+mod notifications;
 mod workers;
 
 use std::time::Duration;

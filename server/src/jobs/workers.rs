@@ -7,6 +7,7 @@ use apalis::prelude::{
 use apalis_postgres::{Config, PostgresStorage};
 use uuid::Uuid;
 
+use super::notifications::listen_for_jobs;
 use super::{Job, JobError};
 use crate::error::BoxError;
 use crate::photos::CreateVariantsJob;
@@ -14,6 +15,7 @@ use crate::reports::RenderReportJob;
 use crate::state::AppState;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
+const RESTART_DELAY: Duration = Duration::from_secs(1);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
 /// A killed worker's job is queued again after this many heartbeat intervals.
 const MISSED_HEARTBEATS: usize = 3;
@@ -45,7 +47,7 @@ fn create_monitor(state: &AppState) -> Monitor {
 
 fn register_worker<J: Job>(monitor: Monitor, state: &AppState) -> Monitor {
     let state = state.clone();
-    monitor.register(move |_restart_count| {
+    monitor.register(move |restart_count| {
         // A larger batch stalls heartbeats under a backlog, and jobs then start twice.
         let config = Config::default()
             .queue(J::QUEUE)
@@ -54,8 +56,14 @@ fn register_worker<J: Job>(monitor: Monitor, state: &AppState) -> Monitor {
             .missed_heartbeats(MISSED_HEARTBEATS);
         let backend = PostgresStorage::<J>::new(&state.pool)
             .with_config(config)
-            .with_pubsub()
-            .poll_with_interval(POLL_INTERVAL);
+            .poll_with_stream(listen_for_jobs(state.pool.clone(), J::QUEUE))
+            .poll_with_interval(POLL_INTERVAL)
+            .before_start(move |_| async move {
+                if restart_count > 0 {
+                    tokio::time::sleep(RESTART_DELAY).await;
+                }
+                Ok(())
+            });
         // A reused name would keep the previous worker's unfinished job locked.
         WorkerBuilder::new(format!("{}-{}", J::QUEUE, Uuid::new_v4()))
             .backend(backend)

@@ -1,7 +1,6 @@
 use std::time::Duration;
 
-use sqlx::postgres::PgListener;
-
+use crate::database::connect_listener;
 use crate::error::BoxError;
 use crate::state::AppState;
 
@@ -24,9 +23,7 @@ pub async fn forward_notifications(state: AppState) -> Result<(), BoxError> {
 }
 
 async fn forward_until_disconnected(state: &AppState) -> sqlx::Result<()> {
-    let mut listener = PgListener::connect_with(&state.pool).await?;
-    listener.eager_reconnect(false);
-    listener.listen(CHANNEL).await?;
+    let mut listener = connect_listener(&state.pool, CHANNEL).await?;
     // Notifications that were sent while nothing listened are lost.
     state.subscriptions.signal_all();
 

@@ -50,7 +50,12 @@ async fn connect_live_updates(
         .read_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
-        .on_upgrade(|socket| handle_socket(state, socket))
+        .on_upgrade(|socket| {
+            state
+                .sockets
+                .clone()
+                .track_future(handle_socket(state, socket))
+        })
 }
 
 async fn handle_socket(state: AppState, mut socket: WebSocket) {

@@ -7,14 +7,15 @@ use pinproof_imaging::{Dimensions, ImagingError, read_jpeg_dimensions};
 use sha2::{Digest, Sha256};
 use tempfile::TempPath;
 use tokio::io::BufWriter;
-use tokio::task::spawn_blocking;
+use tokio::sync::Semaphore;
 use uuid::Uuid;
 
 use super::limits::{PHOTO_BYTE_LIMIT, PHOTO_PIXEL_LIMIT};
 use super::variants::{CreateVariantsJob, PhotoVariant, get_variant_key};
 use crate::auth::Tenant;
+use crate::blocking::run_with_permit;
 use crate::error::{ApiError, ApiResult};
-use crate::http::multipart::copy_uploaded_file;
+use crate::http::multipart::{copy_uploaded_file, discard_remaining_fields};
 use crate::jobs::enqueue_job;
 use crate::storage::Storage;
 use crate::sync::load_photos;
@@ -22,13 +23,24 @@ use crate::sync::rows::Photo;
 
 const WRITE_BUFFER_BYTES: usize = 256 * 1024;
 
+/// Verification holds a whole file in memory.
+static VERIFICATION_PERMITS: Semaphore = Semaphore::const_new(8);
+
 struct VerifiedFile {
     dimensions: Dimensions,
     byte_size: usize,
 }
 
 /// Writes the request's file to temporary storage. Dropping the returned path deletes it.
-pub async fn receive_file(storage: &Storage, multipart: Multipart) -> ApiResult<TempPath> {
+pub async fn receive_file(storage: &Storage, mut multipart: Multipart) -> ApiResult<TempPath> {
+    let result = write_temporary_file(storage, &mut multipart).await;
+    if let Err(ApiError::ServiceUnavailable(_)) = result {
+        discard_remaining_fields(&mut multipart).await;
+    }
+    result
+}
+
+async fn write_temporary_file(storage: &Storage, multipart: &mut Multipart) -> ApiResult<TempPath> {
     let (file, path) = storage.create_temporary_file()?.into_parts();
     let mut writer = BufWriter::with_capacity(WRITE_BUFFER_BYTES, tokio::fs::File::from_std(file));
     copy_uploaded_file(multipart, PHOTO_BYTE_LIMIT, &mut writer).await?;
@@ -45,7 +57,10 @@ pub async fn store_photo(
 ) -> ApiResult<Photo> {
     let expected_sha256 = authorize_upload(tenant, photo_id).await?;
     let file_path = path.to_path_buf();
-    let file = spawn_blocking(move || verify_file(&file_path, &expected_sha256)).await??;
+    let file = run_with_permit(&VERIFICATION_PERMITS, move || {
+        verify_file(&file_path, &expected_sha256)
+    })
+    .await??;
     let key = get_variant_key(tenant.org_id, photo_id, PhotoVariant::Original);
     storage.put_file(&key, path).await?;
     confirm_upload(tenant, photo_id, file).await

@@ -39,10 +39,11 @@ pub enum StorageError {
 }
 
 /// Handlers check a file's row first, so a missing file is a fault of the store and not a 404.
+/// It is not a 503 either: a retry cannot help, and a device would stop its other downloads.
 impl From<StorageError> for ApiError {
     fn from(error: StorageError) -> Self {
         match error {
-            StorageError::InvalidKey(_) => Self::internal(error),
+            StorageError::NotFound(_) | StorageError::InvalidKey(_) => Self::internal(error),
             _ => Self::unavailable(error),
         }
     }

@@ -4,6 +4,7 @@
 
 use chrono::{DateTime, Datelike, NaiveDate, Utc};
 use garde::Validate;
+use serde::de::Error;
 use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -100,6 +101,7 @@ pub struct EvidenceData {
     location_source: LocationSource,
     #[serde(default)]
     is_location_mocked: bool,
+    #[serde(deserialize_with = "deserialize_timestamp")]
     #[garde(custom(check_year))]
     captured_at: DateTime<Utc>,
     ai_improved: bool,
@@ -144,6 +146,7 @@ pub struct PhotoData {
     accuracy_m: Option<f64>,
     #[serde(default)]
     is_location_mocked: bool,
+    #[serde(deserialize_with = "deserialize_timestamp")]
     #[garde(custom(check_year))]
     taken_at: DateTime<Utc>,
     capture_source: CaptureSource,
@@ -163,6 +166,15 @@ fn deserialize_measurement<'de, D: Deserializer<'de>>(
 ) -> Result<Option<f64>, D::Error> {
     let value = Option::<f64>::deserialize(deserializer)?;
     Ok(value.map(|value| (value * MEASUREMENT_SCALE).round() / MEASUREMENT_SCALE))
+}
+
+/// Converts to what PostgreSQL stores unchanged: whole microseconds, and no leap second.
+fn deserialize_timestamp<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<DateTime<Utc>, D::Error> {
+    let time = DateTime::<Utc>::deserialize(deserializer)?;
+    DateTime::from_timestamp_micros(time.timestamp_micros())
+        .ok_or_else(|| D::Error::custom("time is out of range"))
 }
 
 /// Accepts any year that RFC 3339 and PostgreSQL share, since a device's clock may be wrong.

@@ -3,11 +3,12 @@ use axum::extract::{Multipart, Path};
 use axum::http::{StatusCode, header};
 use axum::response::IntoResponse;
 use pinproof_imaging::{EncodedImage, ImagingError, MAX_LOGO_PIXELS, normalize_logo};
-use tokio::task::spawn_blocking;
+use tokio::sync::Semaphore;
 use uuid::Uuid;
 
 use super::{Template, begin_template_change, commit_template_change};
 use crate::auth::{Tenant, TenantHeader};
+use crate::blocking::run_with_permit;
 use crate::database::require_affected_row;
 use crate::error::{ApiError, ApiResult, Limit};
 use crate::http::multipart::{FileUpload, copy_uploaded_file};
@@ -21,6 +22,9 @@ const LOGO_PIXEL_LIMIT: Limit = Limit {
     name: "max_logo_pixels",
     value: MAX_LOGO_PIXELS,
 };
+
+/// A file of a few kilobytes can decode to 300 MB, so concurrent uploads take turns.
+static DECODING_PERMITS: Semaphore = Semaphore::const_new(1);
 
 /// Returns the logo as a PNG of at most 1024 pixels on its long edge.
 #[utoipa::path(
@@ -46,13 +50,13 @@ pub async fn download_logo(tenant: Tenant, Path(id): Path<Uuid>) -> ApiResult<im
 pub async fn upload_logo(
     tenant: Tenant,
     Path(id): Path<Uuid>,
-    multipart: Multipart,
+    mut multipart: Multipart,
 ) -> ApiResult<Json<Template>> {
     let mut file = Vec::new();
-    copy_uploaded_file(multipart, LOGO_BYTE_LIMIT, &mut file).await?;
+    copy_uploaded_file(&mut multipart, LOGO_BYTE_LIMIT, &mut file).await?;
     // Decoding is costly, so it follows a permission check and holds no connection or lock.
     require_permission(&mut *tenant.begin_read().await?, Permission::TemplateManage).await?;
-    let logo = spawn_blocking(move || normalize_logo(&file))
+    let logo = run_with_permit(&DECODING_PERMITS, move || normalize_logo(&file))
         .await?
         .map_err(|error| match error {
             ImagingError::TooManyPixels { .. } => ApiError::LimitExceeded(LOGO_PIXEL_LIMIT),
