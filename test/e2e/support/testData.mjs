@@ -9,12 +9,14 @@ export const TEST_PASSWORD = 'correct horse battery';
 
 export const createTestEmail = () => `user-${randomUUID()}@example.com`;
 
+const getDefaultBackend = () => ({
+  apiUrl: process.env.E2E_API_URL,
+  inboxUrl: process.env.E2E_INBOX_URL,
+});
+
 /** Returns an API client for a new account that has accepted the terms. */
-export async function createTestUser(displayName = 'Ana Souza') {
-  const client = new ApiClient({
-    apiUrl: process.env.E2E_API_URL,
-    inboxUrl: process.env.E2E_INBOX_URL,
-  });
+export async function createTestUser(displayName = 'Ana Souza', backend = getDefaultBackend()) {
+  const client = new ApiClient(backend);
   await client.createAccount({ email: createTestEmail(), displayName, password: TEST_PASSWORD });
   await client.acceptCurrentTerms();
   return client;
@@ -24,8 +26,8 @@ export async function createTestUser(displayName = 'Ana Souza') {
  * Creates an organization with the project "Riverside Depot" and its open event "Retaining wall
  * survey". `addMember(profileName)` returns the API client of a new member of that project.
  */
-export async function createTestOrganization() {
-  const administrator = await createTestUser();
+export async function createTestOrganization(backend = getDefaultBackend()) {
+  const administrator = await createTestUser('Ana Souza', backend);
   await administrator.createOrganization({ name: 'Harbour Inspections' });
   const project = await administrator.sendMutation(buildCreateMutation('project'));
   const event = await administrator.sendMutation(
@@ -33,7 +35,7 @@ export async function createTestOrganization() {
   );
 
   async function addMember(profileName, displayName = 'Tom Reid') {
-    const member = await createTestUser(displayName);
+    const member = await createTestUser(displayName, backend);
     await administrator.addMember(member, { profileName, projectIds: [project.id] });
     return member;
   }
