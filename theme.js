@@ -61,6 +61,13 @@ export const severityStyles = {
   high: { tone: 'danger', icon: 'alert-circle' },
 };
 
+export const findingStatusStyles = {
+  open: { tone: 'primary', icon: 'flag' },
+  fixed: { tone: 'info', icon: 'construct' },
+  verified: { tone: 'success', icon: 'checkmark-circle' },
+  noAction: { tone: 'neutral', icon: 'remove-circle' },
+};
+
 /** The preset colours of a report template. White on each has a contrast of 4.5:1 or more. */
 export const templateColors = {
   blue: '#1D4ED8',

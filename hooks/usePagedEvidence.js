@@ -1,23 +1,11 @@
-import { useState } from 'react';
+import usePagedQuery from './usePagedQuery';
 
-import useLocalQuery from './useLocalQuery';
-
-const PAGE_SIZE = 50;
-
-/** Loads an event's evidence, newest first. `loadNextPage` appends PAGE_SIZE records. */
-const usePagedEvidence = (eventId, { searchText, severity, category, deleted = false }) => {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLocalQuery(
-    ({ evidence }) =>
+/** Loads an event's evidence in pages, newest first. */
+const usePagedEvidence = (eventId, { searchText, severity, category, deleted = false }) =>
+  usePagedQuery(
+    ({ evidence }, limit) =>
       evidence.listEvidence(eventId, { searchText, severity, category, deleted, limit }),
-    [eventId, searchText, severity, category, deleted, limit],
+    [eventId, searchText, severity, category, deleted],
   );
-
-  const loadNextPage = () => {
-    if (query.data?.hasMore) setLimit(query.data.items.length + PAGE_SIZE);
-  };
-
-  return { ...query, loadNextPage };
-};
 
 export default usePagedEvidence;

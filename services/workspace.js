@@ -5,6 +5,7 @@ import { createDirectory } from './records/directory';
 import { createDrafts } from './records/drafts';
 import { createEvents } from './records/events';
 import { createEvidence } from './records/evidence';
+import { createFindings } from './records/findings';
 import { createPhotoFiles } from './records/photoFiles';
 import { createPhotos } from './records/photos';
 import { createProjects } from './records/projects';
@@ -95,6 +96,7 @@ export const openWorkspace = async (options) => {
     projects: createProjects(context),
     events: createEvents(context),
     evidence: createEvidence(context),
+    findings: createFindings(context),
     conflicts: createConflicts(context),
     drafts,
     photos: createPhotos(context, photoDownloads),

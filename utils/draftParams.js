@@ -4,3 +4,10 @@ export const createDraftParams = (draft) => ({
   draftId: draft.id,
   evidenceId: draft.isNew ? undefined : draft.id,
 });
+
+/** Returns the params of the EvidenceEditor route that re-inspect `record` in `eventId`. */
+export const createReinspectionParams = (record, eventId) => ({
+  eventId,
+  previousEvidenceId: record.id,
+  startsWithCamera: true,
+});

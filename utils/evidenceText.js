@@ -133,3 +133,9 @@ export const getPhotoLabel = (photos, index) => {
     caption,
   });
 };
+
+/** "No. 13", or "New" until the server has numbered the finding's first record. */
+export const formatFindingNumber = ({ findingNumber }) =>
+  findingNumber
+    ? i18n.t('events:record.number', { number: findingNumber })
+    : i18n.t('events:record.new');

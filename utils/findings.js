@@ -11,3 +11,7 @@ export const computeFindingFields = ({ id, capturedAt }, previous) => ({
   findingId: previous?.findingId ?? id,
   inspectionOrder: Math.max(Date.parse(capturedAt), (previous?.inspectionOrder ?? -Infinity) + 1),
 });
+
+/** Tests whether a record is open after its due date. `today` is YYYY-MM-DD. */
+export const isOverdue = ({ status, dueDate }, today) =>
+  status === 'open' && dueDate !== null && dueDate < today;

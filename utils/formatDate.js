@@ -21,7 +21,9 @@ export const formatTime = (timestamp) => applyFormat(timestamp, 'time');
 /** "10 Jan 2027, 10:31" */
 export const formatDateTime = (timestamp) => applyFormat(timestamp, 'dateTime');
 
-const formatShortDate = (value) => applyFormat(value, isCurrentYear(value) ? 'dayMonth' : 'date');
+/** "9 Jan" for the current year, otherwise "9 Jan 2026". */
+export const formatShortDate = (value) =>
+  applyFormat(value, isCurrentYear(value) ? 'dayMonth' : 'date');
 
 /** "10:31" for the current day, "9 Jan, 10:31" for the current year, otherwise "9 Jan 2026". */
 export const formatShortDateTime = (timestamp) => {

@@ -5,29 +5,45 @@ import { useTranslation } from 'react-i18next';
 import useRecordForm from '../../hooks/useRecordForm';
 import useWorkspace from '../../hooks/useWorkspace';
 import { getCurrentDate } from '../../utils/formatDate';
+import { MAX_LENGTHS } from '../../utils/limits';
 import { showToast } from '../../utils/toast';
+import Banner from '../Banner';
 import DateField from '../DateField';
 import MemberField from '../projects/MemberField';
 import RecordForm from '../projects/RecordForm';
 import TextField from '../TextField';
 
-/** Edits `event`, or creates one in `project` when it is null. */
-const EventForm = ({ project, event }) => {
+const createFollowUpTitle = (t, { event, followUpSummary: { earlierEvents } }) => {
+  const { title } = earlierEvents.at(-1) ?? event;
+  const number = earlierEvents.length + 1;
+  const key = number === 1 ? 'findings:followUp.firstTitle' : 'findings:followUp.numberedTitle';
+  return Array.from(t(key, { title, number })).slice(0, MAX_LENGTHS.title).join('');
+};
+
+/**
+ * Edits `event`, or creates one in `project` when it is null. `previous` is the overview (see
+ * useEventOverview) of the event that a new one follows up, or null.
+ */
+const EventForm = ({ project, event, previous }) => {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { events } = useWorkspace();
   const siteNameInputRef = useRef(null);
 
+  const source = event ?? previous?.event;
+  const followUpLabel = previous && t('findings:followUp.start');
+
   const form = useRecordForm({
     record: event,
     initialValues: {
-      title: event?.title ?? '',
-      siteName: event?.siteName ?? '',
+      title: previous ? createFollowUpTitle(t, previous) : (event?.title ?? ''),
+      siteName: source?.siteName ?? '',
       startDate: event?.startDate ?? getCurrentDate(),
       endDate: event?.endDate ?? null,
-      assigneeIds: event?.assigneeIds ?? [],
+      assigneeIds: source?.assigneeIds ?? [],
     },
-    create: (values) => events.createEvent(project.id, values),
+    create: (values) =>
+      events.createEvent(project.id, { ...values, previousEventId: previous?.event.id }),
     update: (values, baseVersion) => events.updateEvent(event.id, values, baseVersion),
     onCreated: (eventId) => navigation.replace('EventDetail', { eventId }),
     onUpdated: () => {
@@ -40,12 +56,20 @@ const EventForm = ({ project, event }) => {
   return (
     <RecordForm
       form={form}
-      title={t(event ? 'form.editTitle' : 'form.createTitle')}
-      submitLabel={t(event ? 'common:actions.save' : 'form.create')}
+      title={followUpLabel ?? t(event ? 'form.editTitle' : 'form.createTitle')}
+      submitLabel={followUpLabel ?? t(event ? 'common:actions.save' : 'form.create')}
     >
+      {previous && (
+        <Banner
+          tone="primary"
+          icon="flag"
+          title={t('findings:followUp.stillOpen', { count: previous.followUpSummary.openCount })}
+          message={t('findings:followUp.formMessage', { title: previous.event.title })}
+        />
+      )}
       <TextField
         label={t('common:fields.title')}
-        autoFocus={!event}
+        autoFocus={!source}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => siteNameInputRef.current.focus()}

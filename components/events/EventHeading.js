@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,10 @@ import DetailHeading from '../projects/DetailHeading';
 import DetailLink from '../projects/DetailLink';
 import MemberRows from '../projects/MemberRows';
 
-const EventHeading = ({ event }) => {
+/** `previousEvent` is the `{ id, title }` of the event that this one follows up, if any. */
+const EventHeading = ({ event, previousEvent }) => {
   const { t } = useTranslation('events');
+  const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const { title, status, siteName, startDate, endDate, assigneeIds } = event;
@@ -24,6 +27,13 @@ const EventHeading = ({ event }) => {
             icon="people-outline"
             label={t('detail.assigneeCount', { count: assigneeIds.length })}
             onPress={() => setIsSheetVisible(true)}
+          />
+        )}
+        {previousEvent && (
+          <DetailLink
+            icon="repeat"
+            label={t('findings:followUp.follows')}
+            onPress={() => navigation.push('EventDetail', { eventId: previousEvent.id })}
           />
         )}
       </DetailHeading>

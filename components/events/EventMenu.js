@@ -6,7 +6,7 @@ import useStatusChange from '../../hooks/useStatusChange';
 import useWorkspace from '../../hooks/useWorkspace';
 import MoreButton from '../MoreButton';
 
-const EventMenu = ({ event, deletedCount }) => {
+const EventMenu = ({ event, deletedCount, openFindingCount }) => {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { events } = useWorkspace();
@@ -20,6 +20,14 @@ const EventMenu = ({ event, deletedCount }) => {
     icon: 'create-outline',
     label: t('detail.edit'),
     onPress: () => navigation.navigate('EventForm', params),
+  };
+  const followUpAction = {
+    icon: 'repeat',
+    label: t('findings:followUp.start'),
+    description: t('findings:followUp.stillOpen', { count: openFindingCount }),
+    isDisabled: openFindingCount === 0,
+    onPress: () =>
+      navigation.navigate('EventForm', { projectId: event.projectId, previousEventId: event.id }),
   };
   const closeAction = {
     icon: 'lock-closed-outline',
@@ -48,6 +56,7 @@ const EventMenu = ({ event, deletedCount }) => {
       title={event.title}
       actions={[
         canEdit && editAction,
+        isAllowed('event.create', { event }) && followUpAction,
         canEdit && (event.status === 'open' ? closeAction : reopenAction),
         deletedCount > 0 && deletedRecordsAction,
       ]}

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
+import { formatFindingNumber } from '../../utils/evidenceText';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
+import FindingStatusBadge from '../findings/FindingStatusBadge';
 import PhotoCard from '../PhotoCard';
 import SeverityBadge from '../SeverityBadge';
 import SyncBadge from '../SyncBadge';
 
 /** A record in a list; opens its detail screen. `trailing` replaces the sync badge. */
 const EvidenceCard = ({ evidence, trailing, style }) => {
-  const { t } = useTranslation('events');
   const navigation = useNavigation();
 
-  const { id, recordNumber, category, capturedAt } = evidence;
+  const { id, findingStatus, category, capturedAt } = evidence;
 
   return (
     <PhotoCard
@@ -25,8 +25,11 @@ const EvidenceCard = ({ evidence, trailing, style }) => {
       onPress={() => navigation.navigate('EvidenceDetail', { evidenceId: id })}
       footer={
         <>
-          <View>
+          <View style={styles.badges}>
             <SeverityBadge severity={evidence.severity} />
+            {findingStatus && findingStatus !== 'open' && (
+              <FindingStatusBadge status={findingStatus} />
+            )}
           </View>
           {trailing ?? <SyncBadge {...evidence} />}
         </>
@@ -34,7 +37,7 @@ const EvidenceCard = ({ evidence, trailing, style }) => {
     >
       <AppText variant="meta" color={colors.textSecondary} numberOfLines={2}>
         {joinDetails([
-          recordNumber ? t('record.number', { number: recordNumber }) : t('record.new'),
+          formatFindingNumber(evidence),
           category,
           capturedAt && formatShortDateTime(capturedAt),
         ])}
@@ -45,5 +48,9 @@ const EvidenceCard = ({ evidence, trailing, style }) => {
     </PhotoCard>
   );
 };
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs },
+});
 
 export default EvidenceCard;

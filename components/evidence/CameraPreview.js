@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import useAdapters from '../../hooks/useAdapters';
+import EarlierPhotoOverlay from '../findings/EarlierPhotoOverlay';
 
 const SENSOR_ASPECT_RATIO = 3 / 4;
 
 /** The largest preview of the whole frame that fits its parent, with pinch to zoom. */
-const CameraPreview = ({ settings, ...cameraProps }) => {
+const CameraPreview = ({ settings, earlierPhoto, ...cameraProps }) => {
   const { CameraView } = useAdapters().camera;
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const width = Math.min(bounds.width, bounds.height * SENSOR_ASPECT_RATIO);
+  const frameSize = { width, height: width / SENSOR_ASPECT_RATIO };
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
@@ -26,9 +28,10 @@ const CameraPreview = ({ settings, ...cameraProps }) => {
           zoom={settings.zoom}
           ratio="4:3"
           responsiveOrientationWhenOrientationLocked
-          style={{ width, height: width / SENSOR_ASPECT_RATIO }}
+          style={frameSize}
           {...cameraProps}
         />
+        {earlierPhoto && <EarlierPhotoOverlay photo={earlierPhoto} {...frameSize} />}
       </View>
     </GestureDetector>
   );

@@ -15,6 +15,9 @@ import { colors, spacing } from '../../theme';
 import { getErrorText } from '../../utils/errorText';
 import Banner from '../Banner';
 import Button from '../Button';
+import AssignmentFields from '../findings/AssignmentFields';
+import EarlierRecordCard from '../findings/EarlierRecordCard';
+import FindingStatusField from '../findings/FindingStatusField';
 import FormScrollView from '../FormScrollView';
 import Screen from '../Screen';
 import DictationStatus from './DictationStatus';
@@ -27,12 +30,16 @@ import PhotoStrip from './PhotoStrip';
 
 /**
  * The editor for an opened `draft`. `denialCode` is why the server would now refuse the record, or
- * null; work in progress can still be saved on the device.
+ * null; work in progress can still be saved on the device. `earlierRecord` is the record that a new
+ * one re-inspects, or null.
  */
 const EvidenceForm = ({
   draft,
   header,
   categories,
+  memberIds,
+  earlierRecord,
+  isSuperseded,
   denialCode,
   startsWithCamera,
   pickedCoordinate,
@@ -102,10 +109,18 @@ const EvidenceForm = ({
       initialCoordinate: fields.lat === null ? null : { lat: fields.lat, lng: fields.lng },
     });
 
+  const statusField = (
+    <FindingStatusField
+      value={fields.status}
+      isSuperseded={isSuperseded}
+      onChange={(status) => handleChange({ status })}
+    />
+  );
+
   const actions = (
     <>
       <DictationStatus dictation={dictation} language={language} />
-      {draft.isNew && !denialCode && (
+      {draft.isNew && !earlierRecord && !denialCode && (
         <Button
           variant="secondary"
           label={t('editor.saveAndNext')}
@@ -139,8 +154,10 @@ const EvidenceForm = ({
             message={t('editor.heldOnPhone')}
           />
         )}
+        {earlierRecord && <EarlierRecordCard record={earlierRecord} />}
         <PhotoStrip draftId={draft.id} draftPhotos={draftPhotos} onOpenCamera={handleOpenCamera} />
         <FailedImportsNotice draftPhotos={draftPhotos} />
+        {earlierRecord && statusField}
         <LocationChip
           fields={fields}
           isNew={draft.isNew}
@@ -155,6 +172,13 @@ const EvidenceForm = ({
           languageTag={language.languageTag}
           dictationFieldName={dictationFieldName}
           onDictationFieldChange={setDictationFieldName}
+          onChange={handleChange}
+        />
+        {!earlierRecord && statusField}
+        <AssignmentFields
+          ownerId={fields.ownerId}
+          dueDate={fields.dueDate}
+          memberIds={memberIds}
           onChange={handleChange}
         />
       </FormScrollView>

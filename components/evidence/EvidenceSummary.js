@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
+import FindingStatusBadge from '../findings/FindingStatusBadge';
 import IconLabel from '../IconLabel';
 import SeverityBadge from '../SeverityBadge';
 import SyncBadge from '../SyncBadge';
@@ -11,19 +12,23 @@ import SyncBadge from '../SyncBadge';
 /** A record's badges, title and description. */
 const EvidenceSummary = ({ evidence }) => {
   const { t } = useTranslation('evidence');
-  const { recordNumber, title, category, description } = evidence;
+  const { findingNumber, title, category, description } = evidence;
 
   return (
     <View style={styles.summary}>
       <View style={styles.badges}>
         <SeverityBadge severity={evidence.severity} />
+        {!evidence.isSuperseded && <FindingStatusBadge status={evidence.status} />}
+        {evidence.isSuperseded && <Badge icon="repeat" label={t('findings:chain.superseded')} />}
         {category ? <Badge label={category} /> : null}
         <View style={styles.syncBadge}>
           <SyncBadge {...evidence} hasConflict={false} />
         </View>
       </View>
       <AppText variant="displaySmall" role="heading" selectable>
-        {recordNumber === null ? title : t('detail.numberedTitle', { recordNumber, title })}
+        {findingNumber === null
+          ? title
+          : t('detail.numberedTitle', { recordNumber: findingNumber, title })}
       </AppText>
       {description ? (
         <AppText variant="bodyLarge" color={colors.textOnTint} selectable>

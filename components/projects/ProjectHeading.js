@@ -5,13 +5,14 @@ import { colors } from '../../theme';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Field from '../Field';
+import FindingCounts from '../findings/FindingCounts';
 import IconLabel from '../IconLabel';
 import DetailHeading from './DetailHeading';
 import DetailLink from './DetailLink';
 import MemberRows from './MemberRows';
 
 /** The project's facts. A sheet holds its full description and its members. */
-const ProjectHeading = ({ project }) => {
+const ProjectHeading = ({ project, findingCounts }) => {
   const { t } = useTranslation('projects');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -30,6 +31,7 @@ const ProjectHeading = ({ project }) => {
       >
         {client ? <IconLabel icon="business-outline" label={client} /> : null}
         <DetailLink icon="people-outline" label={memberCountText} onPress={showSheet} />
+        <FindingCounts {...findingCounts} />
       </DetailHeading>
       <BottomSheet isVisible={isSheetVisible} title={name} onClose={() => setIsSheetVisible(false)}>
         {description ? (

@@ -37,12 +37,12 @@ async function seedTeam(addresses) {
   return { administrator, manager, agent, viewer };
 }
 
-async function seedEvidence(author, demoEvidence, { eventId, center, capturedAt }) {
-  const { title, category, severity, description } = demoEvidence;
+async function seedEvidence(author, demoEvidence, { center, capturedAt, ...fields }) {
+  const { title, category, severity, description, status = 'open' } = demoEvidence;
+  const { dueDaysAfterCapture } = demoEvidence;
   const random = createRandom(title);
   const evidence = await author.sendMutation(
     buildCreateMutation('evidence', {
-      eventId,
       title,
       category,
       severity,
@@ -52,12 +52,41 @@ async function seedEvidence(author, demoEvidence, { eventId, center, capturedAt 
       accuracyM: 3 + Math.round(random() * 6),
       locationSource: 'gps',
       capturedAt: capturedAt.toISOString(),
+      status,
+      ...(dueDaysAfterCapture && {
+        ownerId: author.user.id,
+        dueDate: capturedAt.add(dueDaysAfterCapture, 'day').format('YYYY-MM-DD'),
+      }),
+      ...fields,
     }),
   );
   for (const [index, jpegBytes] of (await loadDemoPhotos(demoEvidence)).entries()) {
     const takenAt = capturedAt.add(index * 20, 'second').toISOString();
     await author.addPhoto(evidence, jpegBytes, { takenAt });
   }
+  return evidence;
+}
+
+/** Describes the follow-up of `demoEvent` as a demo event that re-inspects some of `records`. */
+function buildFollowUp(demoEvent, previousEventId, records) {
+  const { title, siteName, center, evidence, followUp } = demoEvent;
+  const reinspections = followUp.reinspections.map((reinspection) => {
+    const index = evidence.findIndex((demoEvidence) => demoEvidence.title === reinspection.title);
+    const { id: previousEvidenceId, ownerId, dueDate } = records[index];
+    return {
+      ...evidence[index],
+      ...reinspection,
+      fields: { previousEvidenceId, ownerId, dueDate },
+    };
+  });
+  return {
+    ...followUp,
+    title: `Follow-up: ${title}`,
+    siteName,
+    center,
+    previousEventId,
+    evidence: reinspections,
+  };
 }
 
 async function seedEvent({ manager, agent }, demoEvent, projectId) {
@@ -70,17 +99,24 @@ async function seedEvent({ manager, agent }, demoEvent, projectId) {
       startDate: startTime.format('YYYY-MM-DD'),
       endDate: startTime.add(demoEvent.durationDays - 1, 'day').format('YYYY-MM-DD'),
       assigneeIds: [agent.user.id, manager.user.id],
+      previousEventId: demoEvent.previousEventId ?? null,
     }),
   );
+  const records = [];
   for (const [index, demoEvidence] of demoEvent.evidence.entries()) {
-    await seedEvidence(index % 4 === 1 ? manager : agent, demoEvidence, {
+    const record = await seedEvidence(index % 4 === 1 ? manager : agent, demoEvidence, {
       eventId: event.id,
       center: demoEvent.center,
       capturedAt: startTime.add(index * MINUTES_BETWEEN_RECORDS, 'minute'),
+      ...demoEvidence.fields,
     });
+    records.push(record);
   }
   if (demoEvent.isClosed) {
     await manager.sendMutation(buildUpdateMutation('event', event, { status: 'closed' }));
+  }
+  if (demoEvent.followUp) {
+    await seedEvent({ manager, agent }, buildFollowUp(demoEvent, event.id, records), projectId);
   }
 }
 

@@ -6,6 +6,8 @@ import Button from '../../components/Button';
 import EventHeading from '../../components/events/EventHeading';
 import EventMenu from '../../components/events/EventMenu';
 import EvidenceList from '../../components/events/EvidenceList';
+import Checklist from '../../components/findings/Checklist';
+import FollowUpNotice from '../../components/findings/FollowUpNotice';
 import Header from '../../components/Header';
 import EvidenceMap from '../../components/map/EvidenceMap';
 import PendingScreen from '../../components/PendingScreen';
@@ -24,25 +26,36 @@ const EventDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('events');
   const insets = useSafeAreaInsets();
   const { getDenialCode, hasPermission } = usePermissions();
-  const [tabName, setTabName] = useState('evidence');
+  const [selectedTabName, setSelectedTabName] = useState(null);
   const query = useEventOverview(eventId);
 
   if (!query.data) return <PendingScreen query={query} missingTitle={t('detail.unavailable')} />;
 
-  const { event, counts, drafts } = query.data;
+  const { event, counts, drafts, followUpSummary } = query.data;
+  const tabNames = event.previousEventId ? ['checklist', ...TAB_NAMES] : TAB_NAMES;
+  const tabName = selectedTabName ?? tabNames[0];
   const denialCode = getDenialCode('evidence.create', { event });
-  const hasAddButton = tabName === 'evidence' && denialCode !== 'permission_denied';
+  const hasAddButton =
+    ['checklist', 'evidence'].includes(tabName) && denialCode !== 'permission_denied';
   const hasExportButton = tabName !== 'map' && hasPermission('report.export');
   const hasActions = hasAddButton || hasExportButton;
   const bottomInset = hasActions ? 0 : insets.bottom;
 
   const heading = (
     <DetailTabs
-      heading={<EventHeading event={event} />}
-      tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
+      heading={<EventHeading event={event} previousEvent={followUpSummary.earlierEvents[0]} />}
+      tabs={tabNames.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
       value={tabName}
-      onChange={setTabName}
+      onChange={setSelectedTabName}
     />
+  );
+
+  const listHeader = (
+    <>
+      {heading}
+      <SyncNotice record={event} />
+      <FollowUpNotice event={event} summary={followUpSummary} />
+    </>
   );
 
   return (
@@ -51,7 +64,13 @@ const EventDetailScreen = ({ navigation, route }) => {
         <Header
           title={event.project.name}
           onBack={navigation.goBack}
-          right={<EventMenu event={event} deletedCount={counts.deleted} />}
+          right={
+            <EventMenu
+              event={event}
+              deletedCount={counts.deleted}
+              openFindingCount={followUpSummary.openCount}
+            />
+          }
         />
       }
       actionsFollowKeyboard={false}
@@ -79,6 +98,16 @@ const EventDetailScreen = ({ navigation, route }) => {
         )
       }
     >
+      {tabName === 'checklist' && (
+        <Checklist
+          eventId={eventId}
+          summary={followUpSummary}
+          drafts={drafts}
+          canCreate={denialCode === null}
+          header={listHeader}
+          bottomInset={bottomInset}
+        />
+      )}
       {tabName === 'evidence' && (
         <EvidenceList
           eventId={eventId}
@@ -86,12 +115,7 @@ const EventDetailScreen = ({ navigation, route }) => {
           drafts={drafts}
           canCreate={denialCode === null}
           bottomInset={bottomInset}
-          header={
-            <>
-              {heading}
-              <SyncNotice record={event} />
-            </>
-          }
+          header={listHeader}
         />
       )}
       {tabName === 'map' && (

@@ -17,6 +17,7 @@ import useAsyncAction from '../../hooks/useAsyncAction';
 import useCameraSettings from '../../hooks/useCameraSettings';
 import useDevicePermission from '../../hooks/useDevicePermission';
 import useDraftPhotos from '../../hooks/useDraftPhotos';
+import useEarlierPhoto from '../../hooks/useEarlierPhoto';
 import useLiveFix from '../../hooks/useLiveFix';
 import { colors, spacing } from '../../theme';
 import { MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
@@ -28,6 +29,8 @@ const CameraScreen = ({ navigation, route }) => {
   const { camera, haptics } = useAdapters();
   const permission = useDevicePermission(camera, { onMount: 'request' });
   const draftPhotos = useDraftPhotos(route.params.draftId);
+  const photoCount = draftPhotos.photos.length + draftPhotos.pendingCount;
+  const earlierPhoto = useEarlierPhoto(route.params.draftId, photoCount);
   const liveFix = useLiveFix();
   const settings = useCameraSettings();
   const [status, setStatus] = useState('starting');
@@ -86,6 +89,7 @@ const CameraScreen = ({ navigation, route }) => {
           <CameraPreview
             ref={cameraRef}
             settings={settings}
+            earlierPhoto={earlierPhoto}
             onCameraReady={() => setStatus('ready')}
             onMountError={() => setStatus('failed')}
           />
@@ -121,7 +125,7 @@ const CameraScreen = ({ navigation, route }) => {
       </View>
       <ShutterBar
         lastPhoto={draftPhotos.photos.at(-1) ?? null}
-        photoCount={draftPhotos.photos.length + draftPhotos.pendingCount}
+        photoCount={photoCount}
         isShutterDisabled={status !== 'ready' || capture.isRunning || draftPhotos.isFull}
         onShutter={handleShutter}
         onDone={handleDone}

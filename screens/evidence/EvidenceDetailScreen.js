@@ -7,6 +7,7 @@ import EvidenceFacts from '../../components/evidence/EvidenceFacts';
 import EvidenceHistory from '../../components/evidence/EvidenceHistory';
 import EvidenceNotices from '../../components/evidence/EvidenceNotices';
 import EvidenceSummary from '../../components/evidence/EvidenceSummary';
+import FindingSection from '../../components/findings/FindingSection';
 import PendingScreen from '../../components/PendingScreen';
 import Screen from '../../components/Screen';
 import useEvidenceActions from '../../hooks/useEvidenceActions';
@@ -46,6 +47,8 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
   const handleEdit = () =>
     navigation.navigate('EvidenceEditor', { eventId: evidence.eventId, evidenceId: evidence.id });
 
+  const handleSelectEvidence = (id) => navigation.setParams({ evidenceId: id });
+
   const deleteAction = {
     label: t('detail.delete'),
     icon: 'trash-outline',
@@ -67,7 +70,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
           evidence={evidence}
           onEdit={canEdit && !evidence.deleted ? handleEdit : null}
           onRestore={canDelete && evidence.deleted ? actions.restoreEvidence : null}
-          onSelectEvidence={(id) => navigation.setParams({ evidenceId: id })}
+          onSelectEvidence={handleSelectEvidence}
         />
       }
     >
@@ -94,6 +97,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
           />
         )}
         <EvidenceSummary evidence={evidence} />
+        <FindingSection evidence={evidence} onSelectEvidence={handleSelectEvidence} />
         <EvidenceFacts evidence={evidence} />
         <EvidenceHistory auditEntries={evidence.history} />
       </EvidenceDetailLayout>

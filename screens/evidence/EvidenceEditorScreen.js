@@ -25,15 +25,22 @@ const EvidenceEditorScreen = ({ navigation, route }) => {
     async ({ events, evidence, directory }) => ({
       event: await events.getEvent(eventId),
       evidence: draft ? await evidence.getEvidenceSummary(draft.id) : undefined,
+      earlierRecord: draft?.isNew
+        ? await evidence.getEvidenceSummary(draft.fields.previousEvidenceId)
+        : null,
       organization: await directory.getOrganization(orgId),
     }),
     [eventId, orgId, draft],
   );
 
   const isNew = draft?.isNew ?? !evidenceId;
+  const isReinspection = Boolean(
+    draft?.fields.previousEvidenceId ?? route.params.previousEvidenceId,
+  );
+  const newTitleKey = isReinspection ? 'findings:reinspection.title' : 'editor.newTitle';
   const header = (
     <Header
-      title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      title={t(isNew ? newTitleKey : 'editor.editTitle')}
       onClose={() => navigation.goBack()}
     />
   );
@@ -51,7 +58,7 @@ const EvidenceEditorScreen = ({ navigation, route }) => {
     return renderState(context.error ? <ErrorState onRetry={context.reload} /> : <SkeletonList />);
   }
 
-  const { event, evidence, organization } = context.data;
+  const { event, evidence, earlierRecord, organization } = context.data;
   const denialCode = event
     ? getDenialCode(isNew ? 'evidence.create' : 'evidence.edit', { event, evidence })
     : 'not_found';
@@ -71,8 +78,11 @@ const EvidenceEditorScreen = ({ navigation, route }) => {
       draft={draft}
       header={header}
       categories={organization?.categories ?? []}
+      memberIds={event?.project.memberIds ?? []}
+      earlierRecord={earlierRecord}
+      isSuperseded={Boolean(evidence?.isSuperseded)}
       denialCode={denialCode}
-      startsWithCamera={startsWithCamera}
+      startsWithCamera={startsWithCamera && !draft.hasContent}
       pickedCoordinate={pickedCoordinate}
     />
   );

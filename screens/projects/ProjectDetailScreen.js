@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../../components/Button';
 import EventList from '../../components/events/EventList';
+import OpenFindingList from '../../components/findings/OpenFindingList';
 import Header from '../../components/Header';
 import EvidenceMap from '../../components/map/EvidenceMap';
 import PendingScreen from '../../components/PendingScreen';
@@ -12,10 +13,11 @@ import ProjectHeading from '../../components/projects/ProjectHeading';
 import ProjectMenu from '../../components/projects/ProjectMenu';
 import SyncNotice from '../../components/projects/SyncNotice';
 import Screen from '../../components/Screen';
+import useFindingCounts from '../../hooks/useFindingCounts';
 import usePermissions from '../../hooks/usePermissions';
 import useProject from '../../hooks/useProject';
 
-const TAB_NAMES = ['events', 'map'];
+const TAB_NAMES = ['events', 'findings', 'map'];
 
 const ProjectDetailScreen = ({ navigation, route }) => {
   const { projectId } = route.params;
@@ -24,6 +26,7 @@ const ProjectDetailScreen = ({ navigation, route }) => {
   const { getDenialCode } = usePermissions();
   const [tabName, setTabName] = useState('events');
   const query = useProject(projectId);
+  const findingCounts = useFindingCounts(projectId);
 
   const project = query.data;
   if (!project) return <PendingScreen query={query} missingTitle={t('detail.unavailable')} />;
@@ -33,11 +36,18 @@ const ProjectDetailScreen = ({ navigation, route }) => {
 
   const heading = (
     <DetailTabs
-      heading={<ProjectHeading project={project} />}
+      heading={<ProjectHeading project={project} findingCounts={findingCounts} />}
       tabs={TAB_NAMES.map((value) => ({ value, label: t(`detail.${value}Tab`) }))}
       value={tabName}
       onChange={setTabName}
     />
+  );
+
+  const listHeader = (
+    <>
+      {heading}
+      <SyncNotice record={project} />
+    </>
   );
 
   return (
@@ -66,12 +76,15 @@ const ProjectDetailScreen = ({ navigation, route }) => {
           projectId={projectId}
           canCreate={denialCode === null}
           bottomInset={hasAddButton ? 0 : insets.bottom}
-          header={
-            <>
-              {heading}
-              <SyncNotice record={project} />
-            </>
-          }
+          header={listHeader}
+        />
+      )}
+      {tabName === 'findings' && (
+        <OpenFindingList
+          projectId={projectId}
+          counts={findingCounts}
+          header={listHeader}
+          bottomInset={insets.bottom}
         />
       )}
       {tabName === 'map' && (

@@ -9,9 +9,9 @@ import { ENTITIES } from './entities';
 const createSearchText = (entity, row) =>
   normalizeSearchText(ENTITIES[entity].searchFields.map((name) => row[name]).join(' '));
 
-/** SQL condition: `table.search_text` contains every word of the `$searchWords` parameter. */
-export const createSearchCondition = (table) => `
-  NOT EXISTS (SELECT 1 FROM json_each($searchWords) WHERE instr(${table}.search_text, value) = 0)`;
+/** SQL condition: the SQL expression `text` contains every word of the `$searchWords` parameter. */
+export const createSearchCondition = (text) => `
+  NOT EXISTS (SELECT 1 FROM json_each($searchWords) WHERE instr(${text}, value) = 0)`;
 
 /** Returns the value of the `$searchWords` parameter. */
 export const splitSearchWords = (searchText) =>

@@ -10,6 +10,23 @@ import { checkLimit, requireFound } from './RecordError';
 
 const FIELD_NAMES = Object.keys(EMPTY_FIELDS);
 
+/** The fields that a re-inspection takes from the record that it re-inspects. */
+const CARRIED_FIELD_NAMES = ['title', 'category', 'severity', 'status', 'ownerId', 'dueDate'];
+
+const findReinspectionDraftId = async (connection, eventId, previousEvidenceId) => {
+  const stored = await connection.getFirst(
+    `SELECT id FROM drafts WHERE has_content AND event_id = $eventId AND draft ->> 'isNew'
+       AND draft ->> '$.fields.previousEvidenceId' = $previousEvidenceId`,
+    { eventId, previousEvidenceId },
+  );
+  return stored?.id;
+};
+
+const loadCarriedFields = async (connection, previousEvidenceId) => {
+  const previous = await requireLocalRow(connection, 'evidence', previousEvidenceId);
+  return { ...pickFields(previous, CARRIED_FIELD_NAMES), previousEvidenceId };
+};
+
 const mergeFields = (draft, changes) => {
   const frozenFields = draft.isNew ? {} : pickFrozenEvidenceFields(draft.fields, changes);
   const fields = pickFields(
@@ -37,9 +54,11 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
     updatedAt: getTime(),
   });
 
-  const createNewRecordDraft = async (connection, eventId, presetFields) => {
+  const createNewRecordDraft = async (connection, eventId, presetFields, previousEvidenceId) => {
     const { orgId } = await requireLocalRow(connection, 'event', eventId);
-    const fields = { ...EMPTY_FIELDS, capturedAt: getTime(), ...presetFields };
+    const carriedFields =
+      previousEvidenceId && (await loadCarriedFields(connection, previousEvidenceId));
+    const fields = { ...EMPTY_FIELDS, capturedAt: getTime(), ...carriedFields, ...presetFields };
     await markEventUsed(connection, eventId);
     return createDraft(
       { id: createUuid(), orgId, eventId, isNew: true, baseVersion: 0 },
@@ -86,21 +105,26 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
     /**
      * Resumes a draft, or starts one for a new record in `eventId` or for editing `evidenceId`.
      *
-     * @param {{ eventId?: string, evidenceId?: string, draftId?: string, fields?: object }} options
-     *   `fields` presets a new record and does not count as content.
+     * @param {{ eventId?: string, evidenceId?: string, draftId?: string, fields?: object,
+     *   previousEvidenceId?: string }} options `fields` presets a new record and does not count as
+     *   content. With `previousEvidenceId`, the new record re-inspects that one.
      * @returns {Promise<Draft>}
      */
-    openDraft: ({ eventId, evidenceId, draftId, fields }) =>
+    openDraft: ({ eventId, evidenceId, draftId, fields, previousEvidenceId }) =>
       enqueueTask(() =>
         database.write(async (connection) => {
-          const existing = await queryDraft(connection, draftId ?? evidenceId);
+          const existingId =
+            draftId ??
+            evidenceId ??
+            (await findReinspectionDraftId(connection, eventId, previousEvidenceId));
+          const existing = await queryDraft(connection, existingId);
           if (existing?.hasContent || existing?.isNew) {
             return existing;
           }
           const editedId = evidenceId ?? existing?.id;
           const draft = editedId
             ? await createEditDraft(connection, editedId)
-            : await createNewRecordDraft(connection, eventId, fields);
+            : await createNewRecordDraft(connection, eventId, fields, previousEvidenceId);
           return writeDraft(connection, draft);
         }),
       ),

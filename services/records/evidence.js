@@ -2,17 +2,14 @@ import { loadUserNameLookup } from '../database/organizations';
 import { createSearchCondition, splitSearchWords } from '../database/rows';
 import { queryConflict } from './conflicts';
 import { queryEvent } from './events';
+import { FINDING_NUMBER, queryEvidenceItems } from './evidenceItems';
+import { queryFinding } from './findings';
 import { updateRow } from './localWrites';
 import { queryPhotos } from './photos';
-import { FIRST_PHOTO_JSON, PHOTO_COUNTS, parseRecord, selectRecord } from './selections';
 
 const DEFAULT_PAGE_SIZE = 50;
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
 const MAX_PLAUSIBLE_SYNC_DELAY_MS = 365 * 24 * 3_600_000;
-
-const SELECT_EVIDENCE = `
-  SELECT ${selectRecord('evidence')}, ${PHOTO_COUNTS}, ${FIRST_PHOTO_JSON} AS cover_photo
-  FROM evidence`;
 
 const hasImpossibleCaptureTime = ({ capturedAt, receivedAt }) => {
   const delayMs = receivedAt ? Date.parse(receivedAt) - Date.parse(capturedAt) : 0;
@@ -79,19 +76,8 @@ const summarizeCounts = (allGroups) => {
 export const createEvidence = (context) => {
   const { database, save, photoFiles } = context;
 
-  const queryItems = async (connection, clauses, parameters) => {
-    const rows = await connection.getAll(`${SELECT_EVIDENCE} ${clauses}`, {
-      ...parameters,
-      photoPathFormat: photoFiles.originalPathFormat,
-    });
-    const items = rows.map(parseRecord);
-    const getUserName = await loadUserNameLookup(connection, items[0]?.orgId);
-    return items.map((item) => ({
-      ...item,
-      authorName: getUserName(item.authorId),
-      ownerName: getUserName(item.ownerId),
-    }));
-  };
+  const queryItems = (connection, clauses, parameters) =>
+    queryEvidenceItems(connection, context, clauses, parameters);
 
   const queryItem = async (connection, id) =>
     (await queryItems(connection, 'WHERE id = $id', { id }))[0] ?? null;
@@ -119,7 +105,7 @@ export const createEvidence = (context) => {
           `WHERE event_id = $eventId AND is_deleted = $deleted
              AND ($severity IS NULL OR severity = $severity)
              AND ($category IS NULL OR category = $category)
-             AND ${createSearchCondition('evidence')}
+             AND ${createSearchCondition(`search_text || ' ' || coalesce(${FINDING_NUMBER}, '')`)}
            ORDER BY captured_at DESC, id DESC LIMIT $limit + 1`,
           { eventId, deleted, severity, category, searchWords, limit },
         );
@@ -142,8 +128,8 @@ export const createEvidence = (context) => {
     getEvidenceSummary: (id) => database.read((connection) => queryItem(connection, id)),
 
     /**
-     * Resolves with a record and its photos, event, project, history (newest first) and conflict,
-     * or with null. `previousId` and `nextId` follow the order of `listEvidence`.
+     * Resolves with a record and its photos, event, project, finding, history (newest first) and
+     * conflict, or with null. `previousId` and `nextId` follow the order of `listEvidence`.
      */
     getEvidence: (id) =>
       database.read(async (connection) => {
@@ -158,6 +144,7 @@ export const createEvidence = (context) => {
           event,
           project: event.project,
           photos: await queryPhotos(connection, photoFiles, id),
+          finding: await queryFinding(connection, context, item),
           history: await queryHistory(connection, item),
           conflict: await queryConflict(connection, id),
           previousId,
@@ -181,7 +168,7 @@ export const createEvidence = (context) => {
           `SELECT json_group_array(json_object(
              'id', id, 'eventId', event_id, 'severity', severity,
              'lat', local_row -> 'lat', 'lng', local_row -> 'lng',
-             'title', local_row -> 'title', 'recordNumber', local_row -> 'recordNumber'
+             'title', local_row -> 'title', 'findingNumber', ${FINDING_NUMBER}
            ) ORDER BY captured_at DESC) AS pins
            FROM evidence WHERE ${condition} AND lat IS NOT NULL`,
           parameters,

@@ -40,7 +40,7 @@ export const createProjects = ({ database, save, userId, createUuid, getTime, ph
      */
     listProjects: (orgId, { searchText } = {}) =>
       queryProjects(
-        `WHERE org_id = $orgId AND ${createSearchCondition('projects')}
+        `WHERE org_id = $orgId AND ${createSearchCondition('search_text')}
          ORDER BY local_row ->> 'status', search_text`,
         { orgId, searchWords: splitSearchWords(searchText) },
       ),

@@ -1,6 +1,7 @@
 import { deleteEvidenceRows, getStoredRow, parseStoredRow, writeLocalRow } from '../database/rows';
 import { retryFailedWork } from '../sync/mutationQueue';
 import { deleteDraft } from './draftStorage';
+import { unlinkEvent, unlinkEvidence } from './followUpLinks';
 import { requireLocalRow } from './localWrites';
 import { RecordError } from './RecordError';
 
@@ -12,6 +13,7 @@ export const CAN_MOVE = `
 /** Moves a refused record, with its photos, mutations and draft, to another event. */
 export const moveEvidenceRows = async (connection, id, eventId) => {
   const { orgId, projectId } = await requireLocalRow(connection, 'event', eventId);
+  const record = await requireLocalRow(connection, 'evidence', id);
   const { changes: movedCount } = await connection.run(
     `UPDATE evidence
      SET local_row = json_set(local_row, '$.eventId', $eventId, '$.projectId', $projectId)
@@ -38,6 +40,9 @@ export const moveEvidenceRows = async (connection, id, eventId) => {
      WHERE row_id = $id`,
     { id, eventId },
   );
+  if (record.projectId !== projectId) {
+    await unlinkEvidence(connection, record);
+  }
   await retryFailedWork(connection, id);
 };
 
@@ -83,11 +88,15 @@ const discardEach = async (connection, discard, sql, id) => {
 };
 
 const ROW_DELETERS = {
-  evidence: async (connection, id) => [
-    ...(await deleteDraft(connection, id)),
-    ...(await deleteEvidenceRows(connection, [id])),
-  ],
+  evidence: async (connection, id) => {
+    await unlinkEvidence(connection, await requireLocalRow(connection, 'evidence', id));
+    return [
+      ...(await deleteDraft(connection, id)),
+      ...(await deleteEvidenceRows(connection, [id])),
+    ];
+  },
   event: async (connection, id) => {
+    await unlinkEvent(connection, await requireLocalRow(connection, 'event', id));
     const photoIds = [
       ...(await discardEach(
         connection,

@@ -51,6 +51,18 @@ export const retryRefusedWork = async (connection, orgId) => {
   );
 };
 
+/** Makes the re-inspections that were waiting for one of `evidenceIds` due again. */
+export const retryWaitingReinspections = async (connection, evidenceIds) => {
+  const waitingMutations = await connection.getAll(
+    `SELECT record_id FROM mutation_queue WHERE error_code = 'parent_missing'
+       AND data ->> 'previousEvidenceId' IN (SELECT value FROM json_each($evidenceIds))`,
+    { evidenceIds },
+  );
+  for (const { recordId } of waitingMutations) {
+    await retryFailedWork(connection, recordId);
+  }
+};
+
 /** Replaces a row's mutations with one, at the position and base version of the invalid one. */
 const replaceInvalidMutation = async (connection, rowId, sequence, data) => {
   await connection.run(

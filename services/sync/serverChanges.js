@@ -5,7 +5,7 @@ import {
   writeOrganizationState,
 } from '../database/organizations';
 import { writeServerRows } from '../database/rows';
-import { retryRefusedWork } from './mutationQueue';
+import { retryRefusedWork, retryWaitingReinspections } from './mutationQueue';
 import { applyResults } from './mutationResults';
 import { applyProjectAccess } from './projectAccess';
 import { beginRestore, finishRestore, reconcileRestoredRows } from './serverRestore';
@@ -52,6 +52,10 @@ export const applySyncResponse = async (connection, { orgId, userId, time }, res
   }
   await applyResults(connection, response.results);
   await writeChanges(connection, changes);
+  await retryWaitingReinspections(
+    connection,
+    changes.evidence.map((record) => record.id),
+  );
   if (isRestoring && !hasMore) {
     await finishRestore(connection, orgId, userId);
   }

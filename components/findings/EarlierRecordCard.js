@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatFindingNumber } from '../../utils/evidenceText';
+import { formatShortDate } from '../../utils/formatDate';
+import { joinDetails } from '../../utils/formatList';
+import AppText from '../AppText';
+import PhotoThumbnail from '../PhotoThumbnail';
+
+/** What was seen last time, at the top of a re-inspection's editor. */
+const EarlierRecordCard = ({ record }) => {
+  const { t } = useTranslation('findings');
+
+  return (
+    <View accessible style={styles.card}>
+      <PhotoThumbnail
+        photo={record.coverPhoto}
+        icon="document-text-outline"
+        size={sizes.mainAction}
+      />
+      <View style={styles.texts}>
+        <AppText variant="metaStrong" color={colors.textOnTint}>
+          {joinDetails([
+            formatFindingNumber(record),
+            t('reinspection.previous', { date: formatShortDate(record.capturedAt) }),
+          ])}
+        </AppText>
+        <AppText numberOfLines={3}>{record.description || record.title}</AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.fill,
+  },
+  texts: { flex: 1, gap: 2 },
+});
+
+export default EarlierRecordCard;
