@@ -21,11 +21,23 @@ describe('listHistoryItems', () => {
     ['severity', 'high', 'medium', 'Dana lowered severity from High to Medium'],
     ['severity', null, 'low', 'Dana set severity to Low'],
     ['category', 'Paving', null, 'Dana removed the category Paving'],
+    ['status', 'open', 'noAction', 'Dana changed the status from Open to No action'],
+    ['dueDate', null, '2027-02-01', 'Dana set the due date to 1 Feb 2027'],
+    ['markup', [], [{ type: 'arrow' }], 'Dana marked up a photo'],
     ['caption', null, 'North side', 'Dana captioned a photo “North side”'],
   ])('describes %s changing from %p to %p', (fieldName, before, after, expectedSentence) => {
     const entry = createEntry({ diff: { [fieldName]: { before, after } } });
 
     expect(listSentences([entry])).toEqual([expectedSentence]);
+  });
+
+  it('describes a change of owner by name', () => {
+    const diff = {
+      ownerId: { before: null, after: 'morgan' },
+      ownerName: { before: null, after: 'Morgan' },
+    };
+
+    expect(listSentences([createEntry({ diff })])).toEqual(['Dana made Morgan the owner']);
   });
 
   it('describes the fields of a manual pin in one sentence', () => {
