@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 export const FINDING_STATUSES = ['open', 'fixed', 'verified', 'noAction'];
 
 /**
@@ -12,6 +14,6 @@ export const computeFindingFields = ({ id, capturedAt }, previous) => ({
   inspectionOrder: Math.max(Date.parse(capturedAt), (previous?.inspectionOrder ?? -Infinity) + 1),
 });
 
-/** Tests whether a record is open after its due date. `today` is YYYY-MM-DD. */
-export const isOverdue = ({ status, dueDate }, today) =>
-  status === 'open' && dueDate !== null && dueDate < today;
+/** Counts the days that a record has been open after its due date. `today` is YYYY-MM-DD. */
+export const countOverdueDays = ({ status, dueDate }, today) =>
+  status === 'open' && dueDate !== null && dueDate < today ? dayjs(today).diff(dueDate, 'day') : 0;

@@ -4,12 +4,12 @@ import { colors, pressedStyle, radii, sizes, spacing, tones } from '../../theme'
 import Field from '../Field';
 import IconLabel from '../IconLabel';
 
-/** Radio buttons for `optionStyles`, which maps each value to its `{ tone, icon }`. */
+/** Radio buttons for `optionStyles`, a map of values to `{ tone, icon }`, sized by `optionLayout`. */
 const ToneRadioField = ({
   label,
   hint,
   optionStyles,
-  minOptionWidth,
+  optionLayout,
   getOptionLabel,
   value,
   onSelect,
@@ -27,7 +27,7 @@ const ToneRadioField = ({
         onPress={() => onSelect(optionValue)}
         style={({ pressed }) => [
           styles.option,
-          { minWidth: minOptionWidth },
+          optionLayout,
           isSelected && [styles.selected, { borderColor: foreground, backgroundColor: background }],
           pressed && pressedStyle,
         ]}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
-import { formatShortDate } from '../../utils/formatDate';
+import { formatDate } from '../../utils/formatDate';
 import PhotoThumbnail from '../PhotoThumbnail';
 import Row from '../Row';
 import FindingStatusBadge from './FindingStatusBadge';
@@ -11,11 +11,9 @@ import FindingStatusBadge from './FindingStatusBadge';
 const FindingRecordRow = ({ record, isCurrent, onPress }) => {
   const { t } = useTranslation('findings');
 
-  const date = formatShortDate(record.capturedAt);
-
   return (
     <Row
-      label={t(record.previousEvidenceId ? 'chain.later' : 'chain.first', { date })}
+      label={formatDate(record.capturedAt)}
       description={isCurrent ? t('chain.shown') : record.eventTitle}
       left={
         <PhotoThumbnail

@@ -45,7 +45,7 @@ const FindingSection = ({ evidence, onSelectEvidence }) => {
         </View>
       )}
       {records.some(({ id }) => id !== evidence.id) && (
-        <View style={styles.records}>
+        <Field label={t('chain.title')}>
           {[...records].reverse().map((record) => (
             <FindingRecordRow
               key={record.id}
@@ -54,7 +54,7 @@ const FindingSection = ({ evidence, onSelectEvidence }) => {
               onPress={() => onSelectEvidence(record.id)}
             />
           ))}
-        </View>
+        </Field>
       )}
       {canReinspect && (
         <Field hint={t('reinspection.startHint', { title: openFollowUp.title })}>
@@ -73,7 +73,6 @@ const FindingSection = ({ evidence, onSelectEvidence }) => {
 
 const styles = StyleSheet.create({
   assignment: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.lg },
-  records: { gap: spacing.sm },
 });
 
 export default FindingSection;

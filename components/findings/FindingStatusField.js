@@ -12,7 +12,7 @@ const FindingStatusField = ({ value, isSuperseded, onChange }) => {
       label={t('evidence:fields.status')}
       hint={isSuperseded ? t('fields.supersededHint') : undefined}
       optionStyles={findingStatusStyles}
-      minOptionWidth="45%"
+      optionLayout={{ flexBasis: '45%' }}
       getOptionLabel={(status) => t(`status.${status}`)}
       value={value}
       onSelect={onChange}

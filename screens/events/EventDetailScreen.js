@@ -89,7 +89,7 @@ const EventDetailScreen = ({ navigation, route }) => {
             {hasAddButton && (
               <Button
                 icon="camera"
-                label={t('detail.addEvidence')}
+                label={t(tabName === 'checklist' ? 'findings:checklist.add' : 'detail.addEvidence')}
                 isDisabled={denialCode !== null}
                 onPress={() => navigation.navigate('EvidenceEditor', { eventId })}
               />

@@ -89,6 +89,6 @@ describe("a project's findings", () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Overdue 1' }));
 
     await waitFor(() => expect(screen.queryByText('Loose handrail')).toBeNull());
-    expect(screen.getByText('Overdue since 20 Jan 2020')).toBeOnTheScreen();
+    expect(screen.getByText(/days overdue$/)).toBeOnTheScreen();
   });
 });
