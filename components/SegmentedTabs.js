@@ -24,6 +24,8 @@ const SegmentedTabs = ({ tabs, value, onChange }) => (
             variant={isSelected ? 'label' : 'bodyMedium'}
             color={isSelected ? colors.primary : colors.textSecondary}
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.5}
           >
             {tab.label}

@@ -29,6 +29,14 @@ const AssignmentFields = ({ ownerId, dueDate, memberIds, onChange }) => {
 
   return (
     <>
+      <DateField
+        isOptional
+        isClearable
+        label={t('evidence:fields.dueDate')}
+        value={dueDate}
+        placeholder={t('fields.noDueDate')}
+        onChange={(date) => onChange({ dueDate: date })}
+      />
       <SelectField
         isOptional
         label={t('evidence:fields.ownerId')}
@@ -37,14 +45,6 @@ const AssignmentFields = ({ ownerId, dueDate, memberIds, onChange }) => {
         icon="person-outline"
         onPress={handleOpenSheet}
         onClear={() => onChange({ ownerId: null })}
-      />
-      <DateField
-        isOptional
-        isClearable
-        label={t('evidence:fields.dueDate')}
-        value={dueDate}
-        placeholder={t('fields.noDueDate')}
-        onChange={(date) => onChange({ dueDate: date })}
       />
       <PickerSheet
         isVisible={isSheetVisible}
