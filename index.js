@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import App from './App';
+import { applyDeviceLocales } from './locales';
 import { camera } from './services/device/camera';
 import { crashReporter } from './services/device/crashReporter';
 import { crypto } from './services/device/crypto';
@@ -46,6 +47,11 @@ const { apiUrl } = Constants.expoConfig.extra;
 if (!apiUrl) {
   throw new Error('extra.apiUrl is undefined: set PINPROOF_API_URL when building the app');
 }
+if (!__DEV__ && !apiUrl.startsWith('https://')) {
+  throw new Error(`extra.apiUrl is ${apiUrl}: a release build needs an https PINPROOF_API_URL`);
+}
+
+applyDeviceLocales(deviceInfo.listLocales());
 
 const Root = () => <App adapters={adapters} apiUrl={apiUrl} />;
 

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import App from '../App';
+import { applyDeviceLocales } from '../locales';
 import { camera } from '../services/device/camera';
 import { crypto } from '../services/device/crypto';
 import { deviceInfo } from '../services/device/deviceInfo';
@@ -44,6 +45,8 @@ const apiUrl =
 
 // For the browser console and end-to-end tests.
 window.pinproof = { speech: speechControls };
+
+applyDeviceLocales(deviceInfo.listLocales());
 
 const Root = () => <App adapters={adapters} apiUrl={apiUrl} />;
 

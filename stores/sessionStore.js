@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getLanguage } from '../locales';
 import { createApi } from '../services/api';
 import { createErrorReporter } from '../services/errorReporter';
 import { loadCredentials, saveCredentials } from '../services/session/credentials';
@@ -186,7 +187,11 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
 
       createOrganization: (name) =>
         addOrganization(({ createOrganization }) =>
-          createOrganization({ name, timeZone: adapters.deviceInfo.getTimeZone() }),
+          createOrganization({
+            name,
+            timeZone: adapters.deviceInfo.getTimeZone(),
+            reportLanguage: getLanguage(),
+          }),
         ),
 
       joinOrganization: (code) => addOrganization(({ joinOrganization }) => joinOrganization(code)),

@@ -1,11 +1,15 @@
 import dayjs from 'dayjs';
+import 'dayjs/locale/es';
+import 'dayjs/locale/pt-br';
 
-import i18n from '../locales';
+import i18n, { getLanguage } from '../locales';
 
 const MAX_RELATIVE_DAY_COUNT = 7;
 
 const applyFormat = (value, formatName) =>
-  dayjs(value).format(i18n.t(`common:formats.${formatName}`));
+  dayjs(value)
+    .locale(getLanguage().toLowerCase())
+    .format(i18n.t(`common:formats.${formatName}`));
 
 const isCurrentYear = (value) => dayjs().isSame(value, 'year');
 
@@ -36,7 +40,8 @@ export const formatDateRange = (startDate, endDate) => {
   if (!endDate || endDate === startDate) return formatShortDate(startDate);
   const start = dayjs(startDate);
   if (start.isSame(endDate, 'month')) {
-    return `${applyFormat(startDate, 'day')}–${formatShortDate(endDate)}`;
+    const endFormatName = isCurrentYear(endDate) ? 'rangeEnd' : 'rangeEndWithYear';
+    return `${applyFormat(startDate, 'rangeStart')}–${applyFormat(endDate, endFormatName)}`;
   }
   if (start.isSame(endDate, 'year')) {
     return `${applyFormat(startDate, 'dayMonth')} – ${formatShortDate(endDate)}`;

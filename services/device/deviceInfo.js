@@ -8,4 +8,6 @@ export const deviceInfo = {
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   /** Returns a BCP 47 language tag. */
   getLanguageTag: () => getLocales()[0].languageTag,
+  /** Returns `[{ languageCode, regionCode }]` for the user's languages, in preference order. */
+  listLocales: () => getLocales(),
 };

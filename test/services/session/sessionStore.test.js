@@ -1,3 +1,4 @@
+import { applyDeviceLocales } from '../../../locales';
 import { setUpSessionScenario, TEST_PASSWORD } from '../../support/setUpSessionScenario';
 
 const scenario = setUpSessionScenario();
@@ -189,6 +190,16 @@ describe('organizations', () => {
 
     expect(orgId).not.toBe(scenario.orgId);
     expect(getState().orgId).toBe(orgId);
+  });
+
+  it('creates an organization in the language of the app', async () => {
+    applyDeviceLocales([{ languageCode: 'pt', regionCode: 'BR' }]);
+    await getState().createOrganization('Reyes Vistorias');
+    applyDeviceLocales([]);
+
+    expect(scenario.listRequests('POST /orgs')).toMatchObject([
+      { body: { reportLanguage: 'pt-BR' } },
+    ]);
   });
 
   it('keeps a new organization when an older account response arrives', async () => {

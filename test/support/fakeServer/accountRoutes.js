@@ -111,8 +111,8 @@ export const createAccountRoutes = (accounts) => {
       acceptances.add(`${user.id}/${id}`);
     },
 
-    'POST /orgs': ({ user, body: { name, timeZone } }) => {
-      const orgId = accounts.createOrganization(user, { name, timeZone });
+    'POST /orgs': ({ user, body }) => {
+      const orgId = accounts.createOrganization(user, body);
       return describeMembership(organizations.get(orgId), user.id);
     },
 
