@@ -263,18 +263,23 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     new_org_id uuid := gen_random_uuid();
     administrator_profile_id uuid := gen_random_uuid();
+    profile_names text[] := CASE report_language
+        WHEN 'pt-BR' THEN ARRAY['Administrador', 'Gestor', 'Agente de campo', 'Leitor']
+        WHEN 'es' THEN ARRAY['Administrador', 'Supervisor', 'Agente de campo', 'Lector']
+        ELSE ARRAY['Administrator', 'Manager', 'Field agent', 'Viewer']
+    END;
 BEGIN
     INSERT INTO organizations (id, name, time_zone, report_language, categories)
     VALUES (new_org_id, name, time_zone, report_language, categories);
 
     INSERT INTO profiles (id, org_id, name, permissions) VALUES
-        (administrator_profile_id, new_org_id, 'Administrator', list_all_permissions()),
-        (DEFAULT, new_org_id, 'Manager', ARRAY[
+        (administrator_profile_id, new_org_id, profile_names[1], list_all_permissions()),
+        (DEFAULT, new_org_id, profile_names[2], ARRAY[
             'project.manage', 'event.manage', 'evidence.create', 'evidence.editOwn',
             'evidence.editAny', 'evidence.delete', 'report.export'
         ]),
-        (DEFAULT, new_org_id, 'Field agent', ARRAY['evidence.create', 'evidence.editOwn']),
-        (DEFAULT, new_org_id, 'Viewer', '{}');
+        (DEFAULT, new_org_id, profile_names[3], ARRAY['evidence.create', 'evidence.editOwn']),
+        (DEFAULT, new_org_id, profile_names[4], '{}');
 
     INSERT INTO memberships (org_id, user_id, profile_id, status)
     VALUES (new_org_id, get_current_user_id(), administrator_profile_id, 'active');

@@ -82,6 +82,17 @@ async fn starts_with_categories_in_report_language(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn names_default_profiles_in_report_language(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("Ana").await;
+
+    let body = json!({ "name": "Acme", "timeZone": "Europe/Madrid", "reportLanguage": "es" });
+    let response = app.post("/orgs").with_user(&user).with_json(body).await;
+
+    assert_eq!(response.expect_json(200)["profileName"], "Administrador");
+}
+
+#[sqlx::test(migrations = false)]
 async fn requires_organization_header(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let user = app.create_user("Ana").await;
