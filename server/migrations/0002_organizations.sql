@@ -392,10 +392,11 @@ CREATE POLICY managers_revoke_invite ON memberships FOR DELETE
         AND status = 'invited'
     );
 
--- The subquery is filtered by the policy of memberships.
+-- The subquery is filtered by the policy of memberships. With IN instead of EXISTS, the planner
+-- takes the test to be cheap, and a list of members reads the users of every organization.
 GRANT SELECT (id, email, display_name) ON users TO pinproof_tenant;
 CREATE POLICY members_read ON users FOR SELECT
-    USING (id IN (SELECT user_id FROM memberships));
+    USING (EXISTS (SELECT FROM memberships WHERE user_id = users.id));
 
 -- Versions and acceptances are immutable: neither table grants UPDATE or DELETE.
 ALTER TABLE terms_versions ENABLE ROW LEVEL SECURITY;
@@ -413,7 +414,7 @@ CREATE POLICY users_read_own ON terms_acceptances FOR SELECT
 CREATE POLICY managers_read ON terms_acceptances FOR SELECT
     USING (
         (SELECT has_permission('member.manage'))
-        AND user_id IN (SELECT user_id FROM memberships)
+        AND EXISTS (SELECT FROM memberships WHERE memberships.user_id = terms_acceptances.user_id)
         AND terms_version_id IN (
             SELECT id FROM terms_versions WHERE org_id IS NULL OR org_id = get_current_org_id()
         )

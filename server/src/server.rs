@@ -4,6 +4,7 @@ use std::net::SocketAddr;
 use std::sync::Arc;
 use std::time::Duration;
 
+use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio::task::JoinSet;
@@ -65,6 +66,12 @@ async fn serve_http(state: AppState) -> Result<(), BoxError> {
         .await
         .map_err(|error| format!("cannot listen on LISTEN_ADDRESS {address}: {error}"))?;
     tracing::info!(address = %listener.local_addr()?, "listening");
+    // With Nagle's algorithm, a small streamed file waits 40 ms for the acknowledgement of its headers.
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::debug!(%error, "setting TCP_NODELAY failed");
+        }
+    });
 
     let shutdown = state.shutdown.clone().cancelled_owned();
     let sockets = state.sockets.clone();

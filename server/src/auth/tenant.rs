@@ -88,8 +88,8 @@ impl Tenant {
 /// Begins the transaction and runs `statements` in one round trip. A multi-statement query takes
 /// no bind parameters; only constants and UUIDs are interpolated.
 ///
-/// Table scans are disabled because they read every organization's rows. The planner chooses them
-/// since it cannot estimate a policy, and a plan made for a small table stays cached as it grows.
+/// Table scans are disabled because they read every organization's rows, and one that was planned
+/// while its table was small would stay cached as the table grows.
 /// That setting inflates the cost of an unavoidable scan, which would trigger JIT compilation.
 pub(super) async fn begin_as_user(
     pool: &PgPool,
