@@ -18,12 +18,12 @@ export async function startPreview() {
 
   await runExpo([
     'export',
-    'dev',
     '--platform',
     'web',
     '--no-minify',
     '--output-dir',
     EXPORT_DIRECTORY,
+    'dev',
   ]);
   const serveFile = serveStatic(EXPORT_DIRECTORY);
   const server = http.createServer((request, response) =>
