@@ -21,8 +21,9 @@ const useDraftLocation = ({ draft, fields, updateFields, photos, pickedCoordinat
       ? photos.find(({ captureSource, lat }) => captureSource === 'camera' && lat !== null)
       : undefined;
 
-  const applyLocation = useEffectEvent(({ lat, lng, accuracyM = null }, locationSource) =>
-    updateFields({ lat, lng, accuracyM, locationSource }),
+  const applyLocation = useEffectEvent(
+    ({ lat, lng, accuracyM = null, isLocationMocked = false }, locationSource) =>
+      updateFields({ lat, lng, accuracyM, isLocationMocked, locationSource }),
   );
 
   const startSearch = useEffectEvent(() =>

@@ -10,7 +10,9 @@ import CameraPill from './CameraPill';
 /** Close, the accuracy of the live `fix`, and the flash and lens controls of `settings`. */
 const CameraTopBar = ({ fix, settings, onClose }) => {
   const { t } = useTranslation('evidence');
-  const fixLabel = fix?.accuracyM ? formatAccuracy(fix.accuracyM) : t('detail.gps');
+  const isReliable = fix && !fix.isLocationMocked && !isApproximate(fix);
+  const accuracyLabel = fix?.accuracyM ? formatAccuracy(fix.accuracyM) : t('detail.gps');
+  const fixLabel = fix?.isLocationMocked ? t('camera.mockedFix') : accuracyLabel;
 
   return (
     <View style={styles.bar}>
@@ -24,7 +26,7 @@ const CameraTopBar = ({ fix, settings, onClose }) => {
         <CameraPill
           role="summary"
           icon="locate"
-          iconColor={fix && !isApproximate(fix) ? colors.successOnDark : colors.warningOnDark}
+          iconColor={isReliable ? colors.successOnDark : colors.warningOnDark}
           label={fix ? fixLabel : t('camera.noFix')}
         />
         <CameraPill

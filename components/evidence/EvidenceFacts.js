@@ -13,6 +13,7 @@ import IconCircle from '../IconCircle';
 const describeLocationSource = (t, evidence) => {
   if (evidence.locationSource === 'none') return t('detail.notOnMap');
   if (evidence.locationSource === 'manual') return t('location.manual');
+  if (evidence.isLocationMocked) return t('location.mocked');
   return joinDetails([
     t('detail.gps'),
     evidence.accuracyM !== null && formatAccuracy(evidence.accuracyM),
@@ -45,7 +46,7 @@ const EvidenceFacts = ({ evidence }) => {
   const facts = [
     {
       icon: 'location-outline',
-      tone: isApproximate(evidence) ? 'warning' : 'primary',
+      tone: evidence.isLocationMocked || isApproximate(evidence) ? 'warning' : 'primary',
       title: formatCoordinates(evidence),
       detail: describeLocationSource(t, evidence),
     },
@@ -73,6 +74,13 @@ const EvidenceFacts = ({ evidence }) => {
           </View>
         </View>
       ))}
+      {[evidence, ...evidence.photos].some(({ isLocationMocked }) => isLocationMocked) && (
+        <Banner
+          tone="warning"
+          title={t(evidence.isLocationMocked ? 'detail.mockedTitle' : 'detail.mockedPhotoTitle')}
+          message={t('location.mockedMessage')}
+        />
+      )}
       {evidence.hasImpossibleCaptureTime && (
         <Banner
           tone="warning"

@@ -50,6 +50,18 @@ const LocationChip = ({ fields, isNew, location, onDropPin }) => {
       <Notice {...noticeProps} tone="info" message={t('location.manual')} actions={[pinAction]} />
     );
   }
+  if (fields.isLocationMocked) {
+    const message = t(isNew ? 'location.mockedAdvice' : 'location.mockedMessage');
+    return (
+      <Notice
+        {...noticeProps}
+        tone="danger"
+        icon="warning"
+        message={message}
+        actions={[searchAction]}
+      />
+    );
+  }
   if (locationSource === 'gps' && isApproximate(fields)) {
     const message = t(isNew ? 'location.approximate' : 'detail.approximate');
     return <Notice {...noticeProps} tone="warning" message={message} actions={[searchAction]} />;

@@ -16,6 +16,7 @@ const PhotoFacts = ({ photo, color }) => {
         formatDateTime(photo.takenAt),
         formatCoordinates(photo),
         photo.accuracyM !== null && formatAccuracy(photo.accuracyM),
+        photo.isLocationMocked && t('location.mocked'),
       ])}
     </AppText>
   );

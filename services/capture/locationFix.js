@@ -2,7 +2,7 @@ const FIX_TIMEOUT_MS = 10_000;
 export const MAX_FIX_AGE_MS = 30_000;
 const MAX_PRECISE_ACCURACY_M = 50;
 
-/** @typedef {{ lat: number, lng: number, accuracyM: number | null }} Fix */
+/** @typedef {{ lat: number, lng: number, accuracyM: number | null, isLocationMocked?: boolean }} Fix */
 
 export const isApproximate = ({ accuracyM }) => accuracyM > MAX_PRECISE_ACCURACY_M;
 
@@ -10,8 +10,13 @@ export const isApproximate = ({ accuracyM }) => accuracyM > MAX_PRECISE_ACCURACY
 export const isValidCoordinate = ({ lat, lng }) =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
 
-const isMoreAccurate = (fix, otherFix) =>
-  !otherFix || (fix.accuracyM ?? Infinity) < (otherFix.accuracyM ?? Infinity);
+/** A real fix is better than a mocked one, whatever accuracy that claims. */
+const isBetterFix = (fix, otherFix) => {
+  if (!otherFix) return true;
+  if (Boolean(fix.isLocationMocked) !== Boolean(otherFix.isLocationMocked))
+    return !fix.isLocationMocked;
+  return (fix.accuracyM ?? Infinity) < (otherFix.accuracyM ?? Infinity);
+};
 
 /**
  * Returns a predicate that rejects cached fixes. A fix can carry satellite time, which differs from
@@ -37,10 +42,10 @@ export const watchFixes = (location, { onFix, onError }) => {
   let isActive = true;
 
   const unsubscribePromise = location
-    .watchPosition(({ lat, lng, accuracyM, timestamp }) => {
+    .watchPosition(({ lat, lng, accuracyM, isLocationMocked, timestamp }) => {
       if (isActive && isFresh({ timestamp }) && isValidCoordinate({ lat, lng })) {
         // iOS reports an unknown accuracy as a negative number.
-        onFix({ lat, lng, accuracyM: accuracyM >= 0 ? accuracyM : null });
+        onFix({ lat, lng, accuracyM: accuracyM >= 0 ? accuracyM : null, isLocationMocked });
       }
     })
     .catch((error) => {
@@ -55,7 +60,7 @@ export const watchFixes = (location, { onFix, onError }) => {
 };
 
 /**
- * Searches for FIX_TIMEOUT_MS and calls `onFix(fix)` for each fix that is more accurate than all
+ * Searches for FIX_TIMEOUT_MS and calls `onFix(fix)` for each fix that is better than all
  * earlier ones and `initialFix`. Calls `onEnd()` at the timeout, or when the provider fails.
  *
  * @returns {() => void} Cancels the search without calling `onEnd`.
@@ -75,7 +80,7 @@ export const searchBestFix = (location, { initialFix = null, onFix, onEnd }) => 
   const timeoutId = setTimeout(endSearch, FIX_TIMEOUT_MS);
   const stopWatch = watchFixes(location, {
     onFix: (fix) => {
-      if (!isMoreAccurate(fix, bestFix)) return;
+      if (!isBetterFix(fix, bestFix)) return;
       bestFix = fix;
       onFix(fix);
     },

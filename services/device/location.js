@@ -11,17 +11,21 @@ export const location = {
   requestPermission: () => Location.requestForegroundPermissionsAsync(),
 
   /**
-   * Calls `listener({ lat, lng, accuracyM, timestamp })` for each fix; the first may be a cached
-   * one. Resolves to the unsubscribe function, and rejects if location services are off.
+   * Calls `listener({ lat, lng, accuracyM, isLocationMocked, timestamp })` for each fix; the first
+   * may be a cached one. Only Android reports a mocked fix. Resolves to the unsubscribe function,
+   * and rejects if location services are off.
    */
   watchPosition: async (listener) => {
-    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>
-      listener({
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracyM: coords.accuracy,
-        timestamp,
-      }),
+    const subscription = await Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      ({ coords, mocked = false, timestamp }) =>
+        listener({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyM: coords.accuracy,
+          isLocationMocked: mocked,
+          timestamp,
+        }),
     );
     return () => subscription.remove();
   },

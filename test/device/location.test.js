@@ -27,7 +27,22 @@ describe('location', () => {
       timestamp: 1000,
     });
 
-    expect(listener).toHaveBeenCalledWith({ lat: 51.4, lng: 0.5, accuracyM: 4, timestamp: 1000 });
+    expect(listener).toHaveBeenCalledWith({
+      lat: 51.4,
+      lng: 0.5,
+      accuracyM: 4,
+      isLocationMocked: false,
+      timestamp: 1000,
+    });
+  });
+
+  it('flags a position that the system reports as mocked', async () => {
+    const listener = jest.fn();
+    await location.watchPosition(listener);
+
+    Location.watchPositionAsync.mock.lastCall[1]({ coords: {}, mocked: true });
+
+    expect(listener.mock.lastCall[0].isLocationMocked).toBe(true);
   });
 
   it('removes the subscription on unsubscribe', async () => {

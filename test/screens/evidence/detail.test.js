@@ -34,6 +34,14 @@ describe('evidence detail', () => {
     expect(screen.getByText(/^Received /)).toBeVisible();
   });
 
+  it('flags a mocked location', async () => {
+    const location = { lat: 48.8, lng: 2.3, locationSource: 'gps', isLocationMocked: true };
+
+    renderDetail(await createSyncedRecord(location));
+
+    expect(await screen.findByText('This location was simulated')).toBeVisible();
+  });
+
   it('shows a viewer no edit or delete control', async () => {
     const { server, orgId, projectId, agent } = scenario;
     const viewer = server.createUser({ displayName: 'Sam Ito' });

@@ -9,6 +9,7 @@ import {
 import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
 
 const FIX = { lat: 51.38742, lng: 0.54318, accuracyM: 4 };
+const MOCKED_FIX = { lat: 48.85837, lng: 2.29448, accuracyM: 1, isLocationMocked: true };
 const NO_LOCATION = { lat: null, lng: null, accuracyM: null, locationSource: 'none' };
 
 const scenario = setUpCaptureScenario();
@@ -36,6 +37,41 @@ describe('a new record', () => {
     await typeText('Title', 'Blocked gully');
 
     expect(await scenario.saveRecord()).toMatchObject({ ...FIX, locationSource: 'gps' });
+  });
+
+  it('warns of a mocked fix', async () => {
+    scenario.renderEditor();
+
+    await scenario.emitFix(MOCKED_FIX);
+
+    expect(screen.getByText(/^Simulated location/)).toBeVisible();
+  });
+
+  it('is saved with the flag of a mocked fix', async () => {
+    scenario.renderEditor();
+    await scenario.emitFix(MOCKED_FIX);
+    await typeText('Title', 'Blocked gully');
+
+    expect(await scenario.saveRecord()).toMatchObject(MOCKED_FIX);
+  });
+
+  it('prefers a real fix to a more accurate mocked one', async () => {
+    scenario.renderEditor();
+    await scenario.emitFix(MOCKED_FIX);
+    await scenario.emitFix(FIX);
+    await typeText('Title', 'Blocked gully');
+
+    expect(await scenario.saveRecord()).toMatchObject({ ...FIX, isLocationMocked: false });
+  });
+
+  it('flags a photo that is taken with a mocked fix', async () => {
+    scenario.renderEditor();
+    await pressButton('Add photo');
+    await scenario.emitFix(MOCKED_FIX, { watchCount: 2 });
+    await pressButton('Take photo');
+    await pressButton(/^Done/);
+
+    expect((await scenario.saveRecord()).photos).toMatchObject([MOCKED_FIX]);
   });
 
   it('warns of a fix worse than 50 m', async () => {
