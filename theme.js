@@ -79,6 +79,14 @@ export const templateColors = {
   charcoal: '#1F2937',
 };
 
+/** The server draws markup in the same colours; see test/fixtures/markupGeometry.json. */
+export const markupColors = {
+  red: { color: '#E11D1D', outline: '#FFFFFF' },
+  yellow: { color: '#FFD60A', outline: '#111827' },
+  blue: { color: '#1D63ED', outline: '#FFFFFF' },
+  white: { color: '#FFFFFF', outline: '#111827' },
+};
+
 export const fonts = {
   display: 'Raleway_700Bold',
   regular: 'Inter_400Regular',

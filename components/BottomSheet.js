@@ -15,7 +15,7 @@ import IconButton from './IconButton';
  * `right` replaces the close button. iOS presents one Modal at a time, so a flow of several steps
  * changes the props of one sheet.
  */
-const BottomSheet = ({ isVisible, title, icon, right, actions, onClose, children }) => {
+const BottomSheet = ({ isVisible, title, icon, right, actions, onShow, onClose, children }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
 
@@ -32,6 +32,7 @@ const BottomSheet = ({ isVisible, title, icon, right, actions, onClose, children
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -4,14 +4,17 @@ import { showErrorToast, showToast } from '../utils/toast';
 import useAsyncAction from './useAsyncAction';
 import useWorkspace from './useWorkspace';
 
-/** The writes of the evidence detail screen. Each confirms or reports its outcome in a toast. */
-const useEvidenceActions = (evidenceId) => {
+/**
+ * The writes of the evidence detail screen. Each confirms or reports its outcome in a toast.
+ * `rowId` is the record's id or, to resolve a photo's conflict, the photo's.
+ */
+const useEvidenceActions = (rowId) => {
   const { t } = useTranslation('evidence');
   const { evidence, conflicts, unsent } = useWorkspace();
 
   const { run } = useAsyncAction(
     async (write, successKey) => {
-      await write(evidenceId);
+      await write(rowId);
       if (successKey) showToast(t(successKey));
     },
     { onError: showErrorToast },

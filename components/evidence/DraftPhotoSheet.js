@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,18 +6,20 @@ import { StyleSheet } from 'react-native';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import usePhotoUri from '../../hooks/usePhotoUri';
 import useWorkspace from '../../hooks/useWorkspace';
-import { colors, radii } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { MAX_LENGTHS } from '../../utils/limits';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
+import MarkedUpImage from '../markup/MarkedUpImage';
 import TextField from '../TextField';
 import PhotoFacts from './PhotoFacts';
 
-/** Captions or removes one photo of a draft. The caption is stored on each keystroke. */
+/** Captions, marks up or removes one photo of a draft. The caption is stored on each keystroke. */
 const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
   const { t } = useTranslation('evidence');
+  const navigation = useNavigation();
   const { drafts } = useWorkspace();
   const uri = usePhotoUri(photo, 'original');
   const [caption, setCaption] = useState(photo.caption ?? '');
@@ -33,7 +35,12 @@ const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
     );
   };
 
-  const preview = <Image source={uri} contentFit="contain" alt={title} style={styles.preview} />;
+  const handleMarkUp = () => {
+    onClose();
+    navigation.navigate('Markup', { draftId, photoId: photo.id });
+  };
+
+  const preview = <MarkedUpImage photo={photo} uri={uri} alt={title} style={styles.preview} />;
 
   if (isConfirmingRemoval) {
     return (
@@ -65,6 +72,16 @@ const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
     <BottomSheet
       isVisible
       title={title}
+      right={
+        <Button
+          isCompact
+          variant="tonal"
+          icon="brush-outline"
+          label={t('markup:title')}
+          onPress={handleMarkUp}
+          style={styles.markupButton}
+        />
+      }
       onClose={onClose}
       actions={
         <>
@@ -96,6 +113,7 @@ const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
 };
 
 const styles = StyleSheet.create({
+  markupButton: { marginVertical: spacing.xs },
   preview: { aspectRatio: 4 / 3, borderRadius: radii.card, backgroundColor: colors.dark },
 });
 

@@ -1,19 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes } from '../../theme';
+import { spacing } from '../../theme';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import IconButton from '../IconButton';
 
-/** The main action between previous and next. `onEdit` and `onRestore` are null unless allowed. */
-const EvidenceDetailActions = ({ evidence, onEdit, onRestore, onSelectEvidence }) => {
+/** Below this window width, two buttons fit on one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
+/** The main actions between previous and next. Each handler of one is null unless it is allowed. */
+const EvidenceDetailActions = ({ evidence, onMarkUp, onEdit, onRestore, onSelectEvidence }) => {
   const { t } = useTranslation('evidence');
+  const { width } = useWindowDimensions();
   const hasMainAction = Boolean(onEdit || onRestore);
+  const showsIcons = !onMarkUp || (width >= MIN_WIDTH_FOR_ICONS && !evidence.hasDraft);
 
   const renderStepButton = (direction, icon, targetId) => {
     const props = { icon, isDisabled: !targetId, onPress: () => onSelectEvidence(targetId) };
     const accessibleName = t(`detail.${direction}Label`);
     return hasMainAction ? (
-      <IconButton {...props} variant="tonal" size={sizes.mainAction} label={accessibleName} />
+      <IconButton {...props} variant="tonal" label={accessibleName} />
     ) : (
       <Button
         {...props}
@@ -25,19 +32,38 @@ const EvidenceDetailActions = ({ evidence, onEdit, onRestore, onSelectEvidence }
   };
 
   return (
-    <>
+    <View style={styles.row}>
       {renderStepButton('previous', 'chevron-back', evidence.previousId)}
-      {onEdit && (
-        <Button
-          icon="create-outline"
-          label={t(evidence.hasDraft ? 'detail.continueEditing' : 'common:actions.edit')}
-          onPress={onEdit}
-        />
+      {hasMainAction && (
+        <ButtonRow style={styles.mainActions}>
+          {onMarkUp && (
+            <Button
+              variant="secondary"
+              icon={showsIcons && 'brush-outline'}
+              label={t('markup:title')}
+              onPress={onMarkUp}
+            />
+          )}
+          {onEdit && (
+            <Button
+              icon={showsIcons && 'create-outline'}
+              label={t(evidence.hasDraft ? 'detail.continueEditing' : 'common:actions.edit')}
+              onPress={onEdit}
+            />
+          )}
+          {onRestore && (
+            <Button icon="arrow-undo" label={t('detail.restore')} onPress={onRestore} />
+          )}
+        </ButtonRow>
       )}
-      {onRestore && <Button icon="arrow-undo" label={t('detail.restore')} onPress={onRestore} />}
       {renderStepButton('next', 'chevron-forward', evidence.nextId)}
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  mainActions: { flex: 1, gap: spacing.sm },
+});
 
 export default EvidenceDetailActions;

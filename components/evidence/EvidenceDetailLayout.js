@@ -16,9 +16,9 @@ const PAGER_HEIGHT_RATIO = 0.4;
 
 /**
  * Photos above a scrolling card. The buttons that float on the photos give way to a standard header
- * once the card reaches them. `menuActions` are those of an ActionSheet.
+ * once the card reaches them. `menuActions` are those of an ActionSheet, and `pagerProps` go to the PhotoPager.
  */
-const EvidenceDetailLayout = ({ title, photos, onBack, menuActions, onOpenPhoto, children }) => {
+const EvidenceDetailLayout = ({ title, photos, onBack, menuActions, pagerProps, children }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -61,7 +61,7 @@ const EvidenceDetailLayout = ({ title, photos, onBack, menuActions, onOpenPhoto,
         {hasPhotos && !isPagerCovered ? floatingHeader : header}
       </View>
       <ScrollView scrollEventThrottle={32} onScroll={handleScroll}>
-        {hasPhotos && <PhotoPager photos={photos} height={pagerHeight} onOpenPhoto={onOpenPhoto} />}
+        {hasPhotos && <PhotoPager photos={photos} height={pagerHeight} {...pagerProps} />}
         <View style={[styles.card, hasPhotos && styles.overlappingCard]}>{children}</View>
       </ScrollView>
     </>

@@ -1,22 +1,31 @@
-import { Image } from 'expo-image';
 import { Pressable, StyleSheet } from 'react-native';
 
 import usePhotoUri from '../../hooks/usePhotoUri';
-import { colors, pressedStyle } from '../../theme';
+import { colors, pressedStyle, radii } from '../../theme';
+import CroppedPhoto from '../markup/CroppedPhoto';
 import PhotoPlaceholder from './PhotoPlaceholder';
 
-const PhotoPage = ({ photo, label, style, onPress }) => {
+const PhotoPage = ({ photo, label, width, height, showsOriginal, onPress }) => {
   const uri = usePhotoUri(photo, 'original');
+  // The record's card overlaps the bottom of the page.
+  const coveredHeight = radii.sheet;
 
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.page, style, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.page, { width, height }, pressed && pressedStyle]}
     >
       {uri ? (
-        <Image source={uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        <CroppedPhoto
+          showsAllMarkup
+          photo={photo}
+          uri={uri}
+          width={width}
+          height={height - coveredHeight}
+          showsOriginal={showsOriginal}
+        />
       ) : (
         <PhotoPlaceholder photo={photo} />
       )}
@@ -25,7 +34,12 @@ const PhotoPage = ({ photo, label, style, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  page: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.darkFill },
+  page: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.darkFill,
+  },
 });
 
 export default PhotoPage;

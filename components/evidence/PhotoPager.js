@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { getPhotoLabel } from '../../utils/evidenceText';
 import AppText from '../AppText';
+import OriginalToggle from '../markup/OriginalToggle';
 import PhotoPage from './PhotoPage';
 
-/** Full-width photos that page horizontally. Pressing one calls `onOpenPhoto(index)`. */
-const PhotoPager = ({ photos, height, onOpenPhoto }) => {
+/** Full-width photos that page horizontally; `index` is the visible one. Both handlers take an index. */
+const PhotoPager = ({ photos, index, height, onIndexChange, onOpenPhoto }) => {
   const { t } = useTranslation('evidence');
   const { width } = useWindowDimensions();
-  const [scrolledIndex, setScrolledIndex] = useState(0);
-  const index = Math.min(Math.max(scrolledIndex, 0), photos.length - 1);
-  const { caption } = photos[index];
+  const [showsOriginal, setShowsOriginal] = useState(false);
+  const { caption, markup } = photos[index];
 
   return (
     <View style={{ height }}>
@@ -22,6 +22,7 @@ const PhotoPager = ({ photos, height, onOpenPhoto }) => {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         data={photos}
+        extraData={showsOriginal}
         initialNumToRender={1}
         windowSize={3}
         getItemLayout={(_, itemIndex) => ({
@@ -31,29 +32,36 @@ const PhotoPager = ({ photos, height, onOpenPhoto }) => {
         })}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))
+          onIndexChange(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item, index: itemIndex }) => (
           <PhotoPage
             photo={item}
             label={getPhotoLabel(photos, itemIndex)}
-            style={{ width, height }}
+            width={width}
+            height={height}
+            showsOriginal={showsOriginal}
             onPress={() => onOpenPhoto(itemIndex)}
           />
         )}
       />
-      <View aria-hidden style={styles.footer}>
-        {caption ? (
-          <AppText
-            variant="metaStrong"
-            color={colors.onDark}
-            numberOfLines={1}
-            style={[styles.label, styles.caption]}
-          >
-            {caption}
-          </AppText>
-        ) : null}
-        <AppText variant="metaStrong" color={colors.onDark} style={[styles.label, styles.counter]}>
+      <View style={styles.footer}>
+        <View aria-hidden style={styles.captionArea}>
+          {caption ? (
+            <AppText
+              variant="metaStrong"
+              color={colors.onDark}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        {markup.length > 0 && (
+          <OriginalToggle showsOriginal={showsOriginal} onChange={setShowsOriginal} />
+        )}
+        <AppText aria-hidden variant="metaStrong" color={colors.onDark} style={styles.label}>
           {t('photos.counter', { position: index + 1, total: photos.length })}
         </AppText>
       </View>
@@ -66,20 +74,22 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: radii.sheet + spacing.md,
+    bottom: radii.sheet,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  captionArea: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
   label: {
+    maxWidth: '100%',
     overflow: 'hidden',
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.darkOverlay,
   },
-  caption: { flexShrink: 1 },
-  counter: { flexShrink: 0, marginLeft: 'auto' },
 });
 
 export default PhotoPager;

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,12 +8,15 @@ import usePhotoUri from '../../hooks/usePhotoUri';
 import usePhotoZoom from '../../hooks/usePhotoZoom';
 import { spacing } from '../../theme';
 import IconButton from '../IconButton';
+import MarkedUpImage from '../markup/MarkedUpImage';
+import OriginalToggle from '../markup/OriginalToggle';
 import PhotoPlaceholder from './PhotoPlaceholder';
 
 /** A photo that fills its parent. The buttons and a tap are the alternatives to pinch and pan. */
 const ZoomablePhoto = ({ photo, label }) => {
   const { t } = useTranslation('evidence');
   const uri = usePhotoUri(photo, 'original');
+  const [showsOriginal, setShowsOriginal] = useState(false);
   const { gesture, animatedStyle, handleLayout, zoomBy } = usePhotoZoom(photo.width / photo.height);
 
   return (
@@ -23,16 +26,23 @@ const ZoomablePhoto = ({ photo, label }) => {
           <GestureDetector gesture={gesture}>
             <View style={StyleSheet.absoluteFill}>
               <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-                <Image
-                  source={uri}
+                <MarkedUpImage
+                  photo={photo}
+                  uri={uri}
                   alt={label}
-                  contentFit="contain"
                   allowDownscaling={false}
-                  style={styles.image}
+                  showsOriginal={showsOriginal}
                 />
               </Animated.View>
             </View>
           </GestureDetector>
+          {photo.markup.length > 0 && (
+            <OriginalToggle
+              showsOriginal={showsOriginal}
+              onChange={setShowsOriginal}
+              style={styles.toggle}
+            />
+          )}
           <View style={styles.controls}>
             <IconButton
               variant="dark"
@@ -57,7 +67,7 @@ const ZoomablePhoto = ({ photo, label }) => {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  image: { flex: 1, pointerEvents: 'none' },
+  toggle: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
   controls: {
     position: 'absolute',
     right: spacing.sm,

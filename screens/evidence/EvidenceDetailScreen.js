@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConflictPanel from '../../components/evidence/ConflictPanel';
@@ -8,6 +9,7 @@ import EvidenceHistory from '../../components/evidence/EvidenceHistory';
 import EvidenceNotices from '../../components/evidence/EvidenceNotices';
 import EvidenceSummary from '../../components/evidence/EvidenceSummary';
 import FindingSection from '../../components/findings/FindingSection';
+import MarkupConflicts from '../../components/markup/MarkupConflicts';
 import PendingScreen from '../../components/PendingScreen';
 import Screen from '../../components/Screen';
 import useEvidenceActions from '../../hooks/useEvidenceActions';
@@ -26,6 +28,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
   );
   const evidence = query.data;
   const actions = useEvidenceActions(evidence?.id);
+  const [scrolledPage, setScrolledPage] = useState({ evidenceId, index: 0 });
 
   if (!evidence) {
     return (
@@ -49,6 +52,15 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
 
   const handleSelectEvidence = (id) => navigation.setParams({ evidenceId: id });
 
+  // Each record's pager starts at its first photo, and a sync can remove photos.
+  if (scrolledPage.evidenceId !== evidence.id)
+    setScrolledPage({ evidenceId: evidence.id, index: 0 });
+  const photoIndex = Math.max(0, Math.min(scrolledPage.index, evidence.photos.length - 1));
+  const photo = evidence.photos[photoIndex];
+
+  const handleMarkUp = () =>
+    navigation.navigate('Markup', { evidenceId: evidence.id, photoId: photo.id });
+
   const deleteAction = {
     label: t('detail.delete'),
     icon: 'trash-outline',
@@ -68,6 +80,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
       actions={
         <EvidenceDetailActions
           evidence={evidence}
+          onMarkUp={canEdit && !evidence.deleted && photo ? handleMarkUp : null}
           onEdit={canEdit && !evidence.deleted ? handleEdit : null}
           onRestore={canDelete && evidence.deleted ? actions.restoreEvidence : null}
           onSelectEvidence={handleSelectEvidence}
@@ -80,9 +93,13 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
         photos={evidence.photos}
         onBack={() => navigation.goBack()}
         menuActions={[canDelete && !evidence.deleted && deleteAction]}
-        onOpenPhoto={(initialIndex) =>
-          navigation.navigate('PhotoViewer', { evidenceId: evidence.id, initialIndex })
-        }
+        pagerProps={{
+          index: photoIndex,
+          onIndexChange: (index) =>
+            setScrolledPage((page) => (page.index === index ? page : { ...page, index })),
+          onOpenPhoto: (initialIndex) =>
+            navigation.navigate('PhotoViewer', { evidenceId: evidence.id, initialIndex }),
+        }}
       >
         <EvidenceNotices
           evidence={evidence}
@@ -96,6 +113,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
             onUseLocal={canEdit ? actions.applyLocalVersion : null}
           />
         )}
+        <MarkupConflicts evidenceId={evidence.id} canEdit={canEdit} />
         <EvidenceSummary evidence={evidence} />
         <FindingSection evidence={evidence} onSelectEvidence={handleSelectEvidence} />
         <EvidenceFacts evidence={evidence} />

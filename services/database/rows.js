@@ -90,7 +90,10 @@ export const deleteEvidenceRows = async (connection, evidenceIds) => {
   );
   await connection.run(`DELETE FROM photos WHERE evidence_id ${isListed}`, parameters);
   await connection.run(`DELETE FROM audit_entries WHERE evidence_id ${isListed}`, parameters);
-  await connection.run(`DELETE FROM conflicts WHERE row_id ${isListed}`, parameters);
+  await connection.run(
+    `DELETE FROM conflicts WHERE row_id ${isListed} OR local_data ->> 'evidenceId' ${isListed}`,
+    parameters,
+  );
   await connection.run(`DELETE FROM evidence WHERE id ${isListed}`, parameters);
   return photos.map((photo) => photo.id);
 };

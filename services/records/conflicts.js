@@ -29,10 +29,29 @@ const deleteConflict = (connection, id) =>
 /** @param {import('../workspace').Context} context */
 export const createConflicts = ({ database, save }) => ({
   /**
-   * @param {string} id A project, event or evidence id. The row itself holds the server copy.
+   * @param {string} id A project, event, evidence or photo id. The row itself holds the server copy.
    * @returns {Promise<{ entity: string, localData: object, changedFields: string[] } | null>}
    */
   getConflict: (id) => database.read((connection) => queryConflict(connection, id)),
+
+  /**
+   * Lists the photos of a record whose markup lost, each as the server's copy and the user's.
+   *
+   * @returns {Promise<{ current: object, local: object }[]>}
+   */
+  listPhotoConflicts: async (evidenceId) => {
+    const rows = await database.read((connection) =>
+      connection.getAll(
+        `SELECT local_row, local_data FROM conflicts JOIN photos ON photos.id = row_id
+         WHERE evidence_id = $evidenceId ORDER BY taken_at, id`,
+        { evidenceId },
+      ),
+    );
+    return rows.map((row) => ({
+      current: JSON.parse(row.localRow),
+      local: JSON.parse(row.localData),
+    }));
+  },
 
   /** Queues the losing edit again, based on the current version. */
   applyLocalVersion: (id) =>

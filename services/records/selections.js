@@ -10,7 +10,8 @@ export const selectRecord = (table) => `
   ) AS error_code,
   EXISTS (SELECT 1 FROM mutation_queue WHERE record_id = ${table}.id)
     OR EXISTS (SELECT 1 FROM photo_uploads WHERE record_id = ${table}.id) AS is_unsent,
-  EXISTS (SELECT 1 FROM conflicts WHERE row_id = ${table}.id) AS has_conflict`;
+  EXISTS (SELECT 1 FROM conflicts WHERE ${table}.id IN (row_id, local_data ->> 'evidenceId'))
+    AS has_conflict`;
 
 const getSyncState = (errorCode, isUnsent) => {
   if (errorCode) {

@@ -3,8 +3,10 @@ import { getStoredRow, writeLocalRow } from '../database/rows';
 
 /** Stores `localData` for "Use my version", unless it equals the server copy. */
 export const recordConflict = async (connection, entity, serverRow, localData) => {
-  // A losing edit or removal of a photo appears only in the record's history.
-  if (entity !== 'photo' && listChangedFields(entity, serverRow, localData).length > 0) {
+  const changedFields = listChangedFields(entity, serverRow, localData);
+  // A photo's losing caption or removal appears only in the history, which cannot show markup.
+  const isOffered = entity !== 'photo' || (changedFields.includes('markup') && !localData.deleted);
+  if (isOffered && changedFields.length > 0) {
     await connection.run(
       'REPLACE INTO conflicts (row_id, entity, local_data) VALUES ($id, $entity, $data)',
       { id: serverRow.id, entity, data: pickData(entity, localData) },

@@ -34,7 +34,7 @@ const removeSyncedRows = async (connection, projectIds) => {
     parameters,
   );
   await connection.run(
-    `DELETE FROM conflicts WHERE entity <> 'evidence'
+    `DELETE FROM conflicts WHERE entity IN ('project', 'event')
        AND row_id NOT IN (SELECT id FROM projects UNION ALL SELECT id FROM events)`,
   );
   return photoIds;
