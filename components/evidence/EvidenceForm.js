@@ -31,7 +31,7 @@ import PhotoStrip from './PhotoStrip';
 /**
  * The editor for an opened `draft`. `denialCode` is why the server would now refuse the record, or
  * null; work in progress can still be saved on the device. `earlierRecord` is the record that a new
- * one re-inspects, or null.
+ * one re-inspects, with the `latestPhotos` for the camera's overlay, or null.
  */
 const EvidenceForm = ({
   draft,
@@ -73,14 +73,16 @@ const EvidenceForm = ({
     isEdited || draftPhotos.hasDraftContent || Boolean(dictation.partialTranscript),
   );
 
+  const cameraParams = { draftId: draft.id, earlierPhotos: earlierRecord?.latestPhotos };
+
   const handleOpenCamera = () => {
     Keyboard.dismiss();
     saving.clearError();
-    navigation.navigate('Camera', { draftId: draft.id });
+    navigation.navigate('Camera', cameraParams);
   };
 
   const handleMount = useEffectEvent(() => {
-    if (startsWithCamera) navigation.navigate('Camera', { draftId: draft.id });
+    if (startsWithCamera) navigation.navigate('Camera', cameraParams);
   });
   useEffect(() => handleMount(), []);
 

@@ -17,7 +17,6 @@ import useAsyncAction from '../../hooks/useAsyncAction';
 import useCameraSettings from '../../hooks/useCameraSettings';
 import useDevicePermission from '../../hooks/useDevicePermission';
 import useDraftPhotos from '../../hooks/useDraftPhotos';
-import useEarlierPhoto from '../../hooks/useEarlierPhoto';
 import useLiveFix from '../../hooks/useLiveFix';
 import { colors, spacing } from '../../theme';
 import { MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
@@ -30,7 +29,9 @@ const CameraScreen = ({ navigation, route }) => {
   const permission = useDevicePermission(camera, { onMount: 'request' });
   const draftPhotos = useDraftPhotos(route.params.draftId);
   const photoCount = draftPhotos.photos.length + draftPhotos.pendingCount;
-  const earlierPhoto = useEarlierPhoto(route.params.draftId, photoCount);
+  // In a re-inspection, each shot advances to the finding's next earlier photo.
+  const { earlierPhotos = [] } = route.params;
+  const earlierPhoto = earlierPhotos[photoCount] ?? earlierPhotos.at(-1);
   const liveFix = useLiveFix();
   const settings = useCameraSettings();
   const [status, setStatus] = useState('starting');

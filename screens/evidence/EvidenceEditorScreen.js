@@ -14,6 +14,12 @@ import useSession from '../../hooks/useSession';
 import { colors } from '../../theme';
 import { getErrorText } from '../../utils/errorText';
 
+const loadEarlierRecord = async ({ evidence, findings }, draft) => {
+  const id = draft?.isNew && draft.fields.previousEvidenceId;
+  const record = id ? await evidence.getEvidenceSummary(id) : null;
+  return record && { ...record, latestPhotos: await findings.listLatestPhotos(id) };
+};
+
 const EvidenceEditorScreen = ({ navigation, route }) => {
   const { eventId, evidenceId, startsWithCamera, pickedCoordinate } = route.params;
   const { t } = useTranslation('evidence');
@@ -22,12 +28,10 @@ const EvidenceEditorScreen = ({ navigation, route }) => {
   const [isEditing, setIsEditing] = useState(false);
   const { draft, error: openError, retry } = useOpenedDraft(route.params);
   const context = useLocalQuery(
-    async ({ events, evidence, directory }) => ({
+    async ({ events, evidence, findings, directory }) => ({
       event: await events.getEvent(eventId),
       evidence: draft ? await evidence.getEvidenceSummary(draft.id) : undefined,
-      earlierRecord: draft?.isNew
-        ? await evidence.getEvidenceSummary(draft.fields.previousEvidenceId)
-        : null,
+      earlierRecord: await loadEarlierRecord({ evidence, findings }, draft),
       organization: await directory.getOrganization(orgId),
     }),
     [eventId, orgId, draft],
