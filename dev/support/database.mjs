@@ -24,7 +24,7 @@ export async function queryDatabase(databaseUrl, sql, parameters = []) {
     return (await client.query(sql, parameters)).rows;
   } catch (error) {
     throw new SetupError(
-      `PostgreSQL at ${client.host}:${client.port}, role ${client.user}: ${error.message}. ` +
+      `PostgreSQL at ${client.host}:${client.port}, role ${client.user}: ${error.message || error.code}. ` +
         'Start it, or set DATABASE_URL to a role with CREATEDB and CREATEROLE.',
     );
   } finally {

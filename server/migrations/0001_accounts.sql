@@ -20,8 +20,14 @@ BEGIN
     IF NOT pg_has_role('pinproof_tenant', 'USAGE') THEN
         GRANT pinproof_tenant TO CURRENT_USER;
     END IF;
-EXCEPTION WHEN unique_violation THEN
-    NULL;
+EXCEPTION
+    WHEN unique_violation THEN
+        NULL;
+    -- Since PostgreSQL 16, CREATEROLE does not cover a role that another user created.
+    WHEN insufficient_privilege THEN
+        RAISE insufficient_privilege USING MESSAGE = format(
+            'role %1$I cannot use pinproof_tenant; as a superuser, run: GRANT pinproof_tenant TO %1$I',
+            current_user);
 END
 $$;
 

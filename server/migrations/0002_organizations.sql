@@ -237,13 +237,33 @@ CREATE TRIGGER require_administrator AFTER UPDATE OF permissions ON profiles
 CREATE TRIGGER require_administrator AFTER UPDATE OF status, profile_id OR DELETE ON memberships
     FOR EACH ROW WHEN (OLD.status = 'active') EXECUTE FUNCTION require_administrator();
 
--- Deletes the invites of a removed member, and a custom profile that its member no longer has.
-CREATE FUNCTION delete_membership_dependents() RETURNS trigger
+-- An invite ends once its sender could no longer send it. Otherwise a demoted member could regain
+-- their permissions through another address. NEW is a sender's membership or profile.
+CREATE FUNCTION delete_unauthorized_invites() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    DELETE FROM memberships
-    WHERE NEW.status = 'removed'
-        AND org_id = NEW.org_id AND status = 'invited' AND invited_by = NEW.user_id;
+    DELETE FROM memberships AS invite USING memberships AS sender
+    WHERE invite.org_id = NEW.org_id AND invite.status = 'invited'
+        AND sender.org_id = NEW.org_id AND sender.user_id = invite.invited_by
+        AND NEW.id IN (sender.id, sender.profile_id)
+        AND NOT EXISTS (
+            SELECT FROM profiles AS held, profiles AS granted
+            WHERE sender.status = 'active'
+                AND held.id = sender.profile_id AND granted.id = invite.profile_id
+                AND held.permissions @> array_append(granted.permissions, 'member.manage')
+        );
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER delete_invites AFTER UPDATE OF permissions ON profiles
+    FOR EACH ROW EXECUTE FUNCTION delete_unauthorized_invites();
+CREATE TRIGGER delete_invites AFTER UPDATE OF status, profile_id ON memberships
+    FOR EACH ROW WHEN (OLD.status = 'active') EXECUTE FUNCTION delete_unauthorized_invites();
+
+CREATE FUNCTION delete_unused_custom_profile() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
     DELETE FROM profiles
     WHERE org_id = NEW.org_id AND custom_for_user_id = NEW.user_id
         AND (NEW.status = 'removed' OR id <> NEW.profile_id);
@@ -251,8 +271,8 @@ BEGIN
 END
 $$;
 
-CREATE TRIGGER delete_dependents AFTER UPDATE OF status, profile_id ON memberships
-    FOR EACH ROW WHEN (OLD.status = 'active') EXECUTE FUNCTION delete_membership_dependents();
+CREATE TRIGGER delete_unused_custom_profile AFTER UPDATE OF status, profile_id ON memberships
+    FOR EACH ROW WHEN (OLD.status = 'active') EXECUTE FUNCTION delete_unused_custom_profile();
 
 -- Operations of a user who has no selected organization -----------------------------------------
 
@@ -333,10 +353,11 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
     UPDATE memberships SET status = 'removed'
     WHERE user_id = get_current_user_id() AND status = 'active';
 
-    DELETE FROM sessions WHERE user_id = get_current_user_id();
     DELETE FROM magic_links
     WHERE email = (SELECT email FROM users WHERE id = get_current_user_id());
     UPDATE users SET email = NULL, password_hash = NULL WHERE id = get_current_user_id();
+    -- After the UPDATE, which waits for a sign-in in progress.
+    DELETE FROM sessions WHERE user_id = get_current_user_id();
 $$;
 
 -- Policies ------------------------------------------------------------------------------------

@@ -464,6 +464,11 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     max_photo_count constant integer := 50;
 BEGIN
+    -- Like its upload, the withdrawal of one's own outstanding photo completes an accepted write.
+    IF TG_OP = 'UPDATE' AND NEW.deleted AND NOT OLD.deleted AND OLD.uploaded_at IS NULL
+        AND OLD.created_by = get_current_user_id() THEN
+        RETURN NULL;
+    END IF;
     PERFORM check_event_writable(event_id) FROM evidence WHERE id = NEW.evidence_id;
     IF (SELECT count(*) FROM photos WHERE evidence_id = NEW.evidence_id AND NOT deleted) > max_photo_count THEN
         -- As raise_api_error, with the limit's value as the detail.

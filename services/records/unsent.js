@@ -88,6 +88,14 @@ export const createUnsent = ({ database, save, photoFiles }, drafts) => ({
     return { ...counts, totalCount: recordCount + counts.draftCount };
   },
 
+  /** Tests whether a server restore may have lost rows that this device has yet to queue again. */
+  hasUnfinishedRestore: async () =>
+    Boolean(
+      await database.read((connection) =>
+        connection.getFirst('SELECT id FROM organizations WHERE is_restoring'),
+      ),
+    ),
+
   /** Sends an item's refused mutations and failed photos again. */
   retryItem: (id) => save((connection) => retryFailedWork(connection, id)),
 

@@ -2,7 +2,7 @@ import { deleteEvidenceRows, getStoredRow, parseStoredRow, writeLocalRow } from 
 import { retryFailedWork } from '../sync/mutationQueue';
 import { deleteDraft } from './draftStorage';
 import { unlinkEvent, unlinkEvidence } from './followUpLinks';
-import { requireLocalRow } from './localWrites';
+import { requireLocalRow, updateRow } from './localWrites';
 import { RecordError } from './RecordError';
 
 /** SQL condition: `evidence` was refused and never accepted, so its event can still change. */
@@ -79,6 +79,22 @@ const revertPhotos = async (connection, id) => {
   return photos.filter((photo) => photo.isUnconfirmed).map((photo) => photo.id);
 };
 
+/**
+ * Queues the deletion of discarded photos whose metadata the server accepted, which would otherwise
+ * stay outstanding in every report. Without access to the project it could only be refused.
+ */
+const withdrawPhotos = async (connection, photoIds) => {
+  const photos = await connection.getAll(
+    `SELECT photos.id FROM photos JOIN projects ON projects.id = photos.project_id
+     WHERE photos.id IN (SELECT value FROM json_each($photoIds))
+       AND photos.server_row ->> 'uploadedAt' IS NULL AND projects.is_accessible`,
+    { photoIds },
+  );
+  for (const { id } of photos) {
+    await updateRow(connection, 'photo', id, { deleted: true });
+  }
+};
+
 const discardEach = async (connection, discard, sql, id) => {
   const photoIds = [];
   for (const child of await connection.getAll(sql, { id })) {
@@ -136,6 +152,7 @@ export const discardRows = async (connection, id) => {
       await deleteUnsentWork(connection, id);
       if (stored.serverRow) {
         await writeLocalRow(connection, entity, stored.serverRow);
+        await withdrawPhotos(connection, photoIds);
       }
       return photoIds;
     }

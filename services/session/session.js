@@ -84,10 +84,11 @@ export const openSession = async ({
       await deleteCredentials(adapters.secureStorage);
     },
 
-    /** Closes the workspace, and deletes it if it holds no unsent work. */
+    /** Closes the workspace, and deletes it if the server has everything in it. */
     releaseWorkspace: async () => {
       const { totalCount } = await workspace.unsent.countUnsent();
-      await (totalCount === 0 ? workspace.destroy() : workspace.close());
+      const mayHoldOnlyCopy = totalCount > 0 || (await workspace.unsent.hasUnfinishedRestore());
+      await (mayHoldOnlyCopy ? workspace.close() : workspace.destroy());
     },
   };
 };

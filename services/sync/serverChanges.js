@@ -11,6 +11,7 @@ import { applyProjectAccess } from './projectAccess';
 import { beginRestore, finishRestore, reconcileRestoredRows } from './serverRestore';
 
 export const MEMBERSHIP_REQUIRED = 'membership_required';
+export const MEMBERSHIP_NOT_RESTORED = 'membership_not_restored';
 
 const writeChanges = async (connection, changes) => {
   for (const [entity, { table }] of Object.entries(ENTITIES)) {
@@ -100,4 +101,14 @@ export const applyMembershipLoss = async (connection, orgId) => {
     previousIds: previous.visibleProjectIds,
     currentIds: [],
   });
+};
+
+/**
+ * Starts a restore for a user whom the restored backup does not list as a member, so that
+ * `applyMembershipLoss` keeps their rows. The first pull after they rejoin finishes it.
+ */
+export const deferRestore = async (connection, orgId) => {
+  const previous = await getOrganizationState(connection, orgId);
+  await beginRestore(connection, orgId);
+  await writeOrganizationState(connection, orgId, { ...previous, isRestoring: true });
 };

@@ -1,6 +1,13 @@
+import { ApiError } from '../api/ApiError';
 import { getOrganizationState } from '../database/organizations';
 import { listSendableMutations, prepareBatch } from './mutationQueue';
-import { applyMembershipLoss, applySyncResponse, MEMBERSHIP_REQUIRED } from './serverChanges';
+import {
+  applyMembershipLoss,
+  applySyncResponse,
+  deferRestore,
+  MEMBERSHIP_NOT_RESTORED,
+  MEMBERSHIP_REQUIRED,
+} from './serverChanges';
 
 /** Sends one request and stores its response. Resolves with whether another is needed. */
 const exchangePage = async (context, orgId, runUnlessStopped) => {
@@ -37,12 +44,17 @@ export const syncOrganization = async (context, orgId, runUnlessStopped) => {
       hasMore = await exchangePage(context, orgId, runUnlessStopped);
     }
   } catch (error) {
-    if (error.code === MEMBERSHIP_REQUIRED) {
-      const removedPhotoIds = await context.database.write((connection) =>
-        applyMembershipLoss(connection, orgId),
-      );
-      await context.photoFiles.deletePhotoFiles(removedPhotoIds);
+    if (![MEMBERSHIP_REQUIRED, MEMBERSHIP_NOT_RESTORED].includes(error.code)) {
+      throw error;
     }
-    throw error;
+    const removedPhotoIds = await context.database.write(async (connection) => {
+      if (error.code === MEMBERSHIP_NOT_RESTORED) {
+        await deferRestore(connection, orgId);
+      }
+      return applyMembershipLoss(connection, orgId);
+    });
+    await context.photoFiles.deletePhotoFiles(removedPhotoIds);
+    // Both codes have the same remedy, a new invite.
+    throw new ApiError({ code: MEMBERSHIP_REQUIRED, message: error.message, status: error.status });
   }
 };

@@ -116,15 +116,28 @@ pub async fn set_password(
     ValidatedJson(request): ValidatedJson<SetPasswordRequest>,
 ) -> ApiResult<StatusCode> {
     authorize_password_change(&state.pool, &user, request.current_password).await?;
+    let password_hash = hash_password(request.password).await?;
+
+    // The UPDATE waits for concurrent sign-ins and password changes, so the next statement sees
+    // the sessions that they created or revoked.
+    let mut transaction = state.pool.begin().await?;
     sqlx::query!(
+        "UPDATE users SET password_hash = $2 WHERE id = $1",
+        user.id,
+        password_hash
+    )
+    .execute(&mut *transaction)
+    .await?;
+    sqlx::query_scalar!(
         "WITH revoked AS (DELETE FROM sessions WHERE user_id = $1 AND id <> $2)
-         UPDATE users SET password_hash = $3 WHERE id = $1",
+         SELECT id FROM sessions WHERE id = $2",
         user.id,
         user.session_id,
-        hash_password(request.password).await?,
     )
-    .execute(&state.pool)
-    .await?;
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or(ApiError::SessionRevoked)?;
+    transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -57,19 +57,21 @@ pub async fn sign_in_with_password(
         PASSWORD_FAILURES.select_counter(request.email.as_str()),
     ];
     let attempt = verify_credentials(&state.pool, &request.email, request.password);
-    let user_id = limit_failures(&state.pool, &counters, attempt).await?;
+    let password_hash = limit_failures(&state.pool, &counters, attempt).await?;
 
-    let mut connection = state.pool.acquire().await?;
+    let mut transaction = state.pool.begin().await?;
+    let user_id = lock_credentials(&mut transaction, &request.email, &password_hash).await?;
     let method = SignInMethod::Password;
-    sign_in_user(
-        &mut connection,
+    let session = sign_in_user(
+        &mut transaction,
         &state.token_keys,
         user_id,
         &request.device_name,
         method,
     )
-    .await
-    .map(Json)
+    .await?;
+    transaction.commit().await?;
+    Ok(Json(session))
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -110,20 +112,38 @@ pub async fn sign_in_user(
     })
 }
 
+/// Returns the stored hash that `password` matches.
 async fn verify_credentials(
     pool: &PgPool,
     email: &EmailAddress,
     password: String,
-) -> ApiResult<Uuid> {
-    let user = sqlx::query!(
-        "SELECT id, password_hash FROM users WHERE email = $1",
+) -> ApiResult<String> {
+    let stored_hash = sqlx::query_scalar!(
+        "SELECT password_hash FROM users WHERE email = $1",
         email.as_str()
     )
     .fetch_optional(pool)
-    .await?;
-    let (user_id, stored_hash) = user.map(|user| (user.id, user.password_hash)).unzip();
-    let is_correct = verify_password(password, stored_hash.flatten()).await?;
-    user_id
+    .await?
+    .flatten();
+    let is_correct = verify_password(password, stored_hash.clone()).await?;
+    stored_hash
         .filter(|_| is_correct)
         .ok_or(ApiError::InvalidCredentials)
+}
+
+/// Returns the user's id if `password_hash` is still theirs. A later password change waits for
+/// the transaction, and so revokes the session that it creates.
+async fn lock_credentials(
+    transaction: &mut PgConnection,
+    email: &EmailAddress,
+    password_hash: &str,
+) -> ApiResult<Uuid> {
+    sqlx::query_scalar!(
+        "SELECT id FROM users WHERE email = $1 AND password_hash = $2 FOR SHARE",
+        email.as_str(),
+        password_hash,
+    )
+    .fetch_optional(transaction)
+    .await?
+    .ok_or(ApiError::InvalidCredentials)
 }

@@ -51,6 +51,7 @@ pub enum ErrorCode {
     Unauthenticated,
     SessionRevoked,
     MembershipRequired,
+    MembershipNotRestored,
     PermissionDenied,
     EventClosed,
     ProjectArchived,
@@ -81,9 +82,11 @@ impl ErrorCode {
             InvalidCredentials | InvalidCode | TokenExpired | Unauthenticated | SessionRevoked => {
                 StatusCode::UNAUTHORIZED
             }
-            MembershipRequired | PermissionDenied | EventClosed | ProjectArchived => {
-                StatusCode::FORBIDDEN
-            }
+            MembershipRequired
+            | MembershipNotRestored
+            | PermissionDenied
+            | EventClosed
+            | ProjectArchived => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
             VersionConflict | LastAdministrator | ProfileInUse | AlreadyMember => {
                 StatusCode::CONFLICT

@@ -27,6 +27,8 @@ pub enum ApiError {
     SessionRevoked,
     #[error("user is not an active member of the organization")]
     MembershipRequired,
+    #[error("user is not an active member, and the cursor predates a database restore")]
+    MembershipNotRestored,
     #[error("user lacks a permission that the operation requires")]
     PermissionDenied,
     #[error("event is closed")]
@@ -109,6 +111,7 @@ impl ApiError {
             Self::Unauthenticated => ErrorCode::Unauthenticated,
             Self::SessionRevoked => ErrorCode::SessionRevoked,
             Self::MembershipRequired => ErrorCode::MembershipRequired,
+            Self::MembershipNotRestored => ErrorCode::MembershipNotRestored,
             Self::PermissionDenied => ErrorCode::PermissionDenied,
             Self::EventClosed => ErrorCode::EventClosed,
             Self::ProjectArchived => ErrorCode::ProjectArchived,

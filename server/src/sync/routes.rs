@@ -72,23 +72,48 @@ async fn sync_organization(
         return Err(ApiError::LimitExceeded(MUTATION_COUNT_LIMIT));
     }
     let cursor = request.cursor.as_deref().map(parse_cursor).transpose()?;
-    let tenant = user.select_tenant(request.org_id);
+    let cursor_epoch = cursor.as_ref().map(|cursor| cursor.epoch);
 
-    let results = apply_mutations(&tenant, request.mutations).await?;
+    match exchange_changes(&user, request.org_id, cursor, request.mutations).await {
+        Ok(response) => Ok((get_common_status(&response.results), Json(response))),
+        // A device deletes its rows on `MembershipRequired`, and may hold the only copy of them.
+        Err(ApiError::MembershipRequired) if is_epoch_stale(&user, cursor_epoch).await? => {
+            Err(ApiError::MembershipNotRestored)
+        }
+        Err(error) => Err(error),
+    }
+}
+
+async fn exchange_changes(
+    user: &CurrentUser,
+    org_id: Uuid,
+    cursor: Option<Cursor>,
+    mutations: Vec<Mutation>,
+) -> ApiResult<SyncResponse> {
+    let tenant = user.select_tenant(org_id);
+    let results = apply_mutations(&tenant, mutations).await?;
     let page = read_change_page(&tenant, cursor).await?;
     if page.is_last_sync_stale {
-        record_member_sync(&user, request.org_id).await?;
+        record_member_sync(user, org_id).await?;
     }
 
-    let response = SyncResponse {
+    Ok(SyncResponse {
         results,
         changes: page.changes,
         visible_project_ids: page.visible_project_ids,
         cursor: page.cursor.encode(),
         has_more: page.has_more,
         epoch_changed: page.epoch_changed,
-    };
-    Ok((get_common_status(&response.results), Json(response)))
+    })
+}
+
+async fn is_epoch_stale(user: &CurrentUser, cursor_epoch: Option<Uuid>) -> ApiResult<bool> {
+    let mut transaction = user.begin_transaction().await?;
+    let current_epoch = sqlx::query_scalar!("SELECT epoch FROM sync_state")
+        .fetch_one(&mut *transaction)
+        .await?;
+    transaction.commit().await?;
+    Ok(cursor_epoch.is_some_and(|epoch| epoch != current_epoch))
 }
 
 fn parse_cursor(encoded: &str) -> ApiResult<Cursor> {

@@ -18,16 +18,6 @@ fn generate_name() -> String {
     format!("pinproof_test_{}", Uuid::new_v4().simple())
 }
 
-async fn has_blocked_connection(pool: &PgPool) -> bool {
-    sqlx::query_scalar(
-        "SELECT EXISTS (SELECT FROM pg_stat_activity
-                        WHERE datname = current_database() AND wait_event_type = 'Lock')",
-    )
-    .fetch_one(pool)
-    .await
-    .unwrap()
-}
-
 #[sqlx::test(migrations = false)]
 async fn creates_role_while_another_migration_is_creating_it(pool: PgPool) {
     // The cluster already has the real role, so the statements run with another name.
@@ -41,7 +31,7 @@ async fn creates_role_while_another_migration_is_creating_it(pool: PgPool) {
     tokio::join!(
         execute_sql(&mut second_connection, &role_statements),
         async {
-            wait_until(async || has_blocked_connection(&pool).await).await;
+            wait_until_blocked(&pool).await;
             first_transaction.commit().await.unwrap();
         }
     );
@@ -61,6 +51,19 @@ mod with_superuser {
 
     use super::*;
 
+    /// Since PostgreSQL 16, only the creator of `pinproof_tenant` can grant it. This gives
+    /// `role_name` the creator's membership, which does not yet allow using the role.
+    fn create_admin_grant_sql(role_name: &str) -> String {
+        format!(
+            "DO $$ BEGIN
+                 IF current_setting('server_version_num')::integer >= 160000
+                     AND to_regrole('pinproof_tenant') IS NOT NULL THEN
+                     EXECUTE 'GRANT pinproof_tenant TO {role_name} WITH ADMIN TRUE, INHERIT FALSE, SET FALSE';
+                 END IF;
+             END $$"
+        )
+    }
+
     /// Runs the server as a new role with `role_attributes`, on a database that the role owns. Returns
     /// the names that `GET /members` shows to the administrator of one of two organizations.
     async fn list_visible_members(role_attributes: &str) -> Value {
@@ -78,6 +81,8 @@ mod with_superuser {
             &format!("CREATE DATABASE {name} OWNER {name}"),
         )
         .await;
+
+        execute_sql(&mut superuser, &create_admin_grant_sql(&name)).await;
 
         let options = options.username(&name).password(&password).database(&name);
         let app = TestApp::new(PgPool::connect_with(options).await.unwrap()).await;

@@ -269,6 +269,32 @@ async fn accepts_upload_after_the_event_closes(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn accepts_deletion_of_only_an_outstanding_photo_after_the_event_closes(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let fixture = app.create_event_fixture().await;
+    let evidence = app.create_evidence(&fixture).await;
+    let jpeg = create_jpeg(64, 48);
+    let photos = [(); 2].map(|()| TestMutation::new_photo(evidence.id, &jpeg));
+    app.send_sync(&fixture.agent, &Value::Null, &photos)
+        .await
+        .assert_status(200);
+    app.upload_photo(&fixture.agent, photos[1].id, &jpeg)
+        .await
+        .assert_status(200);
+    app.close_event(&fixture).await;
+    let deletions = photos.map(|photo| photo.create_edit(1, json!({ "deleted": true })));
+
+    let response = app
+        .send_sync(&fixture.agent, &Value::Null, &deletions)
+        .await;
+
+    assert_eq!(
+        collect_field(&response.parse_json()["results"], "code"),
+        json!([null, "event_closed"])
+    );
+}
+
+#[sqlx::test(migrations = false)]
 async fn returns_not_found_for_photo_that_is_not_uploaded(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;

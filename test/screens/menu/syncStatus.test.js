@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeLocation, createFakeSpeech } from '../../support/fakeCaptureAdapters';
-import { navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
+import { enterText, navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 
@@ -10,6 +10,25 @@ const findEmptyState = () => screen.findByRole('heading', { name: 'Everything is
 const listServerEvidence = () => scenario.server.listRows(scenario.orgId, 'evidence');
 
 const waitUntilSynced = () => scenario.getState().workspace.sync.waitUntilIdle();
+
+/** Refuses every mutation of the next request that has any. */
+const refuseNextSyncAsInvalid = () => {
+  const { routes } = scenario.server;
+  const handleSync = routes['POST /sync'];
+  routes['POST /sync'] = (request) => {
+    const { mutations } = request.body;
+    if (mutations.length > 0) routes['POST /sync'] = handleSync;
+    return {
+      ...handleSync({ ...request, body: { ...request.body, mutations: [] } }),
+      results: mutations.map(({ mutationId }) => ({
+        mutationId,
+        status: 422,
+        code: 'validation_failed',
+        row: null,
+      })),
+    };
+  };
+};
 
 beforeEach(async () => {
   await scenario.renderApp({
@@ -113,16 +132,7 @@ it('resumes a draft in the editor', async () => {
 });
 
 it('opens a record that the server found invalid for correction', async () => {
-  const sendSync = scenario.server.routes['POST /sync'];
-  scenario.server.routes['POST /sync'] = (request) => ({
-    ...sendSync({ ...request, body: { ...request.body, mutations: [] } }),
-    results: request.body.mutations.map(({ mutationId }) => ({
-      mutationId,
-      status: 422,
-      code: 'validation_failed',
-      row: null,
-    })),
-  });
+  refuseNextSyncAsInvalid();
   await scenario.saveEvidence();
 
   await pressButton('Correct');
@@ -130,12 +140,42 @@ it('opens a record that the server found invalid for correction', async () => {
   expect(await screen.findByDisplayValue('Loose handrail')).toBeOnTheScreen();
 });
 
-it('sends a refused photo again on "Retry all"', async () => {
+it.each([
+  {
+    entity: 'project',
+    label: 'Project name',
+    fieldName: 'name',
+    createRow: ({ projects }) => projects.createProject(scenario.orgId, { name: 'Invalid' }),
+  },
+  {
+    entity: 'event',
+    label: 'Event title',
+    fieldName: 'title',
+    createRow: ({ events }) =>
+      events.createEvent(scenario.projectId, { title: 'Invalid', startDate: '2026-01-09' }),
+  },
+])('sends a corrected $entity', async ({ entity, label, fieldName, createRow }) => {
+  scenario.server.addMember(scenario.orgId, scenario.agent, 'Manager');
+  await scenario.getState().workspace.sync.syncNow();
+  refuseNextSyncAsInvalid();
+  const id = await createRow(scenario.getState().workspace);
+
+  await pressButton('Correct');
+  await enterText(label, 'Corrected');
+  await pressButton('Save');
+
+  await findEmptyState();
+  expect(scenario.server.listRows(scenario.orgId, entity)).toContainEqual(
+    expect.objectContaining({ id, [fieldName]: 'Corrected' }),
+  );
+});
+
+it.each(['Retry', 'Retry all'])('sends a refused photo again on "%s"', async (buttonName) => {
   scenario.server.failNext('permission_denied', { route: 'PUT /photos/{id}' });
   await scenario.saveEvidence({ hasPhoto: true });
   await screen.findByText('Not sent');
 
-  await pressButton('Retry all');
+  await pressButton(buttonName);
 
   expect(await findEmptyState()).toBeOnTheScreen();
 });

@@ -156,6 +156,19 @@ describe('signing out', () => {
     expect(scenario.adapters.files.listPaths()).toEqual([]);
   });
 
+  it('keeps the files of a user whom a restored backup does not list as a member', async () => {
+    const restoreBackup = scenario.server.createBackup(scenario.orgId);
+    await scenario.saveEvidence({ hasPhoto: true });
+    await waitUntilSynced();
+    restoreBackup();
+    scenario.server.removeMember(scenario.orgId, scenario.agent.id);
+    await getState().workspace.sync.syncNow();
+
+    await getState().signOut();
+
+    expect(scenario.adapters.files.listPaths()).toHaveLength(1);
+  });
+
   it('forgets the credentials while offline', async () => {
     scenario.disconnect();
     await getState().signOut();

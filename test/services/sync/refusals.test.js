@@ -171,6 +171,33 @@ describe('an event created offline is refused', () => {
   });
 });
 
+describe('discarding an accepted photo whose upload failed', () => {
+  let id;
+
+  beforeEach(async () => {
+    const { server, device, eventId } = scenario;
+    id = await device.captureEvidence(eventId, { photoCount: 1 });
+    server.failNext('invalid_image', { route: 'PUT /photos/{id}' });
+    await device.connect();
+  });
+
+  it('deletes it on the server, so that it is not outstanding', async () => {
+    await scenario.device.workspace.unsent.discardItem(id);
+    await scenario.device.waitUntilIdle();
+
+    expect(scenario.listServerRows('photo')).toMatchObject([{ deleted: true }]);
+  });
+
+  it('queues nothing for a project that the user has left', async () => {
+    updateProject({ memberIds: [] });
+    await scenario.device.notifyChange();
+
+    await scenario.device.workspace.unsent.discardItem(id);
+
+    expect(await scenario.device.workspace.unsent.listUnsent()).toEqual([]);
+  });
+});
+
 describe('an accepted record', () => {
   let id;
 

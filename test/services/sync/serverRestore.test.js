@@ -120,6 +120,36 @@ it('completes after a restart in the middle of the pull', async () => {
   expect(scenario.listServerRows('evidence')).toHaveLength(2);
 });
 
+describe("a backup that predates the user's membership", () => {
+  let id;
+
+  beforeEach(async () => {
+    const { server, device, orgId, agent, eventId } = scenario;
+    const restoreBackup = createBackup();
+    id = await device.captureEvidence(eventId, { photoCount: 1 });
+    await device.syncOnce();
+    restoreBackup();
+    server.removeMember(orgId, agent.id);
+    await device.syncOnce();
+    await device.syncOnce();
+  });
+
+  it('deletes no record or photo', async () => {
+    expect(await scenario.device.getEvidence(id)).toMatchObject({ photoCount: 1 });
+    expect(scenario.device.adapters.files.listPaths()).toHaveLength(1);
+  });
+
+  it('receives the record and photo once the user rejoins', async () => {
+    scenario.server.addMember(scenario.orgId, scenario.agent, 'Field agent');
+
+    await scenario.device.connect();
+
+    expect(scenario.listServerRows('photo')).toMatchObject([
+      { evidenceId: id, uploadedAt: expect.any(String) },
+    ]);
+  });
+});
+
 describe('an edit that the restore undid', () => {
   let id;
 

@@ -5,6 +5,7 @@ const STATUSES = {
   unauthenticated: 401,
   session_revoked: 401,
   membership_required: 403,
+  membership_not_restored: 403,
   permission_denied: 403,
   event_closed: 403,
   project_archived: 403,

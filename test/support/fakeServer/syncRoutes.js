@@ -1,6 +1,7 @@
 import { MAX_MUTATIONS_PER_REQUEST } from '../../../utils/limits';
 import { canReadProject } from '../../../utils/permissions';
 import { computeSha256 } from '../createMemoryAdapters';
+import { findMember } from './accounts';
 import { requireValue } from './FakeApiError';
 import { applyMutation, getActor, getRow, listRows, writeRow } from './mutations';
 
@@ -11,11 +12,19 @@ const listVisibleProjectIds = (organization, userId) =>
     .filter((project) => canReadProject(getActor(organization, userId), project))
     .map((project) => project.id);
 
+const isEpochStale = (organization, encodedCursor) =>
+  encodedCursor !== null && JSON.parse(encodedCursor).epoch !== organization.epoch;
+
+const requireRestoredMembership = (organization, userId, encodedCursor) =>
+  requireValue(
+    !isEpochStale(organization, encodedCursor) || findMember(organization, userId),
+    'membership_not_restored',
+  );
+
 const readPage = (organization, userId, encodedCursor, pageSize) => {
   const { epoch, directorySequence, settings, profiles, members } = organization;
-  const sentCursor = JSON.parse(encodedCursor);
-  const epochChanged = sentCursor !== null && sentCursor.epoch !== epoch;
-  const cursor = epochChanged ? null : sentCursor;
+  const epochChanged = isEpochStale(organization, encodedCursor);
+  const cursor = epochChanged ? null : JSON.parse(encodedCursor);
   const visibleProjectIds = listVisibleProjectIds(organization, userId);
   const sequences = Object.fromEntries(
     visibleProjectIds.map((id) => [id, cursor?.sequences[id] ?? 0]),
@@ -70,6 +79,7 @@ export const createSyncRoutes = (accounts, { pageSize }) => {
 
   return {
     'POST /sync': ({ user, body: { orgId, cursor, mutations } }) => {
+      requireRestoredMembership(accounts.organizations.get(orgId), user.id, cursor);
       const organization = accounts.requireOrganization(orgId, user.id);
       requireValue(mutations.length <= MAX_MUTATIONS_PER_REQUEST, 'limit_exceeded');
       const results = mutations.map((mutation) => applyMutation(organization, user.id, mutation));

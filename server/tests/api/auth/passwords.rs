@@ -170,3 +170,41 @@ async fn revokes_only_other_sessions_when_password_changes(pool: PgPool) {
         .assert_error(401, "session_revoked");
     app.get("/me").with_user(&user).await.assert_status(200);
 }
+
+/// Runs `request` while another device's password change commits.
+async fn run_during_password_change(
+    app: &TestApp,
+    request: impl Future<Output = TestResponse>,
+) -> TestResponse {
+    let mut transaction = app.pool.begin().await.unwrap();
+    sqlx::raw_sql("UPDATE users SET password_hash = 'replaced'; DELETE FROM sessions")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+    let (response, ()) = tokio::join!(request, async {
+        wait_until_blocked(&app.pool).await;
+        transaction.commit().await.unwrap();
+    });
+    response
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_sign_in_whose_password_is_replaced_during_verification(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user_with_password().await;
+
+    let response = run_during_password_change(&app, app.sign_in(&user.email, PASSWORD)).await;
+
+    response.assert_error(401, "invalid_credentials");
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_password_change_whose_session_is_revoked_during_hashing(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("Ana").await;
+    let request = set_password(&app, &user, NEW_PASSWORD, None);
+
+    let response = run_during_password_change(&app, request).await;
+
+    response.assert_error(401, "session_revoked");
+}

@@ -85,6 +85,58 @@ async fn rejects_invite_of_removed_sender(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn rejects_invite_of_sender_who_was_given_a_lesser_profile(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let organization = app.create_organization().await;
+    let sender = app.create_member(&organization, ADMINISTRATOR).await;
+    let user = app.create_user("Ana").await;
+    let code = app.invite_viewer(&organization, &sender, &user.email).await;
+    app.patch(format!("/members/{}", app.get_member_id(&sender).await))
+        .with_user(&organization.administrator)
+        .with_json(json!({ "profileId": app.get_profile_id(&organization, MANAGER).await }))
+        .await
+        .assert_status(200);
+
+    let response = app.join_organization(&user, &code).await;
+
+    response.assert_error(422, "invalid_invite");
+}
+
+#[sqlx::test(migrations = false)]
+async fn ends_only_invites_that_exceed_the_reduced_profile_of_their_sender(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let organization = app.create_organization().await;
+    let permissions = ["member.manage", "evidence.create", "evidence.editOwn"];
+    let sender = app
+        .create_member_with_permissions(&organization, &permissions)
+        .await;
+    let (viewer, agent) = (app.create_user("Ana").await, app.create_user("Bo").await);
+    let viewer_code = app
+        .invite_viewer(&organization, &sender, &viewer.email)
+        .await;
+    let profile_id = app.get_profile_id(&organization, FIELD_AGENT).await;
+    app.post("/invites")
+        .with_user(&sender)
+        .with_json(json!({ "emails": [agent.email], "profileId": profile_id, "projectIds": [] }))
+        .await
+        .assert_status(200);
+    let agent_code = app.mailbox.get_last_code(&agent.email);
+
+    app.execute_sql(
+        "UPDATE profiles SET permissions = '{member.manage}'
+         WHERE 'member.manage' = ANY (permissions) AND name <> 'Administrator'",
+    )
+    .await;
+
+    app.join_organization(&viewer, &viewer_code)
+        .await
+        .assert_status(200);
+    app.join_organization(&agent, &agent_code)
+        .await
+        .assert_error(422, "invalid_invite");
+}
+
+#[sqlx::test(migrations = false)]
 async fn rejects_used_invite(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let InviteFixture {

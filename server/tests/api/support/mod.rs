@@ -15,4 +15,4 @@ pub use builders::{ADMINISTRATOR, FIELD_AGENT, MANAGER, TestOrganization, TestUs
 pub use request::TestRequest;
 pub use response::TestResponse;
 pub use sync_builders::{EventFixture, TestMutation, collect_field, create_jpeg};
-pub use wait::wait_until;
+pub use wait::{wait_until, wait_until_blocked};

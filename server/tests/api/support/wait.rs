@@ -1,5 +1,6 @@
 use std::time::Duration;
 
+use sqlx::PgPool;
 use tokio::time::{interval, timeout};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
@@ -16,4 +17,11 @@ pub async fn wait_until(is_satisfied: impl AsyncFn() -> bool) {
     timeout(WAIT_TIMEOUT, poll)
         .await
         .expect("condition is met within WAIT_TIMEOUT");
+}
+
+/// Waits until a connection to the database of `pool` is waiting for a lock.
+pub async fn wait_until_blocked(pool: &PgPool) {
+    let sql = "SELECT EXISTS (SELECT FROM pg_stat_activity
+                              WHERE datname = current_database() AND wait_event_type = 'Lock')";
+    wait_until(async || sqlx::query_scalar(sql).fetch_one(pool).await.unwrap()).await;
 }

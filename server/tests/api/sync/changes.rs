@@ -141,7 +141,7 @@ async fn delivers_transaction_that_started_first_and_committed_last(pool: PgPool
     .await
     .unwrap();
     let pull_then_commit = async {
-        wait_until(async || has_blocked_transaction(&app).await).await;
+        wait_until_blocked(&app.pool).await;
         let cursor = get_cursor(&app, &fixture.administrator).await;
         transaction.commit().await.unwrap();
         cursor
@@ -154,16 +154,6 @@ async fn delivers_transaction_that_started_first_and_committed_last(pool: PgPool
         collect_field(&page["changes"]["evidence"], "title"),
         json!(["Started first", "Cracked kerb"])
     );
-}
-
-async fn has_blocked_transaction(app: &TestApp) -> bool {
-    sqlx::query_scalar(
-        "SELECT EXISTS (SELECT FROM pg_stat_activity
-            WHERE datname = current_database() AND wait_event_type = 'Lock')",
-    )
-    .fetch_one(&app.pool)
-    .await
-    .unwrap()
 }
 
 #[sqlx::test(migrations = false)]
@@ -272,4 +262,33 @@ async fn treats_cursor_ahead_of_the_server_as_a_new_epoch(pool: PgPool) {
     let page = app.pull_page(&fixture.agent, &cursor).await;
 
     assert_eq!(page["epochChanged"], true);
+}
+
+#[sqlx::test(migrations = false)]
+async fn reports_membership_that_ended_within_the_cursors_epoch(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let fixture = app.create_event_fixture().await;
+    let cursor = get_cursor(&app, &fixture.agent).await;
+    app.remove_member(&fixture.agent).await;
+
+    let response = app.send_sync(&fixture.agent, &cursor, &[]).await;
+
+    response.assert_error(403, "membership_required");
+}
+
+#[sqlx::test(migrations = false)]
+async fn reports_membership_that_a_restored_backup_lacks(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let fixture = app.create_event_fixture().await;
+    let cursor = get_cursor(&app, &fixture.agent).await;
+    app.execute_sql(
+        "DELETE FROM memberships USING users
+         WHERE users.id = user_id AND display_name = 'Field agent'",
+    )
+    .await;
+    rotate_epoch(&app.pool).await.unwrap();
+
+    let response = app.send_sync(&fixture.agent, &cursor, &[]).await;
+
+    response.assert_error(403, "membership_not_restored");
 }
