@@ -1,8 +1,9 @@
 import i18n from '../locales';
-import { formatDate, formatDateRange } from './formatDate';
+import { formatDate, formatDateRange, getCurrentDate } from './formatDate';
 import { SEVERITIES_DESCENDING } from './severity';
 
 const OFFICE_MIME_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
+const MAX_FILE_NAME_CHARACTERS = 60;
 const BYTES_PER_KILOBYTE = 1_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -36,6 +37,13 @@ export const formatByteSize = (byteSize) =>
   byteSize < BYTES_PER_MEGABYTE
     ? i18n.t('reports:size.kilobytes', { size: Math.ceil(byteSize / BYTES_PER_KILOBYTE) })
     : i18n.t('reports:size.megabytes', { size: byteSize / BYTES_PER_MEGABYTE });
+
+/** "Riverside Depot Retaining wall survey 2027-01-12.zip": without the names' punctuation. */
+export const formatArchiveName = ({ project, title }) => {
+  const words = `${project.name} ${title}`.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const name = [...words.join(' ')].slice(0, MAX_FILE_NAME_CHARACTERS).join('').trim();
+  return `${name} ${getCurrentDate()}.zip`.trim();
+};
 
 const formatDateFilter = ({ startDate, endDate }) => {
   if (startDate && endDate) return formatDateRange(startDate, endDate);

@@ -11,6 +11,7 @@ import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import FormScrollView from '../FormScrollView';
 import Screen from '../Screen';
+import ArchiveRow from './ArchiveRow';
 import AssigneeSyncRows from './AssigneeSyncRows';
 import ExportBlockerBanner from './ExportBlockerBanner';
 import ExportOptionRows from './ExportOptionRows';
@@ -66,6 +67,7 @@ const ExportForm = ({ header, event, counts }) => {
           />
         )}
         <AssigneeSyncRows assignees={preview.data?.assignees ?? []} />
+        <ArchiveRow event={event} blocker={blocker} />
       </FormScrollView>
       <ConfirmSheet {...guard.sheetProps} />
     </Screen>

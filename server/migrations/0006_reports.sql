@@ -5,6 +5,7 @@ CREATE TYPE report_status AS ENUM ('queued', 'running', 'done', 'failed');
 CREATE TYPE photo_quality AS ENUM ('email', 'print');
 
 CREATE TABLE report_jobs (
+    -- Random, because it is also the address of the report's public verification page.
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     org_id uuid NOT NULL DEFAULT get_current_org_id(),
     project_id uuid NOT NULL,
@@ -24,11 +25,15 @@ CREATE TABLE report_jobs (
     file_name text NOT NULL,
     file_key text,
     byte_size bigint,
+    -- What the public verification page shows. Renaming the organization does not change it.
+    file_sha256 text,
+    issuer_name text,
+    issued_at timestamptz,
     record_count integer NOT NULL,
     photo_count integer NOT NULL,
     created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
     FOREIGN KEY (org_id, project_id, event_id) REFERENCES events (org_id, project_id, id),
-    CHECK ((status = 'done') = (file_key IS NOT NULL AND byte_size IS NOT NULL)),
+    CHECK ((status = 'done') = (num_nulls(file_key, byte_size, file_sha256, issuer_name, issued_at) = 0)),
     CHECK ((status = 'failed') = (error_code IS NOT NULL))
 );
 CREATE INDEX report_jobs_by_organization ON report_jobs (org_id, created_at);

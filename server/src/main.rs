@@ -3,7 +3,8 @@ use std::process::ExitCode;
 use clap::Parser;
 use pinproof_server::config::{Config, DatabaseConfig};
 use pinproof_server::error::BoxError;
-use pinproof_server::{database, router, server, sync};
+use pinproof_server::storage::{Storage, StorageConfig};
+use pinproof_server::{database, photos, router, server, sync};
 use tokio::runtime::Runtime;
 use tracing_subscriber::EnvFilter;
 
@@ -19,6 +20,13 @@ enum Command {
     PrintOpenapi,
     /// Make every device download its data again. Run it after restoring a backup.
     RotateSyncEpoch(DatabaseConfig),
+    /// Name each stored photo that is missing or no longer has its capture hash, and fail if any.
+    VerifyPhotos {
+        #[command(flatten)]
+        database: DatabaseConfig,
+        #[command(flatten)]
+        storage: StorageConfig,
+    },
 }
 
 fn main() -> ExitCode {
@@ -49,6 +57,12 @@ async fn run_command(command: Command) -> Result<(), BoxError> {
         Command::RotateSyncEpoch(config) => {
             let epoch = sync::rotate_epoch(&database::connect(&config).await?).await?;
             println!("sync epoch is now {epoch}");
+        }
+        Command::VerifyPhotos { database, storage } => {
+            let pool = database::connect(&database).await?;
+            let storage = Storage::connect(&storage).await?;
+            let count = photos::verify_photos(&pool, &storage, &mut std::io::stdout()).await?;
+            println!("all {count} photos have their capture hash");
         }
     }
     Ok(())

@@ -5,15 +5,16 @@ export const createReportsApi = ({ requestJson, getUrl, createHeaders }) => {
   /** @returns {Promise<Schemas['Report']>} */
   const getReport = (orgId, reportId) => requestJson({ url: `/reports/${reportId}`, orgId });
 
+  /** @returns {Promise<Schemas['ReportPreview']>} */
+  const previewReport = (orgId, data) =>
+    requestJson({ method: 'post', url: '/reports/preview', orgId, data });
+
   return {
     getReport,
+    previewReport,
 
     /** @returns {Promise<Schemas['Report']>} */
     createReport: (orgId, data) => requestJson({ method: 'post', url: '/reports', orgId, data }),
-
-    /** @returns {Promise<Schemas['ReportPreview']>} */
-    previewReport: (orgId, data) =>
-      requestJson({ method: 'post', url: '/reports/preview', orgId, data }),
 
     /**
      * @param {string} orgId
@@ -35,6 +36,12 @@ export const createReportsApi = ({ requestJson, getUrl, createHeaders }) => {
     prepareFileDownload: async (orgId, reportId) => {
       await getReport(orgId, reportId);
       return { url: getUrl(`/reports/${reportId}/file`), headers: createHeaders(orgId) };
+    },
+
+    /** The same for an event's archive. The preview needs the same access as the archive. */
+    prepareArchiveDownload: async (orgId, eventId) => {
+      await previewReport(orgId, { eventId });
+      return { url: getUrl(`/events/${eventId}/archive`), headers: createHeaders(orgId) };
     },
   };
 };

@@ -79,11 +79,11 @@ fn create_request_span(request: &Request) -> Span {
 /// Gives the error body to the plain-text failures of axum's extractors, routing and layers.
 async fn convert_rejection(response: Response) -> Response {
     let status = response.status();
-    let is_json = response
+    let has_final_body = response
         .headers()
         .get(header::CONTENT_TYPE)
-        .is_some_and(|content_type| content_type == "application/json");
-    if is_json || !(status.is_client_error() || status.is_server_error()) {
+        .is_some_and(|value| value == "application/json" || value == "text/html; charset=utf-8");
+    if has_final_body || !(status.is_client_error() || status.is_server_error()) {
         return response;
     }
 

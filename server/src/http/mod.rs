@@ -5,6 +5,7 @@ mod json;
 pub mod middleware;
 pub mod multipart;
 pub mod openapi;
+pub mod page;
 pub mod text;
 mod validation;
 

@@ -2,15 +2,15 @@
 //! nothing, because mail scanners open links and run their scripts.
 
 use askama::Template;
-use axum::http::{HeaderMap, header};
-use axum::response::{Html, IntoResponse, Response};
+use axum::http::HeaderMap;
+use axum::response::Response;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::translations::Translator;
 use crate::auth::generate_token;
-use crate::error::{ApiError, ApiResult};
-use crate::language::Language;
+use crate::error::ApiResult;
+use crate::http::page::{create_page_response, get_preferred_language};
 use crate::state::AppState;
 
 pub fn create_routes() -> OpenApiRouter<AppState> {
@@ -50,11 +50,7 @@ fn render_page(
     message_id: &'static str,
     app_url: &str,
 ) -> ApiResult<Response> {
-    let language = headers
-        .get(header::ACCEPT_LANGUAGE)
-        .and_then(|value| value.to_str().ok()?.split([',', ';']).next())
-        .map(Language::from_tag)
-        .unwrap_or_default();
+    let language = get_preferred_language(headers);
     let nonce = generate_token();
     let page = LinkPage {
         translator: Translator {
@@ -65,10 +61,5 @@ fn render_page(
         app_url,
         nonce: &nonce,
     };
-    let policy = format!(
-        "default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'; \
-         frame-ancestors 'none'"
-    );
-    let html = page.render().map_err(ApiError::internal)?;
-    Ok(([(header::CONTENT_SECURITY_POLICY, policy)], Html(html)).into_response())
+    create_page_response(&page, &nonce)
 }

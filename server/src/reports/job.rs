@@ -2,9 +2,11 @@
 
 use std::convert::Infallible;
 use std::fs::File;
+use std::io::{self, BufRead, BufReader};
 use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
+use sha2::{Digest, Sha256};
 use sqlx::PgPool;
 use tokio::runtime::Handle;
 use tokio::sync::watch;
@@ -16,7 +18,7 @@ use super::job_state::{
     JobParameters, StoredReport, mark_done, mark_failed, mark_running, save_progress,
 };
 use super::loader::{LoadError, LoadedReport, load_report};
-use super::model::{RenderContext, RenderError, Report, ReportWarning};
+use super::model::{RenderContext, RenderError, Report, ReportWarning, VerificationLink};
 use super::pdf::{FontLibrary, render_pdf};
 use super::photo_source::{StoredPhotoSource, derive_variants};
 use super::pptx::render_pptx;
@@ -26,6 +28,7 @@ use crate::auth::Tenant;
 use crate::jobs::{Job, JobError};
 use crate::state::AppState;
 
+const HASH_BUFFER_BYTES: usize = 128 * 1024;
 const PROGRESS_INTERVAL: Duration = Duration::from_millis(300);
 /// The progress at which rendering ends. Storing the file is the rest.
 const RENDERING_END: f32 = 0.95;
@@ -49,7 +52,9 @@ impl Job for RenderReportJob {
             return Ok(());
         };
         let requester = Tenant::new(pool.clone(), parameters.requested_by, parameters.org_id);
-        let loaded = match load_report(&requester, &parameters).await {
+        let link =
+            VerificationLink::new(format!("{}/verify/{report_id}", state.config.public_url))?;
+        let loaded = match load_report(&requester, &parameters, link).await {
             Ok(loaded) => loaded,
             Err(LoadError::Refused(code)) => return Ok(mark_failed(pool, report_id, code).await?),
             Err(LoadError::Failed(error)) => return Err(error.into()),
@@ -95,6 +100,10 @@ async fn store_report(
         }
     }
     let photo_count = report.count_photos();
+    let (issuer_name, issued_at) = (
+        report.cover.organization_name.clone(),
+        report.cover.issued_at,
+    );
 
     let fonts = state.fonts.clone();
     let photos = StoredPhotoSource {
@@ -123,14 +132,30 @@ async fn store_report(
         Uuid::new_v4(),
         format.get_extension()
     );
+    let finished_file = File::open(&path)?;
+    let hashing = spawn_blocking(|| compute_file_sha256(finished_file));
     state.storage.put_file(&file_key, path).await?;
     Ok(StoredReport {
         file_key,
         byte_size,
+        sha256: hashing.await??,
+        issuer_name,
+        issued_at,
         record_count,
         photo_count,
         warnings,
     })
+}
+
+/// A pass of its own, because a ZIP writer goes back to complete each entry's header.
+fn compute_file_sha256(file: File) -> io::Result<String> {
+    let mut reader = BufReader::with_capacity(HASH_BUFFER_BYTES, file);
+    let mut hasher = Sha256::new();
+    while !reader.fill_buf()?.is_empty() {
+        hasher.update(reader.buffer());
+        reader.consume(reader.buffer().len());
+    }
+    Ok(hex::encode(hasher.finalize()))
 }
 
 fn render_format(

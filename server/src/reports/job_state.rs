@@ -1,6 +1,7 @@
 //! A report's status changes. They run as the owner, because the requester may have lost access.
 //! Each one requires an unfinished report, so a repeated or late attempt changes nothing.
 
+use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
@@ -23,6 +24,9 @@ pub struct JobParameters {
 pub struct StoredReport {
     pub file_key: String,
     pub byte_size: u64,
+    pub sha256: String,
+    pub issuer_name: String,
+    pub issued_at: DateTime<Utc>,
     pub record_count: usize,
     pub photo_count: usize,
     pub warnings: Vec<ReportWarning>,
@@ -57,7 +61,7 @@ pub async fn mark_done(pool: &PgPool, report_id: Uuid, report: &StoredReport) ->
     sqlx::query!(
         "UPDATE report_jobs
          SET status = 'done', progress = 1, file_key = $2, byte_size = $3, record_count = $4,
-             photo_count = $5, warnings = $6
+             photo_count = $5, warnings = $6, file_sha256 = $7, issuer_name = $8, issued_at = $9
          WHERE id = $1 AND status = 'running'",
         report_id,
         report.file_key,
@@ -65,6 +69,9 @@ pub async fn mark_done(pool: &PgPool, report_id: Uuid, report: &StoredReport) ->
         report.record_count as i32,
         report.photo_count as i32,
         &report.warnings as &[ReportWarning],
+        report.sha256,
+        report.issuer_name,
+        report.issued_at,
     )
     .execute(pool)
     .await?;

@@ -6,9 +6,11 @@ use chrono::Utc;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::follow_up::{load_earlier_record_ids, load_follow_up_progress};
 use super::job_state::JobParameters;
 use super::model::{
-    Color, Cover, Entry, Labels, Logo, Photo, Report, ReportTemplate, ReportWarning, TemplateField,
+    Color, Cover, Entry, FindingState, Labels, Logo, Photo, Report, ReportTemplate, ReportWarning,
+    TemplateField, VerificationLink,
 };
 use super::queries::load_export_scope;
 use super::selection::Selection;
@@ -45,6 +47,7 @@ impl From<ApiError> for LoadError {
 pub async fn load_report(
     requester: &Tenant,
     parameters: &JobParameters,
+    verification_link: VerificationLink,
 ) -> Result<LoadedReport, LoadError> {
     let mut transaction = requester.begin_snapshot().await?;
     let scope = load_export_scope(&mut transaction, parameters.event_id).await?;
@@ -63,6 +66,11 @@ pub async fn load_report(
     } else {
         Vec::new()
     };
+    let follow_up = (load_follow_up_progress(&mut transaction, parameters.event_id).await)
+        .map_err(ApiError::from)?;
+    if follow_up.is_none() {
+        omit_untracked_findings(&mut entries);
+    }
 
     let report = Report {
         cover: Cover {
@@ -82,6 +90,8 @@ pub async fn load_report(
         filters: parameters.filters.0.clone(),
         summary: parameters.summary.clone(),
         entries,
+        follow_up,
+        verification_link,
     };
     let has_outstanding_photos = counts.outstanding_photo_count > 0;
     Ok(LoadedReport {
@@ -131,36 +141,59 @@ async fn load_template(
     }))
 }
 
-/// Gives each entry its uploaded photos, and returns the ids of those that have no variants yet.
+/// Gives each entry its uploaded photos, paired with earlier ones if it is a re-inspection.
+/// Returns the ids of those that have no variants yet.
 async fn attach_photos(
     transaction: &mut PgConnection,
     evidence_ids: &[Uuid],
     entries: &mut [Entry],
 ) -> ApiResult<Vec<Uuid>> {
+    let earlier_ids = load_earlier_record_ids(transaction, evidence_ids).await?;
+    let all_ids: Vec<_> = (evidence_ids.iter().chain(earlier_ids.values()).copied()).collect();
     let rows = sqlx::query!(
-        "SELECT id, evidence_id, width, height, taken_at, caption, has_variants FROM photos
+        "SELECT id, evidence_id, width, height, sha256, is_location_mocked, taken_at, caption,
+             has_variants
+         FROM photos
          WHERE evidence_id = ANY ($1) AND NOT deleted AND uploaded_at IS NOT NULL
          ORDER BY taken_at, id",
-        evidence_ids
+        &all_ids
     )
     .fetch_all(transaction)
     .await?;
 
-    let entry_indexes: HashMap<_, usize> = evidence_ids.iter().zip(0..).collect();
+    let mut photos_by_record: HashMap<_, Vec<_>> = HashMap::new();
     let mut photo_ids_without_variants = Vec::new();
     for row in rows {
         if !row.has_variants {
             photo_ids_without_variants.push(row.id);
         }
-        entries[entry_indexes[&row.evidence_id]].photos.push(Photo {
+        let photos = photos_by_record.entry(row.evidence_id).or_default();
+        photos.push(Photo {
             id: row.id,
             width: row.width.unsigned_abs(),
             height: row.height.unsigned_abs(),
+            sha256: row.sha256,
+            is_location_mocked: row.is_location_mocked,
+            stage: None,
             taken_at: row.taken_at,
             caption: row.caption,
         });
     }
+    for (evidence_id, entry) in evidence_ids.iter().zip(entries) {
+        entry.photos = photos_by_record.remove(evidence_id).unwrap_or_default();
+        if let Some(earlier_id) = earlier_ids.get(evidence_id) {
+            entry.pair_photos(&photos_by_record[earlier_id]);
+        }
+    }
     Ok(photo_ids_without_variants)
+}
+
+/// An event that does not use follow-up would otherwise repeat "Status: Open" in every entry.
+fn omit_untracked_findings(entries: &mut [Entry]) {
+    let mut findings = entries.iter().flat_map(|entry| &entry.finding);
+    if !findings.any(FindingState::is_tracked) {
+        entries.iter_mut().for_each(|entry| entry.finding = None);
+    }
 }
 
 async fn load_own_name(transaction: &mut PgConnection) -> ApiResult<String> {

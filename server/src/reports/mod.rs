@@ -1,8 +1,10 @@
 //! Report exports: one format-neutral model, and a renderer of it for each file format.
 //! See docs/reports.md.
 
+mod archive;
 pub mod docx;
 mod file_name;
+mod follow_up;
 mod job;
 mod job_state;
 mod loader;
@@ -15,6 +17,7 @@ mod queries;
 mod routes;
 mod selection;
 mod types;
+mod verification_page;
 pub mod xlsx;
 
 pub use job::RenderReportJob;

@@ -41,6 +41,8 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(get_report))
         .routes(routes!(download_report))
         .routes(routes!(retry_report))
+        .merge(super::archive::create_routes())
+        .merge(super::verification_page::create_routes())
 }
 
 /// Queues a report of an event. Poll it until its status is `done` or `failed`.
@@ -78,7 +80,7 @@ async fn create_report(
         sqlx::types::Json(&request.filters) as _,
         request.summary,
         request.photo_quality as PhotoQuality,
-        format_file_name(&scope, request.format),
+        format_file_name(&scope, request.format.get_extension()),
         counts.record_count,
         counts.photo_count,
     )

@@ -5,7 +5,7 @@ use chrono_tz::{GapInfo, Tz};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::model::{Entry, Location, ReportFilters, Severity};
+use super::model::{Entry, FindingState, FindingStatus, Location, ReportFilters, Severity};
 use crate::error::{ApiError, ApiResult, Limit};
 
 const RECORD_LIMIT: Limit = Limit {
@@ -90,12 +90,20 @@ impl<'a> Selection<'a> {
         transaction: &mut PgConnection,
     ) -> ApiResult<(Vec<Uuid>, Vec<Entry>)> {
         let rows = sqlx::query!(
-            r#"SELECT evidence.id AS "id!", record_number AS "record_number!", title AS "title!",
+            r#"SELECT evidence.id AS "id!", title AS "title!",
+                      CASE WHEN finding_id = evidence.id THEN record_number ELSE (
+                          SELECT record_number FROM evidence AS first
+                          WHERE first.id = evidence.finding_id
+                      ) END AS "finding_number!",
                       category, severity AS "severity: Severity", description AS "description!",
                       lat, lng, accuracy_m, captured_at AS "captured_at!",
+                      is_location_mocked AS "is_location_mocked!",
+                      status AS "status!: FindingStatus", due_date,
+                      coalesce(owners.display_name, owners.email) AS owner_name,
                       coalesce(users.display_name, users.email, '') AS "author_name!"
                FROM select_report_evidence($1, $2, $3, $4, $5) AS evidence
                LEFT JOIN users ON users.id = author_id
+               LEFT JOIN users AS owners ON owners.id = owner_id
                ORDER BY captured_at, record_number"#,
             self.event_id,
             self.start_time,
@@ -111,9 +119,10 @@ impl<'a> Selection<'a> {
                 latitude,
                 longitude,
                 accuracy_m: row.accuracy_m,
+                is_mocked: row.is_location_mocked,
             });
             let entry = Entry {
-                record_number: row.record_number.into(),
+                record_number: row.finding_number.into(),
                 title: row.title,
                 category: row.category,
                 severity: row.severity,
@@ -122,6 +131,11 @@ impl<'a> Selection<'a> {
                 author_name: row.author_name,
                 captured_at: row.captured_at,
                 photos: Vec::new(),
+                finding: Some(FindingState {
+                    status: row.status,
+                    owner_name: row.owner_name,
+                    due_date: row.due_date,
+                }),
             };
             (row.id, entry)
         });

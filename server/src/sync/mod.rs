@@ -12,4 +12,4 @@ pub mod rows;
 
 pub use maintenance::{delete_expired_mutation_results, rotate_epoch};
 pub use routes::create_routes;
-pub use row_queries::load_photos;
+pub use row_queries::{load_audit_entries, load_evidence, load_photos};

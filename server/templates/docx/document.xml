@@ -13,6 +13,7 @@
     {%- for entry in report.entries %}
     {% include "docx/entry.xml" %}
     {%- endfor %}
+    {% include "docx/verification.xml" %}
     <w:sectPr>
       <w:headerReference w:type="default" r:id="header"/>
       <w:footerReference w:type="default" r:id="footer"/>

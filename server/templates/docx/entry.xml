@@ -21,6 +21,8 @@
     <w:r><w:t xml:space="preserve">  </w:t></w:r>
     {%- endfor %}
   </w:p>
+{%- when Block::Assignment(text) %}
+  {{ word::write_paragraphs("Assignment", text) }}
 {%- when Block::Description(description) %}
   {{ word::write_paragraphs("BodyText", description, layout.is_kept_together) }}
 {%- when Block::Photos(row) %}

@@ -87,6 +87,15 @@
   {% call define_paragraph_style("Tags", "Tags") %}
     <w:pPr><w:keepNext/><w:spacing w:after="120"/></w:pPr>
   {% endcall %}
+  {% call define_paragraph_style("Assignment", "Assignment") %}
+    <w:pPr><w:keepNext/><w:spacing w:after="120"/></w:pPr>{{ write_font(18, Color::SECONDARY_TEXT) }}
+  {% endcall %}
+  {% call define_paragraph_style("Note", "Note") %}
+    <w:pPr><w:spacing w:after="160"/></w:pPr>
+  {% endcall %}
+  {% call define_paragraph_style("Hash", "Hash") %}
+    <w:pPr><w:tabs><w:tab w:val="left" w:pos="1920"/></w:tabs><w:spacing w:after="20"/></w:pPr>{{ write_font(16, Color::TEXT) }}
+  {% endcall %}
   {% call define_paragraph_style("Picture", "Picture") %}{% endcall %}
   {% call define_paragraph_style("Caption", "caption") %}
     <w:pPr><w:spacing w:before="80" w:after="60"/><w:ind w:right="160"/></w:pPr>{{ write_font(16, Color::SECONDARY_TEXT) }}
@@ -112,6 +121,7 @@
   {{ define_rule_style("EntryRule", "Entry Rule", Color::DIVIDER, 6, 0) }}
 
   <w:style w:type="character" w:styleId="Strong"><w:name w:val="Strong"/><w:rPr><w:b/><w:bCs/></w:rPr></w:style>
+  <w:style w:type="character" w:styleId="Hyperlink"><w:name w:val="Hyperlink"/>{{ write_font(16, heading_color, true) }}</w:style>
   {{ define_tag_style("RecordNumber", 22, primary_color.get_contrasting_text_color(), primary_color) }}
   {%- for (style_id, colors) in self.list_tag_styles() %}
   {{ define_tag_style(style_id, 16, colors.text, colors.tint) }}

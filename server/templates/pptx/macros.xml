@@ -25,6 +25,7 @@
       {%- if text.font.size != inherited_size %} sz="{{ text.font.size.to_centipoints() }}"{% endif %}
       {%- if text.font.is_bold %} b="1"{% endif %}>
       {%- if let Some(color) = text.color %}{{ drawing::write_fill(color) }}{% endif -%}
+      {%- if text.is_link %}<a:hlinkClick r:id="link"/>{% endif -%}
     </a:rPr>
     <a:t>{{ run.text }}</a:t>
   </a:r>

@@ -9,6 +9,7 @@ mod live_updates;
 mod organizations;
 mod orphaned_files;
 mod permissions;
+mod photo_integrity;
 mod photos;
 mod process;
 mod reports;

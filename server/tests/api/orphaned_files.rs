@@ -65,9 +65,10 @@ async fn keeps_file_of_a_finished_report(pool: PgPool) {
     app.execute_sql(
         "INSERT INTO report_jobs (org_id, project_id, event_id, requested_by, format, template_id,
             template_name, filters, photo_quality, status, file_name, file_key, byte_size,
-            record_count, photo_count)
+            record_count, photo_count, file_sha256, issuer_name, issued_at)
          SELECT org_id, project_id, id, (SELECT created_by FROM projects), 'pdf', gen_random_uuid(),
-            'Standard', '{}', 'print', 'done', 'Report.pdf', 'reports/org/finished.pdf', 7, 1, 0
+            'Standard', '{}', 'print', 'done', 'Report.pdf', 'reports/org/finished.pdf', 7, 1, 0,
+            repeat('0', 64), 'Medway', now()
          FROM events",
     )
     .await;

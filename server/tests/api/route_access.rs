@@ -10,7 +10,7 @@ use uuid::Uuid;
 use crate::support::*;
 
 /// In the document's order. `/live` takes its token in the first WebSocket message.
-const PUBLIC_OPERATIONS: [&str; 9] = [
+const PUBLIC_OPERATIONS: [&str; 10] = [
     "POST /auth/magic",
     "POST /auth/magic/redeem",
     "POST /auth/password",
@@ -20,6 +20,7 @@ const PUBLIC_OPERATIONS: [&str; 9] = [
     "GET /open/join",
     "GET /open/sign-in",
     "GET /ready",
+    "GET /verify/{id}",
 ];
 
 struct Operation {

@@ -11,6 +11,9 @@ use pinproof_server::language::Language;
 use pinproof_server::reports::model::*;
 use uuid::Uuid;
 
+pub const VERIFICATION_URL: &str =
+    "https://pinproof.test/verify/3f0c2b7e-5a41-4d6b-9c1e-7b2a8d4f6e10";
+
 /// A report with every template field and `entry_count` entries of `photos_per_entry` photos.
 pub fn create_report(entry_count: usize, photos_per_entry: usize) -> Report {
     Report {
@@ -39,16 +42,41 @@ pub fn create_report(entry_count: usize, photos_per_entry: usize) -> Report {
         entries: (0..entry_count)
             .map(|index| create_entry(index, photos_per_entry))
             .collect(),
+        follow_up: None,
+        verification_link: VerificationLink::new(VERIFICATION_URL.into()).unwrap(),
     }
+}
+
+/// A follow-up's report of one fixed finding, with `pair_count` photos from each inspection.
+pub fn create_follow_up_report(pair_count: usize) -> Report {
+    let mut earlier_photos = create_entry(1, pair_count).photos;
+    for photo in &mut earlier_photos {
+        photo.taken_at = parse_time("2026-11-02T09:05:00Z");
+    }
+    let mut report = create_report(1, pair_count);
+    report.entries[0].pair_photos(&earlier_photos);
+    report.entries[0].finding = Some(FindingState {
+        status: FindingStatus::Fixed,
+        owner_name: Some("Ana Souza".into()),
+        due_date: Some("2027-02-01".parse().unwrap()),
+    });
+    report.follow_up = Some(FollowUpProgress {
+        reinspected_count: 1,
+        remaining_count: 2,
+    });
+    report
 }
 
 /// "Wall crack 1" is high, at 51.38738, 0.54296. Later entries cycle through the severities.
 fn create_entry(index: usize, photo_count: usize) -> Entry {
     let captured_at = parse_time("2027-01-10T10:31:00Z");
-    let create_photo = |_| Photo {
+    let create_photo = |photo_index: usize| Photo {
         id: Uuid::new_v4(),
         width: 2560,
         height: 1920,
+        sha256: format!("{:064x}", 0xa00 + 0x100 * index + photo_index),
+        is_location_mocked: false,
+        stage: None,
         taken_at: captured_at,
         caption: None,
     };
@@ -62,10 +90,12 @@ fn create_entry(index: usize, photo_count: usize) -> Entry {
             latitude: 51.38738 + 0.0001 * (index % 4) as f64,
             longitude: 0.54296 + 0.0001 * index as f64,
             accuracy_m: Some(5.0),
+            is_mocked: false,
         }),
         author_name: "Tom Okafor".into(),
         captured_at,
         photos: (0..photo_count).map(create_photo).collect(),
+        finding: None,
     }
 }
 

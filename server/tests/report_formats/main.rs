@@ -1,6 +1,7 @@
 //! Tests of the report model and of each renderer. They need no database.
 
 mod fixtures;
+mod follow_up;
 mod model;
 mod office;
 mod pdf;

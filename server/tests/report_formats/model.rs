@@ -24,6 +24,7 @@ fn compute_plot(coordinates: &[(f64, f64)]) -> LocationPlot {
             latitude,
             longitude,
             accuracy_m: None,
+            is_mocked: false,
         });
     }
     LocationPlot::compute(&report.entries, 500.0, 264.0, 8.0).unwrap()

@@ -8,6 +8,8 @@ export default async function startServices() {
   process.env.E2E_PREVIEW_URL = preview.url;
   process.env.E2E_API_URL = backend.apiUrl;
   process.env.E2E_INBOX_URL = backend.inboxUrl;
+  process.env.E2E_SERVER_BINARY = backend.binaryPath;
+  process.env.E2E_SERVER_ENV = JSON.stringify(backend.env);
 
   return async () => {
     preview.stop();

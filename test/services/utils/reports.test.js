@@ -1,4 +1,4 @@
-import { formatByteSize } from '../../../utils/reports';
+import { formatArchiveName, formatByteSize } from '../../../utils/reports';
 import { parseColor } from '../../../utils/templates';
 
 describe('parseColor', () => {
@@ -21,5 +21,13 @@ describe('formatByteSize', () => {
     [12_440_000, '12.4 MB'],
   ])('formats %d bytes as %s', (byteSize, expectedText) => {
     expect(formatByteSize(byteSize)).toBe(expectedText);
+  });
+});
+
+describe('formatArchiveName', () => {
+  it('keeps the words of any script and drops what a path reserves', () => {
+    const event = { project: { name: '../Contenção' }, title: 'Bay 3: 墙体? #1' };
+
+    expect(formatArchiveName(event)).toMatch(/^Contenção Bay 3 墙体 1 \d{4}-\d\d-\d\d\.zip$/);
   });
 });

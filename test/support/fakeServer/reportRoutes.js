@@ -5,6 +5,7 @@ import { requireValue } from './FakeApiError';
 import { getActor, getRow, listRows } from './mutations';
 
 const DAILY_SUGGESTION_QUOTA = 50;
+const EMPTY_ZIP_BYTES = Buffer.from('PK\x05\x06'.padEnd(22, '\0'));
 
 /**
  * A queued report is done at the first poll, and only the severity filter applies. Suggestions fix
@@ -16,7 +17,7 @@ export const createReportRoutes = (accounts) => {
 
   const requireReport = ({ id }) => requireValue(reports.get(id), 'not_found');
 
-  const selectRows = ({ user, orgId, body: { eventId, filters } }) => {
+  const selectRows = ({ user, orgId, body: { eventId, filters = { severities: [] } } }) => {
     const organization = accounts.requireOrganization(orgId, user.id);
     const { permissions } = getActor(organization, user.id);
     requireValue(permissions.includes('report.export'), 'permission_denied');
@@ -96,6 +97,8 @@ export const createReportRoutes = (accounts) => {
 
     'GET /reports/{id}/file': (request) =>
       requireReport(request) && { contentType: 'application/pdf', bytes: PDF_BYTES },
+
+    'GET /events/{id}/archive': () => ({ contentType: 'application/zip', bytes: EMPTY_ZIP_BYTES }),
 
     'POST /ai/improve': ({ user, body: { text } }) => {
       const usedCount = (suggestionCounts.get(user.id) ?? 0) + 1;

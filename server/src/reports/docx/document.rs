@@ -1,4 +1,4 @@
-//! The main part: cover, summary, register and entries.
+//! The main part: cover, summary, register, entries and verification.
 
 use std::cell::Cell;
 
@@ -19,6 +19,7 @@ const COVER_LOGO_BOUNDS: Frame = Frame::from_size(220.0, 52.0);
 /// Margins, logo and spacing: the cover's height besides its photo and text.
 const COVER_FIXED_HEIGHT: f64 = 250.0;
 const THUMBNAIL_BOUNDS: Frame = Frame::from_size(44.0, 33.0);
+const QR_CODE_BOUNDS: Frame = Frame::from_size(108.0, 108.0);
 const PLOT_HEIGHT: f64 = 220.0;
 const PLOT_FONT_SIZE: f64 = 8.0;
 
@@ -34,6 +35,7 @@ pub struct DocumentPart<'a> {
     plot_shapes: Option<Vec<Shape>>,
     register_fields: Vec<TemplateField>,
     register_widths: Vec<f64>,
+    qr_code: Picture<'a>,
     last_drawing_id: Cell<u32>,
 }
 
@@ -53,6 +55,7 @@ impl<'a> DocumentPart<'a> {
             plot_shapes: draw_location_plot(report, plot_frame, PLOT_FONT_SIZE),
             register_fields,
             register_widths,
+            qr_code: Picture::from_qr_code(report, QR_CODE_BOUNDS),
             last_drawing_id: Cell::new(HEADER_LOGO_DRAWING_ID),
         }
     }

@@ -2,13 +2,15 @@
 
 use std::ops::Range;
 
-use crate::reports::model::{Entry, Fact, Photo, Report, Severity, TemplateField};
+use crate::reports::model::{Entry, Fact, FindingState, Photo, Report, Severity, TemplateField};
 use crate::reports::ooxml::format_severity;
 use crate::reports::ooxml::geometry::Frame;
 use crate::reports::ooxml::picture::Picture;
 use crate::reports::ooxml::text_metrics::Font;
 
 use super::page::Page;
+
+pub const RESOLVED_STYLE_ID: &str = "Resolved";
 
 const PHOTO_GAP: f64 = 8.0;
 const MAX_PHOTOS_PER_ROW: usize = 3;
@@ -21,8 +23,10 @@ const DESCRIPTION_FONT: Font = Font::regular(10.0);
 const MAX_UNBROKEN_DESCRIPTION_HEIGHT: f64 = 150.0;
 
 pub enum Block<'a> {
-    /// Category and severity, on one line.
+    /// Status, category and severity, on one line.
     Tags(Vec<Tag>),
+    /// The finding's owner and due date.
+    Assignment(String),
     Description(String),
     Photos(PhotoRow<'a>),
     /// Coordinates, author and time, side by side.
@@ -51,6 +55,10 @@ pub struct EntryLayout<'a> {
 impl<'a> EntryLayout<'a> {
     pub fn new(report: &Report, entry: &'a Entry, page: Page) -> Self {
         let mut blocks = Vec::new();
+        if let Some(finding) = &entry.finding {
+            blocks.extend((report.labels.format_assignment(finding)).map(Block::Assignment));
+            blocks.push(Block::Tags(vec![Tag::from_finding(report, finding)]));
+        }
         for &field in &report.template.fields {
             if field == TemplateField::Photos {
                 blocks.extend(lay_out_photos(report, entry, page).map(Block::Photos));
@@ -77,6 +85,15 @@ impl Tag {
     fn new(text: &str, style_id: &'static str) -> Self {
         let text = format!("\u{A0}\u{A0}{text}\u{A0}\u{A0}");
         Self { text, style_id }
+    }
+
+    fn from_finding(report: &Report, finding: &FindingState) -> Self {
+        let style_id = if finding.is_resolved() {
+            RESOLVED_STYLE_ID
+        } else {
+            get_tag_style_id(None)
+        };
+        Self::new(&report.labels.format_status(finding), style_id)
     }
 
     pub fn from_severity(report: &Report, severity: Severity) -> Self {
@@ -128,6 +145,7 @@ fn append_field(
 }
 
 /// Fills each row with photos of equal height, for as long as they stay large enough.
+/// A before and after pair always has one row.
 fn lay_out_photos<'a>(
     report: &Report,
     entry: &'a Entry,
@@ -137,6 +155,9 @@ fn lay_out_photos<'a>(
     std::iter::from_fn(move || {
         let photos = &entry.photos[start_index..];
         let photo_count = (1..=photos.len().min(MAX_PHOTOS_PER_ROW)).rfind(|&count| {
+            if entry.has_photo_pairs() {
+                return count <= 2;
+            }
             count == 1 || compute_row_height(&photos[..count], page) >= MIN_ROW_HEIGHT
         })?;
         let indices = start_index..start_index + photo_count;

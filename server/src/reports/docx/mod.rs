@@ -4,6 +4,7 @@ mod document;
 mod entry;
 mod page;
 
+use std::collections::HashSet;
 use std::fs::File;
 
 use askama::Template;
@@ -31,6 +32,7 @@ pub fn render_docx(
         Relationship::new("header", "header", "header1.xml"),
         Relationship::new("footer", "footer", "footer1.xml"),
         Relationship::new("coverFooter", "footer", "footer2.xml"),
+        Relationship::from_url(&report.verification_link.url),
     ];
 
     let media_files = list_media(report);
@@ -53,16 +55,21 @@ pub fn render_docx(
     Ok(Vec::new())
 }
 
-/// The logo, the register's thumbnails and every photo.
+/// The logo, the QR code, the register's thumbnails and every photo. Two re-inspections of one
+/// finding share their earlier photos, but each file is listed once.
 fn list_media(report: &Report) -> Vec<Media<'_>> {
     let photos = report.entries.iter().flat_map(|entry| {
-        let thumbnail = entry.photos.first();
+        let thumbnail = entry.find_main_photo();
         let thumbnail = thumbnail.map(|photo| Media::Photo(photo, PhotoSize::Thumbnail));
         let photos = (entry.photos.iter()).map(|photo| Media::Photo(photo, PhotoSize::Full));
         thumbnail.into_iter().chain(photos)
     });
     let logo = report.template.logo.iter().map(Media::Logo);
-    logo.chain(photos).collect()
+    let qr_code = Media::QrCode(&report.verification_link.qr_code_png);
+    let mut relationship_ids = HashSet::new();
+    (logo.chain([qr_code]).chain(photos))
+        .filter(|media| relationship_ids.insert(media.get_relationship_id()))
+        .collect()
 }
 
 fn write_header_and_footers(
@@ -92,11 +99,13 @@ struct StylesPart<'a> {
 }
 
 impl StylesPart<'_> {
-    /// The id and colors of each character style that shades a category or a severity.
-    fn list_tag_styles(&self) -> [(&'static str, SeverityColors); 4] {
+    /// The id and colors of each character style that shades a category, severity or status.
+    fn list_tag_styles(&self) -> impl Iterator<Item = (&'static str, SeverityColors)> {
         use Severity::{High, Low, Medium};
         [None, Some(High), Some(Medium), Some(Low)]
+            .into_iter()
             .map(|severity| (entry::get_tag_style_id(severity), severity.into()))
+            .chain([(entry::RESOLVED_STYLE_ID, SeverityColors::RESOLVED)])
     }
 }
 

@@ -1,6 +1,6 @@
 //! Report colors, and the contrast rules that keep text readable with any template color.
 
-use super::Severity;
+use super::{FindingState, Severity};
 
 /// WCAG 2 level AA for body text.
 const MIN_TEXT_CONTRAST: f32 = 4.5;
@@ -106,5 +106,24 @@ impl From<Option<Severity>> for SeverityColors {
             None => [Color::TEXT_ON_FILL, Color::FILL, Color::TEXT_ON_FILL],
         };
         Self { text, tint, solid }
+    }
+}
+
+impl SeverityColors {
+    /// The colors of a fixed or verified finding's status.
+    pub const RESOLVED: Self = Self {
+        text: Color::from_rgb(0x047857),
+        tint: Color::from_rgb(0xECFDF5),
+        solid: Color::from_rgb(0x047857),
+    };
+}
+
+impl From<&FindingState> for SeverityColors {
+    fn from(finding: &FindingState) -> Self {
+        if finding.is_resolved() {
+            Self::RESOLVED
+        } else {
+            None.into()
+        }
     }
 }

@@ -7,6 +7,7 @@ use chrono_tz::Tz;
 use fluent_templates::fluent_bundle::FluentValue;
 use fluent_templates::{LanguageIdentifier, Loader, static_loader};
 
+use super::text::join_parts;
 use super::{Location, Severity, TemplateField};
 use crate::language::Language;
 
@@ -87,10 +88,12 @@ impl Labels {
             return self.get_text("no-location");
         };
         let coordinates = format!("{:.5}, {:.5}", location.latitude, location.longitude);
-        match location.accuracy_m {
+        let position = match location.accuracy_m {
             Some(accuracy_m) => format!("{coordinates} (±{:.0} m)", accuracy_m.max(1.0)),
             None => coordinates,
-        }
+        };
+        let flag = location.is_mocked.then(|| self.get_text("mocked-location"));
+        join_parts([position].into_iter().chain(flag))
     }
 
     pub fn convert_to_local_time(&self, time: DateTime<Utc>) -> NaiveDateTime {

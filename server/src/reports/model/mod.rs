@@ -2,10 +2,12 @@
 
 mod color;
 mod filters;
+mod follow_up;
 mod labels;
 mod location_plot;
 mod render;
 mod text;
+mod verification;
 
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
@@ -13,13 +15,15 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 pub use crate::organizations::PaperSize;
-pub use crate::sync::rows::Severity;
+pub use crate::sync::rows::{FindingStatus, Severity};
 pub use color::{Color, SeverityColors};
 pub use filters::ReportFilters;
+pub use follow_up::{FindingState, FollowUpProgress, PhotoStage};
 pub use labels::Labels;
 pub use location_plot::{LocationPlot, PlotMarker, PlotPoint};
 pub use render::{PhotoSize, PhotoSource, RenderContext, RenderError, ReportWarning};
 pub use text::Fact;
+pub use verification::{PhotoHash, VerificationLink};
 
 /// One event's evidence, as it was at one moment.
 #[derive(Debug, Clone)]
@@ -33,6 +37,9 @@ pub struct Report {
     pub summary: Option<String>,
     /// In order of capture time.
     pub entries: Vec<Entry>,
+    /// Present in the report of a follow-up event.
+    pub follow_up: Option<FollowUpProgress>,
+    pub verification_link: VerificationLink,
 }
 
 #[derive(Debug, Clone)]
@@ -69,6 +76,7 @@ pub struct Logo {
 /// One evidence record.
 #[derive(Debug, Clone)]
 pub struct Entry {
+    /// A re-inspection has the number of its finding's first record.
     pub record_number: i64,
     pub title: String,
     pub category: Option<String>,
@@ -78,8 +86,10 @@ pub struct Entry {
     pub location: Option<Location>,
     pub author_name: String,
     pub captured_at: DateTime<Utc>,
-    /// In order of capture time. Empty if the template omits photos.
+    /// In order of capture time, or see [`Entry::pair_photos`]. Empty if the template omits photos.
     pub photos: Vec<Photo>,
+    /// `None` in every entry of a report that has no follow-up to state.
+    pub finding: Option<FindingState>,
 }
 
 #[derive(Debug, Clone, Copy)]
@@ -87,6 +97,7 @@ pub struct Location {
     pub latitude: f64,
     pub longitude: f64,
     pub accuracy_m: Option<f64>,
+    pub is_mocked: bool,
 }
 
 /// A photo's metadata. Its bytes come from a [`PhotoSource`].
@@ -96,6 +107,10 @@ pub struct Photo {
     /// Size of the upright original. Every [`PhotoSize`] has the same aspect ratio.
     pub width: u32,
     pub height: u32,
+    /// Of the original, in hexadecimal, as the device computed it at capture.
+    pub sha256: String,
+    pub is_location_mocked: bool,
+    pub stage: Option<PhotoStage>,
     pub taken_at: DateTime<Utc>,
     pub caption: Option<String>,
 }
@@ -155,9 +170,13 @@ impl Report {
     }
 
     /// The first landscape photo, which suits the cover's frame, or else the first photo.
+    /// Photos of this event come before those of an earlier one.
     pub fn find_cover_photo(&self) -> Option<&Photo> {
         let photos = self.entries.iter().flat_map(|entry| &entry.photos);
-        photos.min_by_key(|photo| photo.width <= photo.height)
+        photos.min_by_key(|photo| {
+            let is_earlier = photo.stage == Some(PhotoStage::Before);
+            (is_earlier, photo.width <= photo.height)
+        })
     }
 
     /// The fill of an entry's plot marker. White text is readable on it.

@@ -29,6 +29,7 @@ impl Report {
             ("photos", self.count_photos().into()),
         ];
         let contents = labels.format_message("contents-counts", counts);
+        let progress = (self.follow_up).map(|progress| labels.format_progress(progress));
         [
             ("client", cover.client.clone()),
             ("site", cover.site_name.clone()),
@@ -37,6 +38,7 @@ impl Report {
             ("issued", Some(issued)),
             ("contents", Some(contents)),
             ("selection", self.format_filters()),
+            ("follow-up", progress),
         ]
         .into_iter()
         .filter_map(|(message_id, value)| {
@@ -84,20 +86,31 @@ impl Report {
         }
     }
 
-    /// "13.2 · 10:31 · North face". The date is added if it is not the record's date.
+    /// "13.2". `None` if the template omits numbers.
+    pub fn format_photo_number(&self, entry: &Entry, photo_index: usize) -> Option<String> {
+        self.has_field(TemplateField::RecordNumber)
+            .then(|| format!("{}.{}", entry.record_number, photo_index + 1))
+    }
+
+    /// "13.2 · 10:31 · North face". The date is added if it is not the record's date, and in a
+    /// pair: "13.1 · Before · 8 Jan 2027, 10:31".
     pub fn format_photo_caption(&self, entry: &Entry, photo_index: usize) -> String {
         let labels = &self.labels;
         let photo = &entry.photos[photo_index];
-        let number = self
-            .has_field(TemplateField::RecordNumber)
-            .then(|| format!("{}.{}", entry.record_number, photo_index + 1));
         let get_date = |time| labels.convert_to_local_time(time).date();
-        let time = if get_date(photo.taken_at) == get_date(entry.captured_at) {
+        let is_same_date = get_date(photo.taken_at) == get_date(entry.captured_at);
+        let time = if is_same_date && photo.stage.is_none() {
             labels.format_time(photo.taken_at)
         } else {
             labels.format_date_time(photo.taken_at)
         };
-        let parts = [number, Some(time), photo.caption.clone()];
+        let parts = [
+            self.format_photo_number(entry, photo_index),
+            photo.stage.map(|stage| labels.get_stage_name(stage)),
+            Some(time),
+            (photo.is_location_mocked).then(|| labels.get_text("mocked-location")),
+            photo.caption.clone(),
+        ];
         join_parts(parts.into_iter().flatten())
     }
 
@@ -128,7 +141,7 @@ impl Report {
     }
 }
 
-fn join_parts(parts: impl IntoIterator<Item = String>) -> String {
+pub(super) fn join_parts(parts: impl IntoIterator<Item = String>) -> String {
     let parts: Vec<_> = parts.into_iter().filter(|part| !part.is_empty()).collect();
     parts.join(" · ")
 }

@@ -22,7 +22,7 @@ pub struct Relationship {
     id: String,
     /// The last segment of the relationship type's URI.
     kind: &'static str,
-    /// Relative to the directory of the source part.
+    /// Relative to the directory of the source part, or a URL.
     target: String,
 }
 
@@ -33,6 +33,11 @@ impl Relationship {
             kind,
             target: target.into(),
         }
+    }
+
+    /// The target of a part's only hyperlink.
+    pub fn from_url(url: &str) -> Self {
+        Self::new("link", "hyperlink", url)
     }
 
     pub fn from_media(media: Media, media_directory: &str) -> Self {
@@ -96,6 +101,7 @@ impl<'a> Package<'a> {
         (self.zip.start_file(path, options)).map_err(RenderError::from_encoder)?;
         let bytes: &[u8] = match media {
             Media::Logo(logo) => &logo.png,
+            Media::QrCode(png) => png,
             Media::Photo(photo, size) => &self.photos.read_jpeg(photo, size)?,
         };
         Ok(self.zip.write_all(bytes)?)

@@ -6,6 +6,8 @@ use super::geometry::Frame;
 #[derive(Clone, Copy)]
 pub enum Media<'a> {
     Logo(&'a Logo),
+    /// A PNG file.
+    QrCode(&'a [u8]),
     Photo(&'a Photo, PhotoSize),
 }
 
@@ -14,6 +16,7 @@ impl Media<'_> {
     pub fn get_relationship_id(&self) -> String {
         match self {
             Self::Logo(_) => "logo".into(),
+            Self::QrCode(_) => "qrCode".into(),
             Self::Photo(photo, PhotoSize::Full) => format!("photo{}", photo.id.simple()),
             Self::Photo(photo, PhotoSize::Thumbnail) => format!("thumbnail{}", photo.id.simple()),
         }
@@ -21,7 +24,7 @@ impl Media<'_> {
 
     pub fn get_file_name(&self) -> String {
         let extension = match self {
-            Self::Logo(_) => "png",
+            Self::Logo(_) | Self::QrCode(_) => "png",
             Self::Photo(..) => "jpeg",
         };
         format!("{}.{extension}", self.get_relationship_id())
@@ -46,6 +49,15 @@ impl<'a> Picture<'a> {
         })
     }
 
+    /// `bounds` must be a square.
+    pub fn from_qr_code(report: &'a Report, bounds: Frame) -> Self {
+        Self {
+            media: Media::QrCode(&report.verification_link.qr_code_png),
+            frame: bounds,
+            alt_text: report.labels.get_text("qr-code"),
+        }
+    }
+
     pub fn from_cover_photo(report: &'a Report, bounds: Frame) -> Option<Self> {
         let photo = report.find_cover_photo()?;
         let alt_text = report.cover.event_title.clone();
@@ -53,7 +65,7 @@ impl<'a> Picture<'a> {
     }
 
     pub fn from_thumbnail(report: &Report, entry: &'a Entry, bounds: Frame) -> Option<Self> {
-        let photo = entry.photos.first()?;
+        let photo = entry.find_main_photo()?;
         let alt_text = report.format_entry_heading(entry);
         Some(Self::from_photo(
             photo,

@@ -78,6 +78,8 @@ pub struct Text {
     /// `None` inherits the color.
     pub color: Option<Color>,
     pub space_before: f64,
+    /// Leads to the slide's `link_url`.
+    pub is_link: bool,
 }
 
 impl Shape {
@@ -107,6 +109,7 @@ impl Text {
             font,
             color: None,
             space_before: 0.0,
+            is_link: false,
         }
     }
 

@@ -61,7 +61,10 @@ pub enum Content<'a> {
     /// A photo and its corner radius.
     Photo(&'a Photo, PhotoSize, f32),
     Logo,
+    /// A PNG file.
+    QrCode(&'a [u8]),
     Link(PagePosition),
+    WebLink(&'a str),
 }
 
 #[derive(Clone)]

@@ -3,7 +3,7 @@
 use super::block::{Block, Content, Rect};
 use super::shaping::{ShapedText, TextShaper};
 use super::styles::TextStyle;
-use crate::reports::model::{Color, Fact, Report, Severity, SeverityColors};
+use crate::reports::model::{Color, Fact, FindingState, Report, Severity, SeverityColors};
 
 const CHIP_PADDING: f32 = 7.0;
 const CHIP_RADIUS: f32 = 8.0;
@@ -66,6 +66,11 @@ impl<'a> ReportLayout<'a> {
     pub fn create_category_chip(&mut self, category: &str) -> Block<'a> {
         let text = self.shape_chip_text(category);
         create_chip(&text, SeverityColors::from(None), 0.0)
+    }
+
+    pub fn create_status_chip(&mut self, finding: &FindingState) -> Block<'a> {
+        let text = self.shape_chip_text(&self.report.labels.format_status(finding));
+        create_chip(&text, finding.into(), 0.0)
     }
 
     /// Color, icon and word together, so that it also reads in a grayscale print.

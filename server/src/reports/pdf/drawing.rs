@@ -1,6 +1,7 @@
 //! Draws laid-out pages with krilla.
 
 use krilla::Document;
+use krilla::action::{Action, LinkAction};
 use krilla::annotation::{LinkAnnotation, Target};
 use krilla::destination::XyzDestination;
 use krilla::geom::{self, Path, PathBuilder, Point, Size, Transform};
@@ -80,7 +81,18 @@ impl PdfCanvas {
                         .expect("layout adds only an existing logo");
                     draw_image(&mut surface, logo, bounds);
                 }
-                Content::Link(position) => links.push(create_link(bounds, position)),
+                Content::QrCode(png) => {
+                    let image = Image::from_png(png.to_vec().into(), false);
+                    draw_image(&mut surface, image.expect("QR code is a PNG"), bounds);
+                }
+                Content::Link(position) => {
+                    let target = Target::Destination(create_destination(position).into());
+                    links.push(create_link(bounds, target));
+                }
+                Content::WebLink(url) => {
+                    let target = Target::Action(Action::Link(LinkAction::new(url.to_owned())));
+                    links.push(create_link(bounds, target));
+                }
             }
         }
         surface.finish();
@@ -95,9 +107,8 @@ pub fn create_destination(position: PagePosition) -> XyzDestination {
     XyzDestination::new(position.page_index, Point::from_xy(0.0, position.y - 12.0))
 }
 
-fn create_link(bounds: Rect, position: PagePosition) -> LinkAnnotation {
+fn create_link(bounds: Rect, target: Target) -> LinkAnnotation {
     let area = geom::Rect::from_xywh(bounds.x, bounds.y, bounds.width, bounds.height);
-    let target = Target::Destination(create_destination(position).into());
     LinkAnnotation::new(area.expect("link bounds are finite"), target)
 }
 

@@ -39,7 +39,7 @@ impl<'a> ReportLayout<'a> {
         positions[0]
     }
 
-    /// The number's badge and the title on the left, and chips on the right.
+    /// The number's badge and the title on the left, chips on the right, and the assignment below.
     fn create_entry_heading(&mut self, entry: &Entry, chip_fields: &[TemplateField]) -> Block<'a> {
         let mut heading = Block::default();
         let mut title_x = 0.0;
@@ -64,12 +64,25 @@ impl<'a> ReportLayout<'a> {
             };
             chips.add_block(chips.width + GAP, 0.0, chip);
         }
+        if let Some(finding) = &entry.finding {
+            chips.add_block(chips.width + GAP, 0.0, self.create_status_chip(finding));
+        }
 
         let chips_x = self.width - chips.width;
         let title = self.report.format_entry_title(entry);
         let title = self.create_text(&title, TextStyle::TITLE, Color::TEXT, chips_x - title_x);
         heading.add_block(title_x, 2.0, title);
         heading.add_block(chips_x, 2.0, chips);
+        let finding = entry.finding.as_ref();
+        if let Some(text) =
+            finding.and_then(|finding| self.report.labels.format_assignment(finding))
+        {
+            heading.add_block(
+                title_x,
+                heading.height,
+                self.create_note(&text, self.width - title_x),
+            );
+        }
         heading.with_space_below(GAP)
     }
 
@@ -118,7 +131,7 @@ impl<'a> ReportLayout<'a> {
     }
 
     fn create_photo_rows(&mut self, entry: &'a Entry) -> Vec<Block<'a>> {
-        let column_count = if matches!(entry.photos.len(), 1 | 2 | 4) {
+        let column_count = if entry.has_photo_pairs() || matches!(entry.photos.len(), 1 | 2 | 4) {
             2
         } else {
             3

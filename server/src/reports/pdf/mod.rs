@@ -18,6 +18,7 @@ mod shaping;
 mod styles;
 mod summary;
 mod terms;
+mod verification;
 
 pub use fonts::FontLibrary;
 pub use report::render_pdf;

@@ -109,7 +109,7 @@ impl<'a> ReportLayout<'a> {
             TemplateField::Photos => {
                 let mut cell = Block::default();
                 let frame = Rect::new(0.0, 0.0, THUMBNAIL_WIDTH, THUMBNAIL_HEIGHT);
-                cell.add_photo(frame, entry.photos.first()?, PhotoSize::Thumbnail);
+                cell.add_photo(frame, entry.find_main_photo()?, PhotoSize::Thumbnail);
                 Some(cell)
             }
             TemplateField::Severity => Some(layout.create_severity_chip(entry.severity?)),

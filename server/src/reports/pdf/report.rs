@@ -1,4 +1,4 @@
-//! Assembles a report: cover, summary, location plot, register, then the entries.
+//! Assembles a report: cover, summary, location plot, register, entries, verification.
 
 use std::fs::File;
 
@@ -117,6 +117,9 @@ impl<'a> ReportLayout<'a> {
         let mut pages = vec![self.create_cover(page_size)];
         pages.extend(summary_pages);
         pages.extend(paginator.into_pages());
+        let mut paginator = Paginator::new(frame.body);
+        let appendix_position = shift_position(self.add_verification(&mut paginator), pages.len());
+        pages.extend(paginator.into_pages());
         frame.decorate_pages(
             &mut self.shaper,
             &report.labels,
@@ -145,6 +148,8 @@ impl<'a> ReportLayout<'a> {
                 position,
             ));
         }
+        let appendix_title = report.labels.get_text("verification");
+        outline.push_child(create_bookmark(&appendix_title, appendix_position));
         (pages, outline)
     }
 

@@ -1,6 +1,6 @@
 //! An entry's slides: photos on the left and fields on the right, continued until both are spent.
 
-use crate::reports::model::{Color, Entry, Report, SeverityColors, TemplateField};
+use crate::reports::model::{Color, Entry, FindingState, Report, SeverityColors, TemplateField};
 use crate::reports::ooxml::format_severity;
 use crate::reports::ooxml::geometry::Frame;
 use crate::reports::ooxml::shape::Text;
@@ -47,8 +47,16 @@ pub fn create_entry_slides<'a>(report: &Report, entry: &'a Entry) -> Vec<Slide<'
         };
         let mut slide = Slide::new(layout, &title);
         if let Some(body) = body {
-            let texts;
-            (texts, description) = fit_fields(report, entry, fields, description, body.frame);
+            let finding = entry.finding.as_ref().filter(|_| slides.is_empty());
+            let mut texts =
+                finding.map_or(Vec::new(), |finding| create_finding_texts(report, finding));
+            let frame = body.frame.trim_top(measure_texts(&texts, body.frame.width));
+            let field_texts;
+            (field_texts, description) = fit_fields(report, entry, fields, description, frame);
+            texts.extend(field_texts);
+            if let Some(first_text) = texts.first_mut() {
+                first_text.space_before = 0.0;
+            }
             slide.placeholders.push((body, texts));
         }
         slide.pictures = grid.pictures;
@@ -75,16 +83,26 @@ fn fit_fields<'a>(
         texts.flatten().collect()
     };
     let description_label = create_label_text(report, TemplateField::Description);
-    let fixed_texts = create_texts("").into_iter().chain([description_label]);
-    let fixed_height: f64 = (fixed_texts.map(|text| text.measure_height(frame.width))).sum();
+    let fixed_height = measure_texts(&create_texts(""), frame.width)
+        + description_label.measure_height(frame.width);
     let (visible_description, overflow) =
         BODY_FONT.split_overflow(description, frame.width, frame.height - fixed_height);
+    (create_texts(visible_description), overflow)
+}
 
-    let mut texts = create_texts(visible_description);
-    if let Some(first_text) = texts.first_mut() {
-        first_text.space_before = 0.0;
-    }
-    (texts, overflow)
+fn measure_texts(texts: &[Text], width: f64) -> f64 {
+    texts.iter().map(|text| text.measure_height(width)).sum()
+}
+
+fn create_finding_texts(report: &Report, finding: &FindingState) -> Vec<Text> {
+    let status = Text::new(
+        report.labels.format_status(finding),
+        Font::bold(BODY_FONT.size),
+    )
+    .with_color(SeverityColors::from(finding).text);
+    let assignment = report.labels.format_assignment(finding);
+    let assignment = assignment.map(|content| Text::new(content, BODY_FONT));
+    [status].into_iter().chain(assignment).collect()
 }
 
 fn create_label_text(report: &Report, field: TemplateField) -> Text {

@@ -6,6 +6,7 @@ mod master;
 mod photo_grid;
 mod slide;
 mod summary;
+mod verification;
 
 use std::fs::File;
 
@@ -37,7 +38,8 @@ pub fn render_pptx(
     let slides = [cover::create_cover_slide(report)]
         .into_iter()
         .chain(summary::create_summary_slides(report))
-        .chain(entry_slides);
+        .chain(entry_slides)
+        .chain(verification::create_verification_slides(report));
     let mut slide_count = 0;
     for slide in slides {
         slide_count += 1;
@@ -79,6 +81,7 @@ fn write_slide(
 ) -> Result<(), RenderError> {
     let mut relationships = write_pictures(package, &slide.pictures)?;
     relationships.push(create_layout_relationship(slide.layout));
+    relationships.extend(slide.link_url.map(Relationship::from_url));
     let part = SlidePart::new(report, slide, slide_number);
     let path = format!("slides/slide{slide_number}.xml");
     package.write_part(&path, "presentationml.slide", &part, &relationships)

@@ -24,8 +24,13 @@ pub struct PhotoGrid<'a> {
 
 impl<'a> PhotoGrid<'a> {
     /// Takes as many photos from `start_index` on as fit, and at least one if any remain.
+    /// A before and after pair has a slide to itself.
     pub fn new(report: &Report, entry: &'a Entry, start_index: usize, bounds: Frame) -> Self {
-        let max_count = (entry.photos.len() - start_index).min(MAX_PHOTOS_PER_SLIDE);
+        let remaining_count = entry.photos.len() - start_index;
+        if entry.has_photo_pairs() && remaining_count >= 2 {
+            return Self::arrange(report, entry, &(start_index..start_index + 2), 2, bounds);
+        }
+        let max_count = remaining_count.min(MAX_PHOTOS_PER_SLIDE);
         let arrange_photos = |photo_count: usize| {
             let indices = start_index..start_index + photo_count;
             (1..=photo_count)

@@ -17,6 +17,7 @@ pub struct Slide<'a> {
     pub shapes: Vec<Shape>,
     /// The location plot's frame and shapes, grouped so that they move as one.
     pub plot: Option<(Frame, Vec<Shape>)>,
+    pub link_url: Option<&'a str>,
 }
 
 impl Slide<'_> {
@@ -27,6 +28,7 @@ impl Slide<'_> {
             pictures: Vec::new(),
             shapes: Vec::new(),
             plot: None,
+            link_url: None,
         };
         let placeholder = match layout {
             Layout::Cover => Placeholder::COVER_TITLE,

@@ -1,7 +1,11 @@
-//! Renders a report as an Excel workbook: a sheet of records, then a summary sheet.
+//! Renders a report as an Excel workbook: records, summary, follow-up and verification sheets.
 
+mod follow_up;
+mod page_writer;
 mod records;
 mod summary;
+mod table;
+mod verification;
 
 use std::fs::File;
 use std::io::{BufWriter, Write};
@@ -42,6 +46,11 @@ pub fn render_xlsx(
         context,
     )?;
     summary::write_summary(add_sheet(&mut workbook, report, "summary")?, report)?;
+    if report.entries.iter().any(|entry| entry.finding.is_some()) {
+        let sheet = add_sheet(&mut workbook, report, "follow-up")?;
+        follow_up::write_follow_up(sheet, report, context)?;
+    }
+    verification::write_verification(add_sheet(&mut workbook, report, "verification")?, report)?;
     let mut output = BufWriter::new(output);
     workbook.save_to_writer(&mut output)?;
     output.flush()?;

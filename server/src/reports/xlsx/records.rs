@@ -1,22 +1,17 @@
 //! The first sheet: one header row, one row per record and one column per template field.
 
-use rust_xlsxwriter::{Format, FormatBorder, IgnoreError, ObjectMovement, Worksheet, XlsxError};
+use rust_xlsxwriter::{Format, Worksheet};
 
 use crate::reports::model::{
-    Color, Entry, PhotoSize, RenderContext, RenderError, Report, Severity, SeverityColors,
-    TemplateField,
+    Color, Entry, RenderContext, RenderError, Report, Severity, SeverityColors, TemplateField,
 };
 use crate::reports::ooxml::geometry::Frame;
 use crate::reports::ooxml::picture::Picture;
 use crate::reports::ooxml::text::replace_unprintable;
-use crate::reports::ooxml::text_metrics::Font;
 
-use super::{
-    BODY_FONT, CELL_PADDING, MAX_ROW_HEIGHT, convert_to_pixels, create_format, create_image,
-};
+use super::table::{BOLD_FONT, create_cell_format, insert_thumbnail, write_header};
+use super::{BODY_FONT, CELL_PADDING, MAX_ROW_HEIGHT};
 
-const BOLD_FONT: Font = Font::bold(BODY_FONT.size);
-const HEADER_ROW_HEIGHT: f64 = 28.0;
 const THUMBNAIL_BOUNDS: Frame = Frame::from_size(96.0, 72.0);
 const DESCRIPTION_WIDTHS: [f64; 5] = [260.0, 400.0, 600.0, 900.0, 1300.0];
 
@@ -27,25 +22,20 @@ pub fn write_records(
 ) -> Result<(), RenderError> {
     let fields = report.template.fields.iter();
     let columns: Vec<_> = (fields.map(|&field| (field, get_column_width(report, field)))).collect();
+    let header: Vec<_> = (columns.iter())
+        .map(|&(field, width)| (report.labels.get_field_name(field), width))
+        .collect();
+    write_header(sheet, report, &header)?;
     let mut writer = RecordsWriter {
         report,
         sheet,
         columns: &columns,
         formats: Formats::new(),
     };
-    writer.write_header()?;
     for (index, entry) in report.entries.iter().enumerate() {
         writer.write_row(index as u32 + 1, entry, context)?;
         context.report_progress(index, report.entries.len());
     }
-
-    let (last_row, last_column) = (report.entries.len() as u32, columns.len() as u16 - 1);
-    (writer.sheet)
-        .set_landscape()
-        .set_repeat_rows(0, 0)?
-        .set_freeze_panes(1, 0)?
-        .autofilter(0, 0, last_row, last_column)?
-        .ignore_error_range(0, 0, last_row, last_column, IgnoreError::NumberStoredAsText)?;
     Ok(())
 }
 
@@ -58,20 +48,6 @@ struct RecordsWriter<'a> {
 }
 
 impl RecordsWriter<'_> {
-    fn write_header(&mut self) -> Result<(), XlsxError> {
-        let labels = &self.report.labels;
-        let color = self.report.template.primary_color;
-        let format = create_format(BOLD_FONT, color.get_contrasting_text_color())
-            .set_background_color(color);
-        for (column, &(field, width)) in (0..).zip(self.columns) {
-            self.sheet
-                .set_column_width_pixels(column, convert_to_pixels(width))?
-                .write_string_with_format(0, column, labels.get_field_name(field), &format)?;
-        }
-        self.sheet.set_row_height(0, HEADER_ROW_HEIGHT)?;
-        Ok(())
-    }
-
     fn write_row(
         &mut self,
         row: u32,
@@ -108,7 +84,7 @@ impl RecordsWriter<'_> {
         Ok(())
     }
 
-    /// Inserts the entry's first photo, if it has one, and returns the height that it takes.
+    /// Inserts the entry's main photo, if it has one, and returns the height that it takes.
     fn insert_thumbnail(
         &mut self,
         row: u32,
@@ -116,15 +92,11 @@ impl RecordsWriter<'_> {
         entry: &Entry,
         context: &RenderContext,
     ) -> Result<f64, RenderError> {
-        let Some(picture) = Picture::from_thumbnail(self.report, entry, THUMBNAIL_BOUNDS) else {
+        let picture = Picture::from_thumbnail(self.report, entry, THUMBNAIL_BOUNDS);
+        let Some((photo, picture)) = entry.find_main_photo().zip(picture) else {
             return Ok(0.0);
         };
-        let jpeg = (context.photos).read_jpeg(&entry.photos[0], PhotoSize::Thumbnail)?;
-        // Sizing with its cell makes the image hide with its row in a filter.
-        let image = create_image(&jpeg, &picture)?
-            .set_object_movement(ObjectMovement::MoveAndSizeWithCells);
-        let offset = convert_to_pixels(CELL_PADDING / 2.0);
-        (self.sheet).insert_image_with_offset(row, column, &image, offset, offset)?;
+        insert_thumbnail(self.sheet, (row, column), photo, &picture, context)?;
         Ok(picture.frame.height)
     }
 }
@@ -139,11 +111,6 @@ struct Formats {
 
 impl Formats {
     fn new() -> Self {
-        let create_cell_format = |font, color| {
-            create_format(font, color)
-                .set_border_bottom(FormatBorder::Thin)
-                .set_border_bottom_color(Color::DIVIDER)
-        };
         // With the quote prefix, text such as "=1+1" stays text even after the cell is edited.
         let create_text_format = |font| create_cell_format(font, Color::TEXT).set_quote_prefix();
         let number = create_cell_format(BODY_FONT, Color::TEXT);

@@ -1,8 +1,11 @@
 mod access;
+mod archive;
+mod follow_up;
 mod job;
 mod photos;
 mod requests;
 mod selection;
+mod verification;
 
 // These two files also serve other test binaries, which use the rest of them.
 #[allow(dead_code)]

@@ -3,11 +3,16 @@ use sqlx::PgPool;
 
 use super::ReportScenario;
 
-/// The titles of the exported entries, from the bookmarks that follow the three sections'.
+/// The titles of the exported entries, from the bookmarks between the three sections' and the
+/// appendix's.
 async fn export_titles(scenario: &ReportScenario, filters: Value) -> Vec<String> {
     let pdf = scenario.export_pdf(json!({ "filters": filters })).await;
-    let bookmarks = pdf.document.get_toc().unwrap().toc.into_iter();
-    bookmarks.skip(3).map(|bookmark| bookmark.title).collect()
+    let mut bookmarks = pdf.document.get_toc().unwrap().toc;
+    bookmarks.pop();
+    bookmarks
+        .drain(3..)
+        .map(|bookmark| bookmark.title)
+        .collect()
 }
 
 async fn add_records_at(scenario: &ReportScenario, records: &[(&str, &str)]) {

@@ -23,7 +23,17 @@ fn list_styled_texts(report: &Report, style_id: &str) -> Vec<String> {
 fn styles_the_sections_as_headings() {
     let headings = list_styled_texts(&create_report(2, 1), "Heading1");
 
-    assert_eq!(headings, ["Summary", "Locations", "Register", "Records"]);
+    assert_eq!(
+        headings,
+        [
+            "Summary",
+            "Locations",
+            "Register",
+            "Records",
+            "Verification",
+            "Photo fingerprints (SHA-256)"
+        ]
+    );
 }
 
 #[test]
@@ -52,7 +62,8 @@ fn orders_the_fields_as_the_template_does() {
         "Captured",
         "10 Jan 2027, 10:31",
     ];
-    assert_eq!(texts[texts.len() - 8..], expected_texts);
+    let entry_texts = texts.split(|text| text == "Verification").next().unwrap();
+    assert_eq!(entry_texts[entry_texts.len() - 8..], expected_texts);
 }
 
 #[test]
@@ -195,5 +206,5 @@ fn numbers_the_drawings_uniquely_across_parts() {
     let list_ids = |part: &Document| list_attributes(part.root(), "docPr", "id");
     let ids: HashSet<_> = file.parse_all_parts().iter().flat_map(list_ids).collect();
     // Two logos, the cover photo, the plot, two thumbnails and four photos.
-    assert_eq!(ids.len(), 10);
+    assert_eq!(ids.len(), 11);
 }

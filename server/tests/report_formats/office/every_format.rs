@@ -10,7 +10,7 @@ use super::set_user_text;
 use crate::fixtures::{FakePhotoSource, create_logo, create_report};
 
 #[track_caller]
-fn assert_texts(report: &Report, expected_texts: &[&str]) {
+pub fn assert_texts(report: &Report, expected_texts: &[&str]) {
     for format in Format::ALL {
         let texts = format.render(report).list_texts();
         for expected_text in expected_texts {
@@ -155,7 +155,7 @@ fn embeds_a_rotated_photo_upright_and_uncropped() {
         let file = format.render_with_photos(&report, &photos);
 
         let part = file.parse_part(path);
-        let picture = find_all(part.root(), "pic").last().unwrap();
+        let picture = find_all(part.root(), "pic").next().unwrap();
         let [width, height] = ["cx", "cy"].map(|name| list_numbers(picture, "ext", name)[0]);
         assert!(file.contains_media(&variant.bytes), "{format:?}");
         assert_eq!(format!("{:.2}", width / height), "0.50", "{format:?}");
@@ -189,7 +189,7 @@ fn gives_each_photo_alt_text() {
         let file = format.render(&report);
 
         let alt_texts = list_attributes(file.parse_part(path).root(), element_name, "descr");
-        assert_eq!(alt_texts.last().unwrap(), expected_text);
+        assert!(alt_texts.contains(&expected_text.into()), "{format:?}");
     }
 }
 

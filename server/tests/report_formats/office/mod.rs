@@ -2,9 +2,11 @@
 
 mod docx;
 mod every_format;
+mod follow_up;
 mod pptx;
 mod reader;
 mod validation;
+mod verification;
 mod xlsx;
 
 use pinproof_server::reports::model::Report;

@@ -9,10 +9,13 @@ const EMU_PER_POINT: f64 = 12_700.0;
 /// The slides before it are the cover and the summary.
 const FIRST_ENTRY_INDEX: usize = 2;
 
+/// Omits the verification appendix.
 fn parse_slides(file: &OfficeFile) -> Vec<Document<'_>> {
     let slide_count = find_all(file.parse_part("ppt/presentation.xml").root(), "sldId").count();
     let paths = (1..=slide_count).map(|number| format!("ppt/slides/slide{number}.xml"));
-    paths.map(|path| file.parse_part(&path)).collect()
+    (paths.map(|path| file.parse_part(&path)))
+        .take_while(|slide| !get_text(slide.root()).starts_with("Verification"))
+        .collect()
 }
 
 fn find_placeholder<'a>(slide: &'a Document, kind: &str) -> Option<Node<'a, 'a>> {

@@ -7,7 +7,7 @@ use pinproof_server::reports::model::Report;
 
 use super::reader::Format;
 use super::{create_oversized_report, set_user_text};
-use crate::fixtures::{create_logo, create_report};
+use crate::fixtures::{create_follow_up_report, create_logo, create_report};
 
 const VALIDATOR_PATH: &str = concat!(
     env!("CARGO_MANIFEST_DIR"),
@@ -61,6 +61,14 @@ fn validates_200_entries_with_photos_a_logo_and_unusual_text() {
     report.entries[1] = create_oversized_report().entries.remove(0);
     report.entries[2].photos.clear();
     report.entries[3].location = None;
+
+    assert_valid(&report);
+}
+
+#[test]
+fn validates_two_reinspections_that_share_their_photos() {
+    let mut report = create_follow_up_report(2);
+    report.entries.push(report.entries[0].clone());
 
     assert_valid(&report);
 }

@@ -38,11 +38,11 @@ fn read_rows(report: &Report) -> Vec<Vec<Cell>> {
 }
 
 #[test]
-fn has_a_sheet_of_records_then_a_summary() {
+fn has_sheets_of_records_summary_and_verification() {
     let file = Format::Xlsx.render(&create_report(1, 0));
 
     let names = list_attributes(file.parse_part("xl/workbook.xml").root(), "sheet", "name");
-    assert_eq!(names, ["Records", "Summary"]);
+    assert_eq!(names, ["Records", "Summary", "Verification"]);
 }
 
 #[test]

@@ -1,7 +1,9 @@
+mod follow_up;
 mod images;
 mod long_content;
 mod structure;
 mod text;
+mod verification;
 
 use std::fs::File;
 

@@ -23,7 +23,7 @@ fn prints_every_field_of_an_entry() {
         "Medway Inspections",
         "Structural condition report",
         "Confidential",
-        "Page 3 of 3",
+        "Page 3 of 4",
     ];
     assert_eq!(lines, expected_lines);
 }
@@ -106,6 +106,7 @@ fn bookmarks_the_sections_and_entries() {
         ("Locations", 2),
         ("Register", 2),
         ("1. Wall crack 1", 3),
+        ("Verification", 4),
     ];
     assert_eq!(actual, expected);
 }

@@ -16,7 +16,7 @@ fn translates_the_labels() {
     let lines = render_and_parse(&report).list_lines(FIRST_ENTRY_PAGE);
 
     assert_contains_sequence(&lines, &["Fecha y hora", "10 ene 2027, 11:31"]);
-    assert_contains_sequence(&lines, &["Página 3 de 3"]);
+    assert_contains_sequence(&lines, &["Página 3 de 4"]);
 }
 
 #[test]
