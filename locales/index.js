@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from './en';
@@ -10,7 +10,7 @@ const DEFAULT_LANGUAGE = 'en';
 // The values are also the server's names for these languages.
 const LANGUAGES_BY_CODE = { en: 'en', es: 'es', pt: 'pt-BR' };
 
-const i18n = i18next.createInstance().use(initReactI18next);
+const i18n = createInstance().use(initReactI18next);
 
 i18n.init({
   resources: { en, 'en-US': enUS, es, 'pt-BR': ptBR },
