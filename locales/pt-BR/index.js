@@ -5,6 +5,7 @@ import events from './events.json';
 import evidence from './evidence.json';
 import findings from './findings.json';
 import map from './map.json';
+import markup from './markup.json';
 import menu from './menu.json';
 import projects from './projects.json';
 import reports from './reports.json';
@@ -18,6 +19,7 @@ export default {
   evidence,
   findings,
   map,
+  markup,
   menu,
   projects,
   reports,

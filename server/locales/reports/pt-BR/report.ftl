@@ -53,7 +53,7 @@ mocked-location = Localização simulada
 
 ## Follow-up
 
-follow-up = Acompanhamento
+follow-up = Revistoria
 follow-up-counts =
     { $reinspected ->
         [0] Nenhum achado reinspecionado
