@@ -13,6 +13,8 @@ import IconLabel from '../IconLabel';
 import Skeleton from '../Skeleton';
 import TextComparison from './TextComparison';
 
+const PERMANENT_ERROR_CODES = ['quota_exceeded', 'unsupported_language'];
+
 /** Requests a suggestion for `text` when mounted. Only `onAccept(suggestion)` changes anything. */
 const SuggestionSheet = ({ text, languageTag, onAccept, onClose }) => {
   const { t } = useTranslation('evidence');
@@ -51,7 +53,7 @@ const SuggestionSheet = ({ text, languageTag, onAccept, onClose }) => {
       content: <Banner tone="warning" {...bannerProps} />,
       actions: (
         <>
-          {error.code !== 'quota_exceeded' && (
+          {!PERMANENT_ERROR_CODES.includes(error.code) && (
             <Button variant="secondary" label={t('common:actions.retry')} onPress={retry} />
           )}
           {doneButton}

@@ -69,6 +69,7 @@ pub enum ErrorCode {
     HashMismatch,
     InvalidImage,
     EmptyReport,
+    UnsupportedLanguage,
     RateLimited,
     QuotaExceeded,
     InternalError,
@@ -93,7 +94,9 @@ impl ErrorCode {
             }
             PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             ValidationFailed | LimitExceeded | ParentMissing | InvalidInvite | WrongPassword
-            | HashMismatch | InvalidImage | EmptyReport => StatusCode::UNPROCESSABLE_ENTITY,
+            | HashMismatch | InvalidImage | EmptyReport | UnsupportedLanguage => {
+                StatusCode::UNPROCESSABLE_ENTITY
+            }
             RateLimited | QuotaExceeded => StatusCode::TOO_MANY_REQUESTS,
             InternalError => StatusCode::INTERNAL_SERVER_ERROR,
             ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,

@@ -66,6 +66,8 @@ pub enum ApiError {
     InvalidImage,
     #[error("no evidence matches the report's filters")]
     EmptyReport,
+    #[error("text is not in English, Portuguese or Spanish")]
+    UnsupportedLanguage,
     #[error("attempts exceed {0}")]
     RateLimited(Limit),
     #[error("usage exceeds {0}")]
@@ -129,6 +131,7 @@ impl ApiError {
             Self::HashMismatch => ErrorCode::HashMismatch,
             Self::InvalidImage => ErrorCode::InvalidImage,
             Self::EmptyReport => ErrorCode::EmptyReport,
+            Self::UnsupportedLanguage => ErrorCode::UnsupportedLanguage,
             Self::RateLimited(_) => ErrorCode::RateLimited,
             Self::QuotaExceeded(_) => ErrorCode::QuotaExceeded,
             Self::Internal(_) => ErrorCode::InternalError,

@@ -34,25 +34,17 @@ impl Suggester {
         })
     }
 
-    /// Returns the first valid suggestion, or else `text` itself.
-    pub async fn suggest_text(
-        &self,
-        text: &str,
-        language_tag: &str,
-    ) -> Result<(String, EngineName), BoxError> {
-        let unchanged = (text.to_owned(), EngineName::BuiltIn);
-        let Some(note) = Note::new(text, language_tag) else {
-            return Ok(unchanged);
-        };
+    /// Returns the first valid suggestion, or else the note's own text.
+    pub async fn suggest_text(&self, note: &Note) -> Result<(String, EngineName), BoxError> {
         if let Some(language_model) = &self.language_model {
-            match run_engine(language_model, &note).await {
+            match run_engine(language_model, note).await {
                 Ok(Some(suggestion)) => return Ok(suggestion),
                 Ok(None) => {}
                 Err(error) => tracing::warn!(?error, "language model request failed"),
             }
         }
-        let suggestion = run_engine(&built_in::BuiltInEngine, &note).await?;
-        Ok(suggestion.unwrap_or(unchanged))
+        let suggestion = run_engine(&built_in::BuiltInEngine, note).await?;
+        Ok(suggestion.unwrap_or_else(|| (note.text.clone(), EngineName::BuiltIn)))
     }
 }
 

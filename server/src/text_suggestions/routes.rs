@@ -4,7 +4,7 @@ use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::{EngineName, quota};
+use super::{EngineName, Note, quota};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ValidatedJson;
@@ -26,7 +26,7 @@ pub struct SuggestionRequest {
 #[serde(rename_all = "camelCase")]
 pub struct Suggestion {
     suggestion: String,
-    /// False when there is nothing to change or the text's language is not supported.
+    /// False when there is nothing to change.
     changed: bool,
     engine: EngineName,
     /// Suggestions that the user has left in this UTC day.
@@ -44,10 +44,11 @@ pub async fn improve_text(
     user: CurrentUser,
     ValidatedJson(request): ValidatedJson<SuggestionRequest>,
 ) -> ApiResult<Json<Suggestion>> {
+    let note = Note::new(&request.text, &request.language).ok_or(ApiError::UnsupportedLanguage)?;
     quota::require_remaining_quota(&user).await?;
     let (suggestion, engine) = state
         .suggester
-        .suggest_text(&request.text, &request.language)
+        .suggest_text(&note)
         .await
         .map_err(ApiError::Internal)?;
     let remaining_count = quota::count_suggestion(&user).await?;

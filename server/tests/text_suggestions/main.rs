@@ -3,3 +3,12 @@
 mod evaluation;
 mod rules;
 mod validator;
+
+use pinproof_server::text_suggestions::{Note, Suggester};
+
+/// Returns the built-in engine's suggestion, or `None` if the language is not supported.
+async fn suggest_text(text: &str, language_tag: &str) -> Option<String> {
+    let note = Note::new(text, language_tag)?;
+    let (suggestion, _) = Suggester::default().suggest_text(&note).await.unwrap();
+    Some(suggestion)
+}

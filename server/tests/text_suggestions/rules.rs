@@ -1,10 +1,11 @@
-use pinproof_server::text_suggestions::Suggester;
+use pinproof_server::text_suggestions::Note;
+
+use crate::suggest_text;
 
 async fn assert_rewrites(cases: &[(&str, &str, &str)]) {
     let mut suggestions = Vec::new();
     for (language_tag, text, _) in cases {
-        let result = Suggester::default().suggest_text(text, language_tag).await;
-        suggestions.push(result.unwrap().0);
+        suggestions.push(suggest_text(text, language_tag).await.expect(text));
     }
     let expected: Vec<_> = cases.iter().map(|case| case.2).collect();
     assert_eq!(suggestions, expected);
@@ -210,24 +211,32 @@ async fn follows_language_of_text_over_language_of_user() {
 }
 
 #[tokio::test]
-async fn keeps_text_in_unsupported_language() {
-    assert_unchanged(&[
+async fn keeps_tag_word_at_end_of_clause() {
+    assert_rewrites(&[(
+        "pt-BR",
+        "a bomba tá sem pressão na saída tá",
+        "A bomba está sem pressão na saída tá.",
+    )])
+    .await;
+}
+
+#[test]
+fn refuses_text_without_supported_language() {
+    for (language_tag, text) in [
         ("de-DE", "riss um das fenster"),
         ("en-US", "der riss um das fenster ist nicht verschlossen"),
         ("es-ES", "la fissure de la dalle n'est pas encore réparée"),
         ("pl-PL", "pęknięcie ściany i uszkodzona rura w piwnicy"),
         ("en-US", "北墙有一条裂缝，长约40厘米"),
         ("not a tag", "gate is open"),
-    ])
-    .await;
+        ("en", "... ,,, ???"),
+        ("en", "🚧🚧🚧🚧🚧"),
+    ] {
+        assert!(Note::new(text, language_tag).is_none(), "{text}");
+    }
 }
 
 #[tokio::test]
-async fn keeps_text_that_has_no_content() {
-    assert_unchanged(&[
-        ("en", "uh uh hmm uh"),
-        ("en", "... ,,, ???"),
-        ("en", "🚧🚧🚧🚧🚧"),
-    ])
-    .await;
+async fn keeps_text_that_has_only_fillers() {
+    assert_unchanged(&[("en", "uh uh hmm uh")]).await;
 }

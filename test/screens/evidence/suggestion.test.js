@@ -62,6 +62,7 @@ describe('Improve with AI', () => {
   it.each([
     ['disconnect', 'Needs a connection'],
     ['quota_exceeded', /More are available tomorrow/],
+    ['unsupported_language', /only for text in English, Portuguese or Spanish/],
   ])('explains the failure %s', async (fault, expectedText) => {
     scenario.server.failNext(fault, { route: ROUTE });
 

@@ -10,9 +10,12 @@ use super::Note;
 use super::engine::{Engine, EngineName};
 use super::spoken_punctuation::apply_spoken_punctuation;
 use super::vocabulary::get_vocabulary;
-use super::words::{Word, join_words, split_words};
+use super::words::{PhraseList, Word, join_words, split_words};
 use crate::error::BoxError;
 use crate::language::Language;
+
+/// At the end of a clause, "tá" can mean "okay" instead of "está".
+const TAG_WORDS: PhraseList = PhraseList("tá");
 
 pub struct BuiltInEngine;
 
@@ -43,8 +46,13 @@ fn apply_rules(note: &Note) -> String {
 }
 
 fn apply_written_forms(words: &mut [Word], language: Language) {
-    for &(spoken_form, written_form) in get_vocabulary(language).written_forms {
-        for word in words.iter_mut().filter(|word| word.text == spoken_form) {
+    let written_forms = get_vocabulary(language).written_forms;
+    let word_count = words.len();
+    for (index, word) in words.iter_mut().enumerate() {
+        let ends_clause = word.has_boundary() || index + 1 == word_count;
+        if let Some((_, written_form)) = written_forms.iter().find(|form| form.0 == word.text)
+            && !(ends_clause && TAG_WORDS.contains(word))
+        {
             word.set_text(written_form);
         }
     }

@@ -67,3 +67,15 @@ async fn reports_no_change_for_clean_text_of_ten_characters(pool: PgPool) {
 
     assert_eq!(body["changed"], false);
 }
+
+#[sqlx::test(migrations = false)]
+async fn rejects_unsupported_language_without_using_quota(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("Ana").await;
+
+    let response = request_suggestion(&app, &user, "北墙有一条裂缝，长约40厘米").await;
+
+    response.assert_error(422, "unsupported_language");
+    let next_body = request_suggestion(&app, &user, TEXT).await.expect_json(200);
+    assert_eq!(next_body["remainingCount"], 49);
+}
