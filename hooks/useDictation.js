@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 
 import { startDictation } from '../services/capture/dictation';
 import useAdapters from './useAdapters';
@@ -9,8 +9,9 @@ import useDevicePermission from './useDevicePermission';
 import useIsOnline from './useIsOnline';
 
 /**
- * Speech recognition for a screen; it ends when the screen loses focus. `onUtterance(transcript)`
- * receives each completed utterance. `problem` names why the last session failed, or is null.
+ * Speech recognition for a screen; it ends when the screen loses focus or the app enters the
+ * background. `onUtterance(transcript)` receives each completed utterance. `problem` names why the
+ * last session failed, or is null.
  */
 const useDictation = ({ languageTag, onUtterance }) => {
   const { speech } = useAdapters();
@@ -28,6 +29,14 @@ const useDictation = ({ languageTag, onUtterance }) => {
 
   const finishListening = useCallback(() => sessionRef.current?.finish(), []);
   useFocusEffect(useCallback(() => finishListening, [finishListening]));
+
+  // A partial transcript exists only in memory, and a background process can be terminated.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') finishListening();
+    });
+    return () => subscription.remove();
+  }, [finishListening]);
 
   const startAction = useAsyncAction(
     async () => {

@@ -1,11 +1,23 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { searchBestFix } from '../services/capture/locationFix';
+import { FIX_TIMEOUT_MS, isApproximate, searchBestFix } from '../services/capture/locationFix';
 import useAdapters from './useAdapters';
 import useDevicePermission from './useDevicePermission';
 
+/** Returns the first located camera photo if the new record should take its position. */
+const findLocatingPhoto = (draft, { locationSource, capturedAt }, photos) => {
+  const photo = photos.find(({ captureSource, lat }) => captureSource === 'camera' && lat !== null);
+  if (!draft.isNew || !photo || locationSource === 'manual') return undefined;
+  // "Save and next" opens the editor at the previous finding, before the user walks to this one.
+  const supersedesSearch =
+    !draft.hasContent &&
+    !isApproximate(photo) &&
+    Date.parse(photo.takenAt) - Date.parse(capturedAt) > FIX_TIMEOUT_MS;
+  return locationSource === 'none' || supersedesSearch ? photo : undefined;
+};
+
 /**
- * Locates a new record: from a search when the editor opens, else from its first located camera
+ * Locates a new record: from a search when the editor opens, or from its first located camera
  * photo. An existing record changes only through `pickedCoordinate`, the user's manual pin.
  */
 const useDraftLocation = ({ draft, fields, updateFields, photos, pickedCoordinate }) => {
@@ -16,10 +28,7 @@ const useDraftLocation = ({ draft, fields, updateFields, photos, pickedCoordinat
 
   const isSearching = isSearchRequested && !permission.isDenied && !pickedCoordinate;
   const isWatching = isSearching && permission.isGranted;
-  const locatedPhoto =
-    draft.isNew && fields.locationSource === 'none'
-      ? photos.find(({ captureSource, lat }) => captureSource === 'camera' && lat !== null)
-      : undefined;
+  const locatingPhoto = findLocatingPhoto(draft, fields, photos);
 
   const applyLocation = useEffectEvent(
     ({ lat, lng, accuracyM = null, isLocationMocked = false }, locationSource) =>
@@ -36,9 +45,15 @@ const useDraftLocation = ({ draft, fields, updateFields, photos, pickedCoordinat
 
   useEffect(() => (isWatching ? startSearch() : undefined), [isWatching]);
 
-  useEffect(() => {
-    if (locatedPhoto) applyLocation(locatedPhoto, 'gps');
-  }, [locatedPhoto]);
+  const applyPhotoLocation = useEffectEvent(() => {
+    if (locatingPhoto) applyLocation(locatingPhoto, 'gps');
+  });
+
+  // `photos` has a new identity after every write to the draft, including this effect's own.
+  useEffect(
+    () => applyPhotoLocation(),
+    [locatingPhoto?.lat, locatingPhoto?.lng, locatingPhoto?.accuracyM],
+  );
 
   useEffect(() => {
     if (pickedCoordinate) applyLocation(pickedCoordinate, 'manual');

@@ -4,6 +4,7 @@ import {
   enqueuePhotoImport,
   listPhotoImports,
   removePhotoImport,
+  trackGallerySelection,
   usePhotoImportStore,
 } from '../stores/photoImportStore';
 import { MAX_PHOTOS_PER_RECORD } from '../utils/limits';
@@ -69,13 +70,17 @@ const useDraftPhotos = (draftId) => {
     });
   };
 
+  const selectGalleryPhotos = async () => {
+    const images = await adapters.gallery.selectImages({ maxCount: remainingCount });
+    images.forEach((image) => addPhoto(createGallerySource(image)));
+    return images.length > 0;
+  };
+
   /** Resolves to whether the user selected any photo. */
   const importFromGallery = async () => {
     if (!(await galleryPermission.requestPermission())) return false;
     try {
-      const images = await adapters.gallery.selectImages({ maxCount: remainingCount });
-      images.forEach((image) => addPhoto(createGallerySource(image)));
-      return images.length > 0;
+      return await trackGallerySelection(selectGalleryPhotos);
     } catch (error) {
       reportError(error);
       showErrorToast(error);

@@ -8,6 +8,7 @@ export const usePhotoImportStore = create(() => ({ imports: [] }));
 
 let lastImportId = 0;
 let queueTail = Promise.resolve();
+const pendingSelections = new Set();
 
 const updateImports = (update) =>
   usePhotoImportStore.setState(({ imports }) => ({ imports: update(imports) }));
@@ -32,8 +33,19 @@ export const enqueuePhotoImport = ({ draftId, source }, runImport) => {
   );
 };
 
-/** Waits for every queued import, and resolves to whether all of the draft's were stored. */
+/**
+ * Runs `selectPhotos`, which ends by queueing its imports. The system picker closes before it has
+ * copied the files, so the user can press Save in between.
+ */
+export const trackGallerySelection = (selectPhotos) => {
+  const selection = selectPhotos();
+  pendingSelections.add(selection);
+  return selection.finally(() => pendingSelections.delete(selection));
+};
+
+/** Waits for every selection and import, and resolves to whether the draft's were all stored. */
 export const waitForPhotoImports = async (draftId) => {
+  await Promise.allSettled([...pendingSelections]);
   await queueTail;
   return listPhotoImports(draftId).length === 0;
 };

@@ -38,6 +38,12 @@ const EvidenceFields = ({
     return () => subscription.remove();
   }, [dictation.isActive, onDictationFieldChange]);
 
+  // On iOS an utterance can span the whole session; it belongs to the field in which it began.
+  const handleFocus = (fieldName) => {
+    if (fieldName !== dictationFieldName) dictation.finishListening();
+    onDictationFieldChange(fieldName);
+  };
+
   const handleChoice = (changes) => {
     Keyboard.dismiss();
     if (!dictation.isActive) onDictationFieldChange('description');
@@ -69,7 +75,7 @@ const EvidenceFields = ({
       value: fields[fieldName],
       characterLimit: MAX_LENGTHS[fieldName],
       error: excessCount > 0 ? t('editor.overLimit', { count: excessCount }) : undefined,
-      onFocus: () => onDictationFieldChange(fieldName),
+      onFocus: () => handleFocus(fieldName),
       onChangeText: (text) => onChange({ [fieldName]: text }),
     };
   };

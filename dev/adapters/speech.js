@@ -40,6 +40,7 @@ export const speech = {
   },
 
   stopRecognition: endRecognition,
+  abortRecognition: endRecognition,
 
   canDownloadModel: () => true,
 

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,9 +56,13 @@ const CameraScreen = ({ navigation, route }) => {
     lastCaptureRef.current = Promise.all([lastCaptureRef.current, capture.run()]);
   };
 
-  // Unmounting the preview would abort a shot in progress.
-  const handleDone = async () => {
+  // Unmounting the preview would abort a shot in progress. This also covers Android's back button.
+  usePreventRemove(capture.isRunning, async ({ data }) => {
     await lastCaptureRef.current;
+    if (navigation.isFocused()) navigation.dispatch(data.action);
+  });
+
+  const handleDone = () => {
     if (navigation.isFocused()) navigation.goBack();
   };
 

@@ -21,6 +21,7 @@ const MISSING_MODEL_ERRORS = ['language-not-supported', 'service-not-allowed', '
 const PROBLEMS_BY_ERROR = {
   'language-not-supported': 'unsupportedLanguage',
   'service-not-allowed': 'unavailable',
+  'on-device-not-supported': 'needsConnection',
   'no-speech': 'noSpeech',
   'speech-timeout': 'noSpeech',
   network: 'network',
@@ -115,7 +116,8 @@ export const startDictation = (
     finish: () => {
       if (hasEnded) return;
       endSession();
-      speech.stopRecognition();
+      // After a stop, the late result and end events would be delivered to the next session.
+      speech.abortRecognition();
     },
   };
 };

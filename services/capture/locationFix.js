@@ -1,4 +1,4 @@
-const FIX_TIMEOUT_MS = 10_000;
+export const FIX_TIMEOUT_MS = 10_000;
 export const MAX_FIX_AGE_MS = 30_000;
 const MAX_PRECISE_ACCURACY_M = 50;
 

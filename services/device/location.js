@@ -4,6 +4,8 @@ const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
   timeInterval: 1000,
   distanceInterval: 0,
+  // With only GPS enabled, Android would prompt at every shot and refuse the watch if declined.
+  mayShowUserSettingsDialog: false,
 };
 
 export const location = {
@@ -13,7 +15,7 @@ export const location = {
   /**
    * Calls `listener({ lat, lng, accuracyM, isLocationMocked, timestamp })` for each fix; the first
    * may be a cached one. Only Android reports a mocked fix. Resolves to the unsubscribe function,
-   * and rejects if location services are off.
+   * and rejects if the provider cannot start.
    */
   watchPosition: async (listener) => {
     const subscription = await Location.watchPositionAsync(

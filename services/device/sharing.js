@@ -1,8 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { resolveFile } from './files';
+
+const COPY_CHUNK_BYTE_COUNT = 8 * 1024 * 1024;
 
 // The receiving app displays the name of the file on disk.
 const copyToCache = async (file, fileName) => {
@@ -16,11 +18,22 @@ const shareFile = async (path, { mimeType, title, fileName }) => {
   await shareAsync(file.uri, { mimeType, dialogTitle: title });
 };
 
+// A report can exceed the Java heap, and File.copy cannot keep an existing file of the same name.
+const copyInChunks = (source, destination) => {
+  const handle = source.open(FileMode.ReadOnly);
+  try {
+    while (handle.offset < handle.size) {
+      destination.write(handle.readBytes(COPY_CHUNK_BYTE_COUNT), { append: true });
+    }
+  } finally {
+    handle.close();
+  }
+};
+
 const saveToSelectedDirectory = async (path, { mimeType, fileName }) => {
   try {
     const directory = await Directory.pickDirectoryAsync();
-    const bytes = await resolveFile(path).bytes();
-    directory.createFile(fileName, mimeType).write(bytes);
+    copyInChunks(resolveFile(path), directory.createFile(fileName, mimeType));
     return true;
   } catch (error) {
     if (error.code === 'ERR_PICKER_CANCELLED') return false;

@@ -45,6 +45,12 @@ describe('location', () => {
     expect(listener.mock.lastCall[0].isLocationMocked).toBe(true);
   });
 
+  it('does not require the network location provider', async () => {
+    await location.watchPosition(jest.fn());
+
+    expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+  });
+
   it('removes the subscription on unsubscribe', async () => {
     const remove = jest.fn();
     Location.watchPositionAsync.mockResolvedValue({ remove });

@@ -54,6 +54,17 @@ describeOnPlatform('android', 'saveFile', () => {
     expect(await new File(directory, 'Survey.pdf').bytes()).toEqual(BYTES);
   });
 
+  it('copies every chunk of a large file', async () => {
+    const directory = new Directory(Paths.cache, 'large');
+    directory.create();
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+    await files.writeBytes('reports/2.pdf', new Uint8Array(9_000_000));
+
+    await sharing.saveFile('reports/2.pdf', SAVE_OPTIONS);
+
+    expect(new File(directory, 'Survey.pdf').size).toBe(9_000_000);
+  });
+
   it('resolves to false when the user cancels', async () => {
     jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' });
 

@@ -8,6 +8,7 @@ jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: Object.assign(new (require('expo').EventEmitter)(), {
     start: jest.fn(),
     stop: jest.fn(),
+    supportsOnDeviceRecognition: () => false,
     androidTriggerOfflineModelDownload: jest.fn(),
   }),
 }));
@@ -51,6 +52,14 @@ describe('speech', () => {
     ExpoSpeechRecognitionModule.emit('error', { error: 'language-not-supported', message: '' });
 
     expect(onError).toHaveBeenCalledWith('language-not-supported');
+  });
+
+  it('tells a missing on-device recognizer from a microphone failure', () => {
+    const { onError } = startRecognition();
+
+    ExpoSpeechRecognitionModule.emit('error', { error: 'audio-capture', message: '' });
+
+    expect(onError).toHaveBeenCalledWith('on-device-not-supported');
   });
 
   it('stops listening to events after the end', () => {

@@ -24,6 +24,16 @@ describe('DatePicker', () => {
 
     expect(onChange).toHaveBeenCalledWith('2027-01-31');
   });
+
+  it('keeps its handlers across renders, so that the Android dialog is not reopened', () => {
+    render(<DatePicker value={null} onChange={jest.fn()} onDismiss={jest.fn()} />);
+    const { onValueChange, onDismiss } = screen.root.props;
+
+    screen.rerender(<DatePicker value={null} onChange={jest.fn()} onDismiss={jest.fn()} />);
+
+    expect(screen.root.props.onValueChange).toBe(onValueChange);
+    expect(screen.root.props.onDismiss).toBe(onDismiss);
+  });
 });
 
 describe('PdfViewer', () => {

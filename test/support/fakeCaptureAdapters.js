@@ -33,6 +33,7 @@ export const createFakeSpeech = () => {
       recognition = options;
     }),
     stopRecognition: jest.fn(() => recognition.onEnd()),
+    abortRecognition: jest.fn(() => recognition.onEnd()),
     canDownloadModel: jest.fn(() => true),
     downloadModel: jest.fn(async () => {}),
     emitPartial: (transcript) => recognition.onResult({ transcript, isFinal: false }),

@@ -107,8 +107,10 @@ export const setUpCaptureScenario = () => {
   scenario.renderEditor = (params, options) =>
     scenario.renderScreen('EvidenceEditor', { eventId: scenario.eventId, ...params }, options);
 
-  scenario.returnToForeground = () =>
-    act(async () => appStateListeners.forEach((listener) => listener('active')));
+  const emitAppState = (appState) =>
+    act(async () => appStateListeners.forEach((listener) => listener(appState)));
+  scenario.enterBackground = () => emitAppState('background');
+  scenario.returnToForeground = () => emitAppState('active');
 
   /** Delivers `fix` once `watchCount` location watches are running. */
   scenario.emitFix = async (fix, { watchCount = 1 } = {}) => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DENIED_PERMISSION } from '../../support/fakeCaptureAdapters';
 import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
@@ -46,6 +46,30 @@ describe('dictation', () => {
     await emitPartial('crack at the top');
 
     expect((await scenario.saveRecord()).description).toBe('crack at the top');
+  });
+
+  it('stores partial text in the draft when the app enters the background', async () => {
+    scenario.renderEditor();
+    await pressButton('Dictate');
+    await emitPartial('crack at the top');
+
+    await scenario.enterBackground();
+
+    await waitFor(async () =>
+      expect(await scenario.listDrafts()).toMatchObject([
+        { fields: { description: 'crack at the top' } },
+      ]),
+    );
+  });
+
+  it('keeps partial text in its field when another field is focused', async () => {
+    scenario.renderEditor();
+    await pressButton('Dictate');
+    await emitPartial('crack at the top');
+
+    await act(async () => fireEvent(screen.getByLabelText('Title'), 'focus'));
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('crack at the top');
   });
 
   it('keeps text past the limit and says how much to remove', async () => {

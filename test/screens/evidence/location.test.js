@@ -74,6 +74,24 @@ describe('a new record', () => {
     expect((await scenario.saveRecord()).photos).toMatchObject([MOCKED_FIX]);
   });
 
+  it('moves to a first photo that is taken after the search', async () => {
+    const { id: draftId } = await scenario.device.workspace.drafts.openDraft({
+      eventId: scenario.eventId,
+      fields: { capturedAt: new Date(Date.now() - 60_000).toISOString() },
+    });
+    const photoFix = { lat: 51.388, lng: 0.544, accuracyM: 8 };
+    scenario.renderEditor({ draftId });
+    await scenario.emitFix(FIX);
+    await pressButton('Add photo');
+    await scenario.emitFix(photoFix, { watchCount: 2 });
+
+    await pressButton('Take photo');
+    await pressButton('Done');
+
+    await screen.findByText('51.38800, 0.54400 · ±8 m');
+    expect(await scenario.saveRecord()).toMatchObject(photoFix);
+  });
+
   it('warns of a fix worse than 50 m', async () => {
     scenario.renderEditor();
 

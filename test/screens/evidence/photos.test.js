@@ -52,6 +52,20 @@ describe('camera', () => {
     expect(await scenario.listRecords()).toMatchObject([{ photoCount: 1 }]);
   });
 
+  it('stays open after a system back action until the shot is taken', async () => {
+    let finishShot;
+    const { camera, createImageFile } = scenario.adapters;
+    camera.takePictureAsync.mockReturnValue(new Promise((resolve) => (finishShot = resolve)));
+    renderCamera();
+    await pressButton('Take photo');
+
+    await act(async () => scenario.navigation.goBack());
+
+    expect(scenario.navigation.getCurrentRoute().name).toBe('Camera');
+    await act(async () => finishShot({ uri: createImageFile() }));
+    expect((await scenario.saveRecord()).photos).toHaveLength(1);
+  });
+
   it('tags a shot with a fix that arrives after the shutter', async () => {
     renderCamera();
     await pressButton('Take photo');
@@ -152,6 +166,21 @@ describe('durability', () => {
 });
 
 describe('gallery', () => {
+  it('includes photos that are still being copied when Save is pressed', async () => {
+    let finishSelection;
+    const { gallery, createImageFile } = scenario.adapters;
+    gallery.selectImages.mockReturnValue(new Promise((resolve) => (finishSelection = resolve)));
+    scenario.renderEditor();
+    await pressButton('Gallery');
+    await typeText('Title', 'Blocked gully');
+    await pressButton('Save');
+
+    await act(async () => finishSelection([{ uri: createImageFile(), exif: {} }]));
+
+    await screen.findByText('Origin screen');
+    expect(await scenario.listRecords()).toMatchObject([{ photoCount: 1 }]);
+  });
+
   it('keeps the time and position of the photo, not those of the device', async () => {
     const { gallery, createImageFile } = scenario.adapters;
     const exif = {

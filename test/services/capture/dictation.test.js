@@ -32,9 +32,17 @@ describe('startDictation', () => {
     expect(onUtterance.mock.calls).toEqual([['crack in']]);
   });
 
+  it('aborts the recognizer on finish, so that no event reaches a later session', () => {
+    const { speech, session } = startSession();
+
+    session.finish();
+
+    expect(speech.abortRecognition).toHaveBeenCalledTimes(1);
+  });
+
   it('ignores a final result that arrives after finish', () => {
     const { speech, session, onUtterance } = startSession();
-    speech.stopRecognition.mockImplementation(() => speech.emitFinal('crack in bay'));
+    speech.abortRecognition.mockImplementation(() => speech.emitFinal('crack in bay'));
     speech.emitPartial('crack in');
 
     session.finish();
