@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../support/fakeCaptureAdapters';
 import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
@@ -171,8 +171,10 @@ describe('gallery', () => {
     const { gallery, createImageFile } = scenario.adapters;
     gallery.selectImages.mockReturnValue(new Promise((resolve) => (finishSelection = resolve)));
     scenario.renderEditor();
-    await pressButton('Gallery');
     await typeText('Title', 'Blocked gully');
+    // pressButton would wait for the selection.
+    fireEvent.press(screen.getByRole('button', { name: 'Gallery' }));
+    await waitFor(() => expect(gallery.selectImages).toHaveBeenCalled());
     await pressButton('Save');
 
     await act(async () => finishSelection([{ uri: createImageFile(), exif: {} }]));
