@@ -19,8 +19,8 @@ pub struct DatabaseConfig {
     #[arg(long, env, hide_env_values = true)]
     pub database_url: String,
 
-    /// Size of this instance's connection pool. Three connections listen for notifications.
-    #[arg(long, env, default_value_t = 20, value_parser = clap::value_parser!(u32).range(5..))]
+    /// Size of this instance's connection pool. Four connections listen for notifications.
+    #[arg(long, env, default_value_t = 20, value_parser = clap::value_parser!(u32).range(6..))]
     pub database_max_connections: u32,
 }
 

@@ -5,11 +5,16 @@
 //! They are CPU-bound: call them from a blocking thread.
 
 mod logo;
+mod markup;
 mod photo;
 mod source;
 
 pub use logo::{MAX_LOGO_PIXELS, normalize_logo};
-pub use photo::{MAX_PHOTO_PIXELS, PhotoVariants, create_photo_variants, read_jpeg_dimensions};
+pub use markup::{ImagePoint, MarkupColor, MarkupGeometry, MarkupShape};
+pub use photo::{
+    MAX_PHOTO_PIXELS, PhotoVariants, create_marked_up_variants, create_photo_variants,
+    read_jpeg_dimensions,
+};
 
 /// The size of an image in pixels.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]

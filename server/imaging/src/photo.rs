@@ -3,7 +3,9 @@ use std::io::Cursor;
 use image::codecs::jpeg::JpegDecoder;
 use image::{DynamicImage, ImageDecoder};
 use jpeg_encoder::{ColorType, Encoder};
+use parley::FontContext;
 
+use crate::markup::{MarkupShape, draw_markup};
 use crate::source::{
     Channels, check_pixel_count, decode_image, get_dimensions, is_transposed, resize_image,
 };
@@ -32,13 +34,30 @@ pub fn read_jpeg_dimensions(jpeg: &[u8]) -> Result<Dimensions, ImagingError> {
     Ok(Dimensions { width, height })
 }
 
-/// Derives the variants of an uploaded photo, each from the next larger one.
+/// Derives the variants of an uploaded photo.
 pub fn create_photo_variants(jpeg: &[u8]) -> Result<PhotoVariants, ImagingError> {
-    let print = decode_image(open_jpeg(jpeg)?, Channels::Rgb, 1280)?;
-    let email = resize_image(&print, Channels::Rgb, 640)?;
+    encode_variants(&decode_for_print(jpeg)?)
+}
+
+/// Derives the variants with `shapes` drawn in. Text is set in the sans-serif family of `fonts`.
+pub fn create_marked_up_variants(
+    jpeg: &[u8],
+    shapes: &[MarkupShape],
+    fonts: &mut FontContext,
+) -> Result<PhotoVariants, ImagingError> {
+    encode_variants(&draw_markup(&decode_for_print(jpeg)?, shapes, fonts))
+}
+
+fn decode_for_print(jpeg: &[u8]) -> Result<DynamicImage, ImagingError> {
+    decode_image(open_jpeg(jpeg)?, Channels::Rgb, 1280)
+}
+
+/// Resizes each variant from the next larger one.
+fn encode_variants(print: &DynamicImage) -> Result<PhotoVariants, ImagingError> {
+    let email = resize_image(print, Channels::Rgb, 640)?;
     let thumbnail = resize_image(&email, Channels::Rgb, 240)?;
     Ok(PhotoVariants {
-        print: encode_jpeg(&print, 80)?,
+        print: encode_jpeg(print, 80)?,
         email: encode_jpeg(&email, 65)?,
         thumbnail: encode_jpeg(&thumbnail, 75)?,
     })

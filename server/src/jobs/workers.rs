@@ -10,7 +10,7 @@ use uuid::Uuid;
 use super::notifications::listen_for_jobs;
 use super::{Job, JobError};
 use crate::error::BoxError;
-use crate::photos::CreateVariantsJob;
+use crate::photos::{CreateMarkupVariantsJob, CreateVariantsJob};
 use crate::reports::RenderReportJob;
 use crate::state::AppState;
 
@@ -35,6 +35,7 @@ pub async fn run_workers(state: AppState) -> Result<(), BoxError> {
 fn create_monitor(state: &AppState) -> Monitor {
     let mut monitor = Monitor::new();
     monitor = register_worker::<CreateVariantsJob>(monitor, state);
+    monitor = register_worker::<CreateMarkupVariantsJob>(monitor, state);
     monitor = register_worker::<RenderReportJob>(monitor, state);
     // A database outage ends a worker, and without a restart the monitor with it.
     monitor

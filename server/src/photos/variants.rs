@@ -1,4 +1,5 @@
-use pinproof_imaging::create_photo_variants;
+use bytes::Bytes;
+use pinproof_imaging::{PhotoVariants, create_photo_variants};
 use serde::{Deserialize, Serialize};
 use tokio::task::spawn_blocking;
 use uuid::Uuid;
@@ -16,14 +17,27 @@ pub enum PhotoVariant {
     Thumbnail,
 }
 
+impl PhotoVariant {
+    pub(super) fn get_name(self) -> &'static str {
+        match self {
+            Self::Original => "original",
+            Self::Print => "print",
+            Self::Email => "email",
+            Self::Thumbnail => "thumbnail",
+        }
+    }
+}
+
 pub fn get_variant_key(org_id: Uuid, photo_id: Uuid, variant: PhotoVariant) -> String {
-    let variant_name = match variant {
-        PhotoVariant::Original => "original",
-        PhotoVariant::Print => "print",
-        PhotoVariant::Email => "email",
-        PhotoVariant::Thumbnail => "thumbnail",
-    };
-    format!("photos/{org_id}/{variant_name}/{photo_id}.jpg")
+    format!("photos/{org_id}/{}/{photo_id}.jpg", variant.get_name())
+}
+
+pub(super) fn list_variant_files(variants: PhotoVariants) -> [(PhotoVariant, Bytes); 3] {
+    [
+        (PhotoVariant::Print, variants.print.bytes.into()),
+        (PhotoVariant::Email, variants.email.bytes.into()),
+        (PhotoVariant::Thumbnail, variants.thumbnail.bytes.into()),
+    ]
 }
 
 /// Derives and stores the variants of an uploaded photo. Repeating it writes the same bytes.
@@ -38,13 +52,9 @@ pub async fn store_variants(
         .await?
         .map_err(|error| JobError::Permanent(error.into()))?;
 
-    for (variant, image) in [
-        (PhotoVariant::Print, variants.print),
-        (PhotoVariant::Email, variants.email),
-        (PhotoVariant::Thumbnail, variants.thumbnail),
-    ] {
+    for (variant, bytes) in list_variant_files(variants) {
         let key = get_variant_key(org_id, photo_id, variant);
-        storage.put_bytes(&key, image.bytes.into()).await?;
+        storage.put_bytes(&key, bytes).await?;
     }
     Ok(())
 }

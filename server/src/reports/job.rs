@@ -108,6 +108,7 @@ async fn store_report(
     let fonts = state.fonts.clone();
     let photos = StoredPhotoSource {
         storage: state.storage.clone(),
+        fonts: fonts.clone(),
         runtime: Handle::current(),
         org_id,
         quality: parameters.photo_quality,

@@ -4,6 +4,7 @@ use std::collections::HashMap;
 
 use chrono::Utc;
 use sqlx::PgConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::follow_up::{load_earlier_record_ids, load_follow_up_progress};
@@ -17,6 +18,7 @@ use super::selection::Selection;
 use super::types::ReportErrorCode;
 use crate::auth::Tenant;
 use crate::error::{ApiError, ApiResult};
+use crate::sync::markup::Shape;
 
 pub struct LoadedReport {
     pub report: Report,
@@ -151,11 +153,11 @@ async fn attach_photos(
     let earlier_ids = load_earlier_record_ids(transaction, evidence_ids).await?;
     let all_ids: Vec<_> = (evidence_ids.iter().chain(earlier_ids.values()).copied()).collect();
     let rows = sqlx::query!(
-        "SELECT id, evidence_id, width, height, sha256, is_location_mocked, taken_at, caption,
-             has_variants
-         FROM photos
-         WHERE evidence_id = ANY ($1) AND NOT deleted AND uploaded_at IS NOT NULL
-         ORDER BY taken_at, id",
+        r#"SELECT id, evidence_id, width, height, sha256, is_location_mocked, taken_at, caption,
+               markup AS "markup: Json<Vec<Shape>>", has_variants
+           FROM photos
+           WHERE evidence_id = ANY ($1) AND NOT deleted AND uploaded_at IS NOT NULL
+           ORDER BY taken_at, id"#,
         &all_ids
     )
     .fetch_all(transaction)
@@ -177,6 +179,7 @@ async fn attach_photos(
             stage: None,
             taken_at: row.taken_at,
             caption: row.caption,
+            markup: row.markup.0,
         });
     }
     for (evidence_id, entry) in evidence_ids.iter().zip(entries) {

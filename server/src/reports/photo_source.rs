@@ -9,14 +9,16 @@ use tokio::runtime::Handle;
 use uuid::Uuid;
 
 use super::model::{Photo, PhotoSize, PhotoSource};
+use super::pdf::FontLibrary;
 use super::types::PhotoQuality;
 use crate::jobs::{Job, JobError};
-use crate::photos::{CreateVariantsJob, PhotoVariant, get_variant_key};
+use crate::photos::{CreateVariantsJob, MarkedUpPhoto, PhotoVariant, get_variant_key};
 use crate::state::AppState;
 use crate::storage::Storage;
 
 pub struct StoredPhotoSource {
     pub storage: Storage,
+    pub fonts: FontLibrary,
     pub runtime: Handle,
     pub org_id: Uuid,
     pub quality: PhotoQuality,
@@ -29,9 +31,18 @@ impl PhotoSource for StoredPhotoSource {
             (PhotoSize::Full, PhotoQuality::Email) => PhotoVariant::Email,
             (PhotoSize::Full, PhotoQuality::Print) => PhotoVariant::Print,
         };
-        let key = get_variant_key(self.org_id, photo.id, variant);
-        let bytes = self.storage.get_bytes_blocking(&key, &self.runtime);
-        bytes.map_err(io::Error::other)
+        if photo.markup.is_empty() {
+            let key = get_variant_key(self.org_id, photo.id, variant);
+            let bytes = self.storage.get_bytes_blocking(&key, &self.runtime);
+            return bytes.map_err(io::Error::other);
+        }
+        let photo = MarkedUpPhoto {
+            org_id: self.org_id,
+            photo_id: photo.id,
+            markup: &photo.markup,
+        };
+        let reading = photo.read_variant(&self.storage, &self.fonts, variant);
+        self.runtime.block_on(reading).map_err(io::Error::other)
     }
 }
 

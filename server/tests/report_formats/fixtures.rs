@@ -79,6 +79,7 @@ fn create_entry(index: usize, photo_count: usize) -> Entry {
         stage: None,
         taken_at: captured_at,
         caption: None,
+        markup: Vec::new(),
     };
     Entry {
         record_number: index as i64 + 1,

@@ -1,3 +1,4 @@
 mod fixtures;
 mod logo;
+mod markup;
 mod photo;

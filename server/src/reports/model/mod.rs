@@ -15,6 +15,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 pub use crate::organizations::PaperSize;
+use crate::sync::markup::Shape;
 pub use crate::sync::rows::{FindingStatus, Severity};
 pub use color::{Color, SeverityColors};
 pub use filters::ReportFilters;
@@ -113,6 +114,8 @@ pub struct Photo {
     pub stage: Option<PhotoStage>,
     pub taken_at: DateTime<Utc>,
     pub caption: Option<String>,
+    /// Already drawn into the bytes that a [`PhotoSource`] returns.
+    pub markup: Vec<Shape>,
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]

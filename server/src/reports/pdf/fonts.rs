@@ -63,7 +63,7 @@ impl FontLibrary {
         })
     }
 
-    pub(super) fn create_context(&self) -> FontContext {
+    pub(crate) fn create_context(&self) -> FontContext {
         FontContext {
             collection: Collection::clone(&self.collection),
             source_cache: Default::default(),
