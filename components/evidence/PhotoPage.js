@@ -1,14 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import usePhotoUri from '../../hooks/usePhotoUri';
-import { colors, pressedStyle, radii } from '../../theme';
+import { colors, pressedStyle } from '../../theme';
 import CroppedPhoto from '../markup/CroppedPhoto';
 import PhotoPlaceholder from './PhotoPlaceholder';
 
 const PhotoPage = ({ photo, label, width, height, showsOriginal, onPress }) => {
   const uri = usePhotoUri(photo, 'original');
-  // The record's card overlaps the bottom of the page.
-  const coveredHeight = radii.sheet;
 
   return (
     <Pressable
@@ -23,7 +21,7 @@ const PhotoPage = ({ photo, label, width, height, showsOriginal, onPress }) => {
           photo={photo}
           uri={uri}
           width={width}
-          height={height - coveredHeight}
+          height={height}
           showsOriginal={showsOriginal}
         />
       ) : (

@@ -5,7 +5,7 @@ import { estimateTextSize } from './textLayout';
 
 const ELLIPSE_SEGMENT_COUNT = 24;
 /** Kept visible around the markup of a cropped photo. */
-const CROP_MARGIN = 40;
+const CROP_MARGIN = 80;
 
 const listExtremePoints = (shape, canvas) => {
   const points = listCanvasPoints(shape, canvas);

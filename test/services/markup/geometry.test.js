@@ -57,7 +57,7 @@ describe('a square crop of a wide photo', () => {
   });
 
   it('centres markup that is wider than the square', () => {
-    expect(cropAround(0, 0.76)).toEqual({ left: -30, top: 0, width: 200, height: 100 });
+    expect(cropAround(0, 0.72)).toEqual({ left: -30, top: 0, width: 200, height: 100 });
   });
 
   it('shrinks the photo when all markup must show', () => {
