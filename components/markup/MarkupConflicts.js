@@ -1,7 +1,7 @@
 import useLocalQuery from '../../hooks/useLocalQuery';
 import MarkupConflictPanel from './MarkupConflictPanel';
 
-/** One panel for each photo of a record whose markup lost to another device's edit. */
+/** One panel for each photo of a record whose edit or removal lost to another device's edit. */
 const MarkupConflicts = ({ evidenceId, canEdit }) => {
   const { data: conflicts = [] } = useLocalQuery(
     (workspace) => workspace.conflicts.listPhotoConflicts(evidenceId),

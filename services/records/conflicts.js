@@ -35,7 +35,7 @@ export const createConflicts = ({ database, save }) => ({
   getConflict: (id) => database.read((connection) => queryConflict(connection, id)),
 
   /**
-   * Lists the photos of a record whose markup lost, each as the server's copy and the user's.
+   * Lists the photos of a record whose edit or removal lost, each as the server's copy and the user's.
    *
    * @returns {Promise<{ current: object, local: object }[]>}
    */

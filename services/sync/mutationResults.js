@@ -3,10 +3,8 @@ import { getStoredRow, writeLocalRow } from '../database/rows';
 
 /** Stores `localData` for "Use my version", unless it equals the server copy. */
 export const recordConflict = async (connection, entity, serverRow, localData) => {
-  const changedFields = listChangedFields(entity, serverRow, localData);
-  // A photo's losing caption or removal appears only in the history, which cannot show markup.
-  const isOffered = entity !== 'photo' || (changedFields.includes('markup') && !localData.deleted);
-  if (isOffered && changedFields.length > 0) {
+  const isPhotoRemovedByBoth = entity === 'photo' && serverRow.deleted && localData.deleted;
+  if (!isPhotoRemovedByBoth && listChangedFields(entity, serverRow, localData).length > 0) {
     await connection.run(
       'REPLACE INTO conflicts (row_id, entity, local_data) VALUES ($id, $entity, $data)',
       { id: serverRow.id, entity, data: pickData(entity, localData) },

@@ -139,3 +139,59 @@ it('offers the losing edit of an event', async () => {
     localData: { title: 'Mine' },
   });
 });
+
+describe('a conflict of a photo', () => {
+  let evidenceId;
+  let photoId;
+
+  /** Saves `editDraft` on the device, and lets `serverChanges` arrive first. */
+  const createPhotoConflict = async (editDraft, serverChanges) => {
+    const { drafts } = scenario.device.workspace;
+    await drafts.openDraft({ evidenceId });
+    await editDraft(drafts);
+    await drafts.saveDraft(evidenceId);
+    scenario.updateServerRow('photo', photoId, serverChanges);
+    await scenario.device.syncOnce();
+  };
+  const editCaption = (drafts) => drafts.updatePhoto(evidenceId, photoId, { caption: 'Mine' });
+  const removePhoto = (drafts) => drafts.removePhoto(evidenceId, photoId);
+  const listConflicts = () => scenario.device.workspace.conflicts.listPhotoConflicts(evidenceId);
+
+  beforeEach(async () => {
+    evidenceId = await scenario.device.captureEvidence(scenario.eventId, { photoCount: 1 });
+    await scenario.device.connect();
+    [{ id: photoId }] = scenario.listServerRows('photo');
+  });
+
+  it('offers a losing caption', async () => {
+    await createPhotoConflict(editCaption, { caption: 'Theirs' });
+
+    expect(await scenario.device.getEvidence(evidenceId)).toMatchObject({ hasConflict: true });
+    expect(await listConflicts()).toMatchObject([
+      { current: { caption: 'Theirs' }, local: { caption: 'Mine' } },
+    ]);
+  });
+
+  it('sends a losing caption again on request', async () => {
+    await createPhotoConflict(editCaption, { caption: 'Theirs' });
+
+    await scenario.device.workspace.conflicts.applyLocalVersion(photoId);
+    await scenario.device.syncOnce();
+
+    expect(scenario.listServerRows('photo')).toMatchObject([{ caption: 'Mine' }]);
+  });
+
+  it('offers a losing removal', async () => {
+    await createPhotoConflict(removePhoto, { caption: 'Theirs' });
+
+    expect(await listConflicts()).toMatchObject([
+      { current: { deleted: false }, local: { deleted: true } },
+    ]);
+  });
+
+  it('offers nothing when both devices removed it', async () => {
+    await createPhotoConflict(removePhoto, { caption: 'Theirs', deleted: true });
+
+    expect(await listConflicts()).toEqual([]);
+  });
+});
