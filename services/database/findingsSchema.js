@@ -11,14 +11,19 @@ const createRefreshStatements = (row) => `
     coalesce(local_row ->> 'dueDate', '${NO_DUE_DATE}'), inspection_order
   FROM (SELECT * FROM evidence WHERE finding_id = ${row}.finding_id AND is_deleted = 0
         ORDER BY ${LATEST_FIRST} LIMIT 1)
-  WHERE local_row ->> 'status' = 'open';`;
+  WHERE local_row ->> 'status' = 'open';
+  DELETE FROM superseded_records WHERE finding_id = ${row}.finding_id;
+  INSERT INTO superseded_records
+  SELECT finding_id, id, project_id, severity
+  FROM evidence WHERE finding_id = ${row}.finding_id AND is_deleted = 0
+  ORDER BY ${LATEST_FIRST} LIMIT -1 OFFSET 1;`;
 
 const createCountStatement = (row, increment) => `
   INSERT INTO open_finding_counts
   VALUES (${row}.project_id, ${row}.event_id, ${row}.due_date, ${increment})
   ON CONFLICT DO UPDATE SET row_count = row_count + excluded.row_count;`;
 
-/** Triggers maintain both tables, so that no screen searches for each finding's latest record. */
+/** Triggers maintain these tables, so that no screen searches for each finding's latest record. */
 export const FINDINGS_SCHEMA = `
   CREATE INDEX evidence_by_finding ON evidence (finding_id, inspection_order, id);
   CREATE INDEX reinspections_by_event ON evidence (event_id, inspection_order, finding_id)
@@ -35,6 +40,17 @@ export const FINDINGS_SCHEMA = `
   ) WITHOUT ROWID;
   CREATE INDEX open_findings_by_project ON open_findings (project_id, due_date, inspection_order);
   CREATE INDEX open_findings_by_event ON open_findings (event_id, inspection_order);
+
+  -- One row per undeleted record that is not the latest of its finding.
+  CREATE TABLE superseded_records (
+    finding_id TEXT NOT NULL,
+    evidence_id TEXT NOT NULL,
+    project_id TEXT NOT NULL,
+    severity TEXT,
+    PRIMARY KEY (finding_id, evidence_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX superseded_records_by_project ON superseded_records (project_id, severity);
+
   CREATE TRIGGER refresh_inserted_finding AFTER INSERT ON evidence BEGIN
     ${createRefreshStatements('NEW')}
   END;

@@ -155,7 +155,8 @@ export const createEvidence = (context) => {
       }),
 
     /**
-     * Lists the located records of an event or a project, newest first, and counts the others.
+     * Lists the latest located record of each finding in an event or a project, newest first, and
+     * counts the records without a location.
      *
      * @param {{ projectId?: string, eventId?: string }} scope `eventId` takes precedence.
      */
@@ -170,7 +171,10 @@ export const createEvidence = (context) => {
              'lat', local_row -> 'lat', 'lng', local_row -> 'lng',
              'title', local_row -> 'title', 'findingNumber', ${FINDING_NUMBER}
            ) ORDER BY captured_at DESC) AS pins
-           FROM evidence WHERE ${condition} AND lat IS NOT NULL`,
+           FROM evidence WHERE ${condition} AND lat IS NOT NULL AND NOT EXISTS (
+             SELECT 1 FROM evidence AS later INDEXED BY evidence_by_finding
+             WHERE finding_id = evidence.finding_id AND ${condition} AND lat IS NOT NULL
+               AND (inspection_order, id) > (evidence.inspection_order, evidence.id))`,
           parameters,
         );
         const unlocatedGroups = await connection.getAll(

@@ -2,10 +2,14 @@ import { createSearchCondition, splitSearchWords } from '../database/rows';
 import { createRow, updateRow } from './localWrites';
 import { PHOTO_JSON, parseRecord, selectEvidenceCounts, selectRecord } from './selections';
 
+/** A project counts each finding once, with the severity of its latest record. */
+const SUPERSEDED_HIGH_COUNT = `
+  (SELECT count(*) FROM superseded_records WHERE project_id = projects.id AND severity = 'high')`;
+
 const SELECT_PROJECTS = `
   SELECT
     ${selectRecord('projects')},
-    ${selectEvidenceCounts('project_id = projects.id')},
+    ${selectEvidenceCounts('project_id = projects.id', SUPERSEDED_HIGH_COUNT)},
     projects.is_accessible,
     (SELECT count(*) FROM events WHERE project_id = projects.id) AS event_count,
     (SELECT last_synced_at FROM organizations

@@ -58,9 +58,13 @@ export const PHOTO_COUNTS = `
 export const FIRST_PHOTO_JSON = `
   (SELECT ${PHOTO_JSON} FROM ${PHOTOS_OF_EVIDENCE} ORDER BY taken_at, photos.id LIMIT 1)`;
 
-/** Selects the evidence counts of the rows of `evidence_counts` that satisfy `condition`. */
-export const selectEvidenceCounts = (condition) => {
+/**
+ * Selects the evidence counts of the rows of `evidence_counts` that satisfy `condition`.
+ * `excludedHighCount` is an SQL expression that is subtracted from `high_severity_count`.
+ */
+export const selectEvidenceCounts = (condition, excludedHighCount = '0') => {
   const sum = `SELECT coalesce(sum(row_count), 0) FROM evidence_counts
     WHERE ${condition} AND is_deleted = 0`;
-  return `(${sum}) AS evidence_count, (${sum} AND severity = 'high') AS high_severity_count`;
+  return `(${sum}) AS evidence_count,
+    (${sum} AND severity = 'high') - ${excludedHighCount} AS high_severity_count`;
 };

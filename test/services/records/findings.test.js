@@ -136,6 +136,60 @@ describe('a re-inspection', () => {
   });
 });
 
+describe('a re-inspected finding in its project', () => {
+  const location = { lat: 51.4, lng: 0.5, accuracyM: 5, locationSource: 'gps' };
+  let first;
+  let followUp;
+
+  const countHighFindings = async () =>
+    (await scenario.device.workspace.projects.getProject(scenario.projectId)).highSeverityCount;
+
+  const listPinIds = async (scope) =>
+    (await scenario.device.workspace.evidence.listMapPins(scope)).pins.map((pin) => pin.id);
+
+  beforeEach(async () => {
+    first = createFinding({ ...location, severity: 'high' });
+    followUp = createFollowUp();
+    await scenario.device.syncOnce();
+  });
+
+  it.each([
+    ['high', 1],
+    ['low', 0],
+  ])('with the latest severity %s counts as %i high', async (severity, expectedCount) => {
+    await reinspect(first, followUp, { severity });
+    await scenario.device.syncOnce();
+
+    expect(await countHighFindings()).toBe(expectedCount);
+  });
+
+  it('counts with its earlier severity once the re-inspection is deleted', async () => {
+    const id = await reinspect(first, followUp, { severity: 'low' });
+
+    await scenario.device.workspace.evidence.deleteEvidence(id);
+
+    expect(await countHighFindings()).toBe(1);
+  });
+
+  it('has one pin, that of its latest record', async () => {
+    const id = await reinspect(first, followUp, location);
+
+    expect(await listPinIds({ projectId: scenario.projectId })).toEqual([id]);
+  });
+
+  it('keeps its earlier pin if the re-inspection has no location', async () => {
+    await reinspect(first, followUp);
+
+    expect(await listPinIds({ projectId: scenario.projectId })).toEqual([first.id]);
+  });
+
+  it('keeps its pin on the map of the earlier event', async () => {
+    await reinspect(first, followUp, location);
+
+    expect(await listPinIds({ eventId: scenario.eventId })).toEqual([first.id]);
+  });
+});
+
 describe('the checklist', () => {
   let crack;
   let followUp;
