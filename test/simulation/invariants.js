@@ -30,14 +30,14 @@ const compareRows = (label, localRows, serverRows, excludedIds) => {
 };
 
 /** A project member's rows equal the server's, except those that are visibly in error. */
-const listDisagreements = async (world, device, rows) => {
-  const project = world.getProject();
+const listDisagreements = async (simulation, device, rows) => {
+  const project = simulation.getProject();
   if (!project.memberIds.includes(device.userId)) {
     return [];
   }
   const label = `device ${device.index} differs from the server`;
   const errorIds = await listErrorIds(device);
-  const records = await listRecords(world, device);
+  const records = await listRecords(simulation, device);
   const details = await Promise.all(records.map(({ id }) => device.getEvidence(id)));
   const isComparable = (row) => !row.deleted && !errorIds.includes(row.evidenceId);
   const localPhotos = details.flatMap((detail) => detail.photos).filter(isComparable);
@@ -62,26 +62,26 @@ const listPendingItems = async (device) =>
     .map((item) => ({ label: `device ${device.index} has not sent`, item }));
 
 /** Every saved title is current, in the history, or on a record that is visibly in error. */
-const listLostEdits = (world, rows, errorIdsByDevice) => {
+const listLostEdits = (simulation, rows, errorIdsByDevice) => {
   const serverTitles = new Set([
     ...rows.evidence.map((row) => row.title),
     ...rows.auditEntries.flatMap(({ diff }) => [diff.title?.before, diff.title?.after]),
   ]);
-  return world.saves
+  return simulation.saves
     .filter(({ title }) => title && !serverTitles.has(title))
     .filter(({ deviceIndex, evidenceId }) => !errorIdsByDevice[deviceIndex].includes(evidenceId))
     .map((save) => ({ label: 'lost edit', save }));
 };
 
 /** Every saved photo is on the server with its hash, or in error with its file on the device. */
-const listLostPhotos = async (world, rows, errorIdsByDevice) => {
+const listLostPhotos = async (simulation, rows, errorIdsByDevice) => {
   const violations = [];
-  for (const photo of world.photos) {
+  for (const photo of simulation.photos) {
     const { deviceIndex, evidenceId, photoId, sha256 } = photo;
-    const { adapters, getEvidence } = world.devices[deviceIndex];
+    const { adapters, getEvidence } = simulation.devices[deviceIndex];
     let bytes = '';
     if (rows.photos.some((row) => row.id === photoId && row.uploadedAt)) {
-      bytes = await world.office.downloadOriginal(photoId);
+      bytes = await simulation.adminClient.downloadOriginal(photoId);
     } else if (errorIdsByDevice[deviceIndex].includes(evidenceId)) {
       const { localPath } = (await getEvidence(evidenceId)).photos.find(({ id }) => id === photoId);
       bytes = await adapters.files.readBytes(localPath);
@@ -94,9 +94,9 @@ const listLostPhotos = async (world, rows, errorIdsByDevice) => {
 };
 
 /** No save is applied twice, and a record that one device alone wrote has no conflict. */
-const listDuplicates = (world, rows) => [
+const listDuplicates = (simulation, rows) => [
   ...rows.evidence.flatMap(({ id }) => {
-    const saves = world.saves.filter((save) => save.evidenceId === id);
+    const saves = simulation.saves.filter((save) => save.evidenceId === id);
     const entries = rows.auditEntries.filter((entry) => entry.evidenceId === id && !entry.photoId);
     const hasOneWriter = new Set(saves.map((save) => save.deviceIndex)).size === 1;
     const isValid =
@@ -106,28 +106,28 @@ const listDuplicates = (world, rows) => [
   }),
   ...rows.photos.flatMap(({ id }) => {
     const entries = rows.auditEntries.filter((entry) => entry.photoId === id);
-    const isValid = entries.length === 1 && world.photos.some(({ photoId }) => photoId === id);
+    const isValid = entries.length === 1 && simulation.photos.some(({ photoId }) => photoId === id);
     return isValid ? [] : [{ label: 'duplicate photo', entries }];
   }),
 ];
 
-export const listViolations = async (world) => {
-  const rows = await world.office.readRows();
-  const errorIdsByDevice = await world.runOnAllDevices(listErrorIds);
-  const deviceViolations = await world.runOnAllDevices(async (device) => [
+export const listViolations = async (simulation) => {
+  const rows = await simulation.adminClient.readRows();
+  const errorIdsByDevice = await simulation.runOnAllDevices(listErrorIds);
+  const deviceViolations = await simulation.runOnAllDevices(async (device) => [
     ...device.adapters.crashReporter.errors,
     ...device.proxy.serverErrors,
     ...(await listPendingItems(device)),
-    ...(await listDisagreements(world, device, rows)),
+    ...(await listDisagreements(simulation, device, rows)),
   ]);
   return [
     ...deviceViolations.flat(),
-    ...listLostEdits(world, rows, errorIdsByDevice),
-    ...(await listLostPhotos(world, rows, errorIdsByDevice)),
-    ...listDuplicates(world, rows),
+    ...listLostEdits(simulation, rows, errorIdsByDevice),
+    ...(await listLostPhotos(simulation, rows, errorIdsByDevice)),
+    ...listDuplicates(simulation, rows),
   ];
 };
 
 /** Lists the queued, refused and failed items of all devices. */
-export const listUnsentItems = async (world) =>
-  (await world.runOnAllDevices(listSavedUnsentItems)).flat();
+export const listUnsentItems = async (simulation) =>
+  (await simulation.runOnAllDevices(listSavedUnsentItems)).flat();

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { RecordError } from '../../services/records/RecordError';
 import { ACTIONS } from './actions';
-import { DEVICE_ROLES } from './createWorld';
+import { DEVICE_ROLES } from './createSimulation';
 import { FAULT_NAMES } from './startFaultProxy';
 
 const stepArbitrary = fc.record({
@@ -23,11 +23,11 @@ const stepArbitrary = fc.record({
 
 export const stepsArbitrary = fc.array(stepArbitrary, { minLength: 30, maxLength: 50 });
 
-export const runSteps = async (world, steps) => {
+export const runSteps = async (simulation, steps) => {
   for (const [index, step] of steps.entries()) {
     const [, runAction] = ACTIONS[step.action];
     try {
-      await runAction(world, world.devices[step.deviceIndex], { ...step, index });
+      await runAction(simulation, simulation.devices[step.deviceIndex], { ...step, index });
     } catch (error) {
       // A concurrent sync can remove or accept the chosen row; the user then sees an error.
       if (!(
@@ -38,7 +38,7 @@ export const runSteps = async (world, steps) => {
       }
     }
     if (step.waitsUntilIdle) {
-      await world.runOnAllDevices((device) => device.waitUntilIdle());
+      await simulation.runOnAllDevices((device) => device.waitUntilIdle());
     }
   }
 };

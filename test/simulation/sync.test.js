@@ -3,8 +3,8 @@
 
 import * as fc from 'fast-check';
 
-import { createOffice, signIn } from './createOffice';
-import { createWorld, DEVICE_ROLES } from './createWorld';
+import { createAdminClient, signIn } from './createAdminClient';
+import { createSimulation, DEVICE_ROLES } from './createSimulation';
 import { listUnsentItems, listViolations } from './invariants';
 import { runSteps, stepsArbitrary } from './steps';
 
@@ -12,34 +12,34 @@ const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 5);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
-let office;
+let adminClient;
 let sessions;
-let world;
+let simulation;
 
 beforeAll(async () => {
-  office = await createOffice();
+  adminClient = await createAdminClient();
   sessions = await Promise.all(DEVICE_ROLES.map(signIn));
 });
 
 beforeEach(async () => {
-  world = await createWorld(office, sessions);
+  simulation = await createSimulation(adminClient, sessions);
 });
 
-afterEach(() => world.close());
+afterEach(() => simulation.close());
 
 it.each(SEEDS)('loses and duplicates nothing with seed %i', (seed) =>
   fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
-      await runSteps(world, steps);
+      await runSteps(simulation, steps);
 
-      await world.sendBacklog(['lostResponse']);
-      await world.synchronizeAll();
-      expect(await listViolations(world)).toEqual([]);
+      await simulation.sendBacklog(['lostResponse']);
+      await simulation.syncAllDevices();
+      expect(await listViolations(simulation)).toEqual([]);
 
-      await world.restoreAccess();
-      await world.synchronizeAll();
-      expect(await listUnsentItems(world)).toEqual([]);
-      expect(await listViolations(world)).toEqual([]);
+      await simulation.restoreAccess();
+      await simulation.syncAllDevices();
+      expect(await listUnsentItems(simulation)).toEqual([]);
+      expect(await listViolations(simulation)).toEqual([]);
     }),
     // Shrinking is off, since it needs a deterministic interleaving.
     { seed, numRuns: 1, unbiased: true, endOnFailure: true, includeErrorInReport: true },

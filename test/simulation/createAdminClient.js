@@ -25,7 +25,7 @@ export const signIn = async (role) => {
 };
 
 /** Changes projects and members as the administrator, and reads the server's rows as a viewer. */
-export const createOffice = async () => {
+export const createAdminClient = async () => {
   const { api } = await signIn('administrator');
   const observer = await signIn('observer');
   const members = await api.members.listMembers(orgId);

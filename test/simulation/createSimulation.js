@@ -1,5 +1,5 @@
 import { openTestDevice } from '../support/openTestDevice';
-import { apiUrl, orgId } from './createOffice';
+import { apiUrl, orgId } from './createAdminClient';
 import { startFaultProxy } from './startFaultProxy';
 
 /** The role of each device's user. One field agent has two devices. */
@@ -16,15 +16,19 @@ const openDevice = async ({ userId, tokens }, index) => {
  * Creates one seed's project, events and freshly installed devices. `saves` and `photos` record
  * what the users have saved.
  *
- * @param {Awaited<ReturnType<import('./createOffice').createOffice>>} office
+ * @param {Awaited<ReturnType<import('./createAdminClient').createAdminClient>>} adminClient
  * @param {{ userId: string, tokens: object }[]} sessions One per device.
  */
-export const createWorld = async (office, sessions) => {
-  const memberIds = [...new Set([office.observerId, ...sessions.map(({ userId }) => userId)])];
-  let project = await office.writeRow('project', { name: 'Depot', status: 'active', memberIds });
+export const createSimulation = async (adminClient, sessions) => {
+  const memberIds = [...new Set([adminClient.observerId, ...sessions.map(({ userId }) => userId)])];
+  let project = await adminClient.writeRow('project', {
+    name: 'Depot',
+    status: 'active',
+    memberIds,
+  });
   for (const title of ['North wall', 'South wall']) {
     const fields = { title, startDate: '2026-01-08', status: 'open', assigneeIds: [] };
-    await office.writeRow('event', { ...fields, projectId: project.id });
+    await adminClient.writeRow('event', { ...fields, projectId: project.id });
   }
   const devices = await Promise.all(sessions.map(openDevice));
   const viewerIds = new Set();
@@ -32,7 +36,7 @@ export const createWorld = async (office, sessions) => {
   const runOnAllDevices = (task) => Promise.all(devices.map(task));
 
   const updateProject = async (changes) => {
-    project = await office.writeRow('project', { ...project, ...changes });
+    project = await adminClient.writeRow('project', { ...project, ...changes });
   };
 
   const toggleViewerProfile = (userId) => {
@@ -40,7 +44,7 @@ export const createWorld = async (office, sessions) => {
     if (!wasViewer) {
       viewerIds.add(userId);
     }
-    return office.setProfile(userId, wasViewer ? 'Field agent' : 'Viewer');
+    return adminClient.setProfile(userId, wasViewer ? 'Field agent' : 'Viewer');
   };
 
   const sendQueuedWork = async ({ workspace, waitUntilIdle }) => {
@@ -59,7 +63,7 @@ export const createWorld = async (office, sessions) => {
     });
 
   /** Lets every device send, then lets every device pull. */
-  const synchronizeAll = async () => {
+  const syncAllDevices = async () => {
     // One device's event change can unblock another's refused work, which the third round pulls.
     for (let round = 0; round < 3; round += 1) {
       await runOnAllDevices(sendQueuedWork);
@@ -72,7 +76,7 @@ export const createWorld = async (office, sessions) => {
   };
 
   return {
-    office,
+    adminClient,
     devices,
     /** @type {{ deviceIndex: number, evidenceId: string, title?: string }[]} One per mutation. */
     saves: [],
@@ -83,7 +87,7 @@ export const createWorld = async (office, sessions) => {
     toggleViewerProfile,
     runOnAllDevices,
     sendBacklog,
-    synchronizeAll,
+    syncAllDevices,
 
     /** Removes every reason for a refusal. Only exhausted uploads are retried by the user. */
     restoreAccess: async () => {
@@ -91,9 +95,9 @@ export const createWorld = async (office, sessions) => {
       // The first request learns of the new access; the second carries the refused work.
       await sendBacklog([null, 'lostResponse']);
       await runOnAllDevices(sendQueuedWork);
-      const { events } = await office.readRows();
+      const { events } = await adminClient.readRows();
       for (const event of events.filter(({ status }) => status === 'closed')) {
-        await office.writeRow('event', { ...event, status: 'open' });
+        await adminClient.writeRow('event', { ...event, status: 'open' });
       }
       await runOnAllDevices(async ({ workspace: { unsent } }) => {
         const exhaustedItems = (await unsent.listUnsent()).filter(({ errorCode }) =>
