@@ -3,7 +3,7 @@ import { waitUntil } from './processes.mjs';
 const EMAILED_CODE_PATTERN = /^[A-Z0-9]{4}-[A-Z0-9]{4}$/m;
 
 /** Returns the messages that the SMTP sink at `inboxUrl` holds for `email`, newest first. */
-export async function listMessages(inboxUrl, email) {
+async function listMessages(inboxUrl, email) {
   const response = await fetch(`${inboxUrl}/messages?${new URLSearchParams({ to: email })}`);
   return response.json();
 }

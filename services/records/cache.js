@@ -20,8 +20,4 @@ export const createCache = ({ database }) => ({
         json: JSON.stringify(value ?? null),
       }),
     ),
-
-  /** Deletes a value, if present. */
-  deleteValue: (key) =>
-    database.write((connection) => connection.run('DELETE FROM cache WHERE key = $key', { key })),
 });

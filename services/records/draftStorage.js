@@ -76,7 +76,7 @@ const listPhotoEdits = ({ photos, initialPhotos }) =>
   });
 
 /** @param {Draft} draft */
-export const listNewPhotos = (draft) => draft.photos.filter((photo) => photo.isNew);
+const listNewPhotos = (draft) => draft.photos.filter((photo) => photo.isNew);
 
 /** @returns {Promise<Draft | null>} */
 export const queryDraft = async (connection, id) => {

@@ -30,7 +30,7 @@ export const parseRecord = ({ localRow, isUnsent, hasConflict, coverPhoto, ...co
 });
 
 /** The upload state of `photos`. Another device's photo is pending until the server has it. */
-export const UPLOAD_STATE = `
+const UPLOAD_STATE = `
   coalesce(
     (SELECT CASE
        WHEN error_code IS NOT NULL THEN 'failed' WHEN is_uploading THEN 'uploading' ELSE 'pending'

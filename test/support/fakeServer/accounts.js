@@ -5,7 +5,7 @@ import { requireValue } from './FakeApiError';
 
 const getTime = () => new Date().toISOString();
 
-export const createEmptyRows = () => ({
+const createEmptyRows = () => ({
   project: new Map(),
   event: new Map(),
   evidence: new Map(),
