@@ -20,17 +20,18 @@ jest.mock('../../components/Icon', () => () => null);
 
 configure({ asyncUtilTimeout: 15_000 });
 
-/** Waits for the button whose accessible name is `name`, and presses it. */
-export const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Waits for the control with `role` and the accessible name `name`, and presses it. */
+export const pressControl = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const pressButton = (name) => pressControl('button', name);
 
 /** Waits for the field labelled `label`, and replaces its text. */
 export const enterText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Selects a tab of the tab bar, which has the button role on iOS, or of SegmentedTabs. */
-export const selectTab = async (name) =>
-  fireEvent.press(await screen.findByRole(/^(tab|button)$/, { name }));
+export const selectTab = (name) => pressControl(/^(tab|button)$/, name);
 
 /** Pushes a route of the main stack, for a test that does not concern the path to it. */
 export const navigateTo = (name, params) =>

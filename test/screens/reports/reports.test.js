@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { EMPTY_FILTERS } from '../../../utils/reports';
 import { PDF_BYTES } from '../../support/fakeServer/accountRoutes';
@@ -6,6 +6,7 @@ import {
   enterText,
   navigateTo,
   pressButton,
+  pressControl,
   selectTab,
   setUpAppScenario,
 } from '../../support/renderApp';
@@ -32,11 +33,9 @@ const openReportsTab = async (user) => {
   await selectTab('Reports');
 };
 
-const selectOption = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-
 const selectSeverity = async (name) => {
   await pressButton(/^Severity/);
-  await selectOption('checkbox', name);
+  await pressControl('checkbox', name);
   await pressButton('Done');
 };
 
@@ -110,10 +109,10 @@ describe('Export', () => {
 
   it('sends the selected options', async () => {
     await openExport();
-    await selectOption('radio', 'Word');
+    await pressControl('radio', 'Word');
     await selectSeverity(/^High/);
     await pressButton(/^Photo quality/);
-    await selectOption('radio', /^For print/);
+    await pressControl('radio', /^For print/);
     await pressButton(/^Summary/);
     await enterText('Opening paragraph', ' The wall is sound. ');
     await pressButton('Done');
@@ -231,7 +230,7 @@ describe('Templates', () => {
   it('saves the chosen fields in the chosen order', async () => {
     await startTemplate();
     await selectTab('Fields');
-    await selectOption('checkbox', 'Category');
+    await pressControl('checkbox', 'Category');
     await pressButton('Move Title up');
 
     const [{ fields }] = await saveTemplate();

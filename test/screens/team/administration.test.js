@@ -1,7 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { findMember, findProfile } from '../../support/fakeServer/accounts';
-import { enterText, navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
+import {
+  enterText,
+  navigateTo,
+  pressButton,
+  pressControl,
+  setUpAppScenario,
+} from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 
@@ -16,8 +22,6 @@ const openMember = async (name, user) => {
   await openScreen('Members', user);
   await pressButton(name);
 };
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 describe('members', () => {
   it('refuses a user without the permission', async () => {
