@@ -13,13 +13,13 @@ import SheetRows from './SheetRows';
 const ActionSheet = ({ isVisible, title, actions, onClose }) => {
   const [pendingAction, setPendingAction] = useState(null);
 
-  const handleClose = () => {
+  const closeSheet = () => {
     setPendingAction(null);
     onClose();
   };
 
   const runAction = (action) => {
-    handleClose();
+    closeSheet();
     action.onPress();
   };
 
@@ -29,14 +29,14 @@ const ActionSheet = ({ isVisible, title, actions, onClose }) => {
         isVisible={isVisible}
         isDestructive={pendingAction.isDestructive}
         onConfirm={() => runAction(pendingAction)}
-        onClose={handleClose}
+        onClose={closeSheet}
         {...pendingAction.confirmation}
       />
     );
   }
 
   return (
-    <BottomSheet isVisible={isVisible} title={title} onClose={handleClose}>
+    <BottomSheet isVisible={isVisible} title={title} onClose={closeSheet}>
       <SheetRows>
         {actions.filter(Boolean).map((action) => (
           <Row

@@ -38,7 +38,7 @@ const CardList = ({
     if (errorCode) showErrorToast(errorCode);
   };
 
-  const handleRefresh = async () => {
+  const handlePullToRefresh = async () => {
     setIsRefreshing(true);
     await (onRefresh ?? syncWorkspace)();
     setIsRefreshing(false);
@@ -63,7 +63,7 @@ const CardList = ({
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={handleRefresh}
+          onRefresh={handlePullToRefresh}
           tintColor={spinnerColor}
           colors={[colors.primary]}
         />

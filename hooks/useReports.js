@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 2_000;
 
 /**
  * Loads `reports`: those of one event, or of every visible project, newest first.
- * Polls while one is unfinished. `loadMore` adds a page.
+ * Polls while one is unfinished. `loadNextPage` adds a page.
  *
  * @param {string} [eventId]
  */
@@ -38,13 +38,13 @@ const useReports = (eventId) => {
   const reports = useDescribedReports(data?.items);
   useAutoReload(reload, data?.items.some(isUnfinished) ? POLL_INTERVAL_MS : null);
 
-  const loadMore = () => {
+  const loadNextPage = () => {
     if (!data?.hasMore || resource.isRefreshing || resource.error) return;
     pageCountRef.current = Math.ceil(data.items.length / PAGE_SIZE) + 1;
     reload();
   };
 
-  return { ...resource, reports, loadMore };
+  return { ...resource, reports, loadNextPage };
 };
 
 export default useReports;

@@ -21,7 +21,7 @@ const EvidenceList = ({ eventId, counts, drafts, canCreate, header, bottomInset 
 
   const isFiltered = Object.values(filters).some(Boolean);
 
-  const renderEmptyState = () => {
+  const renderEmptyList = () => {
     if (isFiltered) {
       return (
         <EmptyState icon="search-outline" title={t('noMatch.title')} message={t('noMatch.message')}>
@@ -49,7 +49,7 @@ const EvidenceList = ({ eventId, counts, drafts, canCreate, header, bottomInset 
       query={query}
       items={query.data?.items}
       renderCard={(evidence) => <EvidenceCard evidence={evidence} />}
-      emptyState={renderEmptyState()}
+      emptyState={renderEmptyList()}
       onEndReached={query.loadNextPage}
       bottomInset={bottomInset}
       header={

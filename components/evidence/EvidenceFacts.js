@@ -22,7 +22,7 @@ const describeLocationSource = (t, evidence) => {
 };
 
 // The server confirms a photo only if it matches the hash that was computed at capture.
-const describeCustody = (t, { receivedAt, photoCount, uploadedPhotoCount }) => {
+const describeReceipt = (t, { receivedAt, photoCount, uploadedPhotoCount }) => {
   if (!receivedAt) {
     return {
       icon: 'phone-portrait-outline',
@@ -56,7 +56,7 @@ const EvidenceFacts = ({ evidence }) => {
       title: formatDateTime(evidence.capturedAt),
       detail: t('detail.capturedBy', { name: evidence.authorName ?? t('unknownUser') }),
     },
-    describeCustody(t, evidence),
+    describeReceipt(t, evidence),
   ];
 
   return (

@@ -58,7 +58,7 @@ const EvidenceFields = ({
     else if (characterCount <= MAX_LENGTHS.description) setTextToImprove(description);
   };
 
-  const handleAccept = (suggestion) => {
+  const handleAcceptSuggestion = (suggestion) => {
     onChange({
       description: suggestion,
       aiImproved: true,
@@ -124,7 +124,7 @@ const EvidenceFields = ({
         <SuggestionSheet
           text={textToImprove}
           languageTag={languageTag}
-          onAccept={handleAccept}
+          onAccept={handleAcceptSuggestion}
           onClose={() => setTextToImprove(null)}
         />
       )}

@@ -94,7 +94,7 @@ const EvidenceForm = ({
     });
   };
 
-  const handleSave = () => saveAndLeave(() => navigation.goBack());
+  const handleSaveAndClose = () => saveAndLeave(() => navigation.goBack());
 
   const handleSaveAndNext = () =>
     saveAndLeave(() =>
@@ -133,7 +133,7 @@ const EvidenceForm = ({
       <Button
         label={t('common:actions.save')}
         isLoading={saving.isSaving}
-        onPress={handleSave}
+        onPress={handleSaveAndClose}
         style={styles.action}
       />
     </>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, severityStyles, sizes, spacing, tones } from '../../theme';
-import { findWorstSeverity } from '../../utils/severity';
+import { findHighestSeverity } from '../../utils/severity';
 import AppText from '../AppText';
 import MapPin from './MapPin';
 
@@ -9,7 +9,7 @@ const UNRATED_STYLE = { tone: 'neutral', icon: 'ellipse' };
 
 /** A pin for one record, or a counted disc for several, in the colour of the worst severity. */
 const MapMarker = ({ pins, isSelected }) => {
-  const { tone, icon } = severityStyles[findWorstSeverity(pins)] ?? UNRATED_STYLE;
+  const { tone, icon } = severityStyles[findHighestSeverity(pins)] ?? UNRATED_STYLE;
   const backgroundColor = tones[tone].solid;
 
   if (pins.length === 1) return <MapPin color={backgroundColor} icon={icon} isLarge={isSelected} />;

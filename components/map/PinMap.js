@@ -6,7 +6,7 @@ import useAdapters from '../../hooks/useAdapters';
 import i18n from '../../locales';
 import { spacing } from '../../theme';
 import { canSeparatePins, computeBoundingRegion, SITE_DELTA } from '../../utils/mapRegion';
-import { findWorstSeverity } from '../../utils/severity';
+import { findHighestSeverity } from '../../utils/severity';
 import LocateButton from './LocateButton';
 import MapButton from './MapButton';
 import MapMarker from './MapMarker';
@@ -15,7 +15,7 @@ import PinPreview from './PinPreview';
 const renderMarker = (pins, isSelected) => <MapMarker pins={pins} isSelected={isSelected} />;
 
 const getMarkerLabel = (pins) => {
-  const severity = i18n.t(`common:severity.${findWorstSeverity(pins) ?? 'none'}`);
+  const severity = i18n.t(`common:severity.${findHighestSeverity(pins) ?? 'none'}`);
   return pins.length === 1
     ? i18n.t('map:pinLabel', { title: pins[0].title, severity })
     : i18n.t('map:clusterLabel', { count: pins.length, severity });

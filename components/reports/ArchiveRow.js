@@ -18,7 +18,7 @@ const ArchiveRow = ({ event, blocker }) => {
   const isDisabled = blocker === 'unsent' || blocker === 'unreachable';
 
   // The sheet shows the outcome, so a failure reopens it if the user closed it meanwhile.
-  const handleShare = async () => setIsSheetVisible(!(await share.run()));
+  const handleShareArchive = async () => setIsSheetVisible(!(await share.run()));
 
   return (
     <>
@@ -41,7 +41,7 @@ const ArchiveRow = ({ event, blocker }) => {
             icon="share-outline"
             label={t('archive.share')}
             isLoading={share.isRunning}
-            onPress={handleShare}
+            onPress={handleShareArchive}
           />
         }
       >

@@ -21,7 +21,7 @@ const ReportList = ({ eventId, ...listProps }) => {
       resource={resource}
       items={resource.reports}
       offlineMessage={t('list.offline')}
-      onEndReached={resource.loadMore}
+      onEndReached={resource.loadNextPage}
       renderCard={(report) => (
         <ReportCard
           report={report}

@@ -37,7 +37,7 @@ const MemberList = ({ members }) => {
     );
   const visibleMembers = filterMembers(selectedFilter);
 
-  const clearFilters = () => {
+  const resetMemberFilters = () => {
     setSearchText('');
     setSelectedFilter('all');
   };
@@ -75,7 +75,7 @@ const MemberList = ({ members }) => {
           title={t('members.noMatchTitle')}
           message={t('members.noMatchMessage')}
         >
-          <Button variant="secondary" label={t('members.showAll')} onPress={clearFilters} />
+          <Button variant="secondary" label={t('members.showAll')} onPress={resetMemberFilters} />
         </EmptyState>
       )}
       {members.length === 1 && visibleMembers.length === 1 && (

@@ -15,9 +15,9 @@ const MemberProjectsRow = ({ member }) => {
   const [selectedIds, setSelectedIds] = useState(null);
 
   const isEditable = !isLoading && member.status === 'active' && isAllowed('project.edit');
-  const seesAllProjects = member.profile?.permissions.includes('project.manage');
+  const canViewAllProjects = member.profile?.permissions.includes('project.manage');
 
-  const handleClose = () => {
+  const closeSheet = () => {
     setSelectedIds(null);
     assignment.run(selectedIds);
   };
@@ -28,7 +28,7 @@ const MemberProjectsRow = ({ member }) => {
         icon="folder-outline"
         label={t('projects.label')}
         description={
-          seesAllProjects
+          canViewAllProjects
             ? t('projects.all')
             : formatProjectNames(projects, projectIds) ||
               t(isLoading ? 'common:states.loading' : 'projects.none')
@@ -41,7 +41,7 @@ const MemberProjectsRow = ({ member }) => {
           projects={projects}
           values={selectedIds}
           onChange={setSelectedIds}
-          onClose={handleClose}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -31,7 +31,7 @@ const DeleteAccountScreen = ({ navigation }) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentWarning = unsentCount > 0 && t('deleteAccount.unsent', { count: unsentCount });
 
-  const handleConfirm = async () => {
+  const handleConfirmDeletion = async () => {
     if (await deletion.run()) {
       showToast(t('deleteAccount.done'));
     }
@@ -86,7 +86,7 @@ const DeleteAccountScreen = ({ navigation }) => {
         confirmLabel={t('deleteAccount.confirm')}
         isLoading={deletion.isRunning}
         error={deletion.errorText}
-        onConfirm={handleConfirm}
+        onConfirm={handleConfirmDeletion}
         onClose={handleCancel}
       >
         {unsentWarning && <Banner tone="warning" message={unsentWarning} />}

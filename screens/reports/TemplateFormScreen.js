@@ -25,7 +25,7 @@ const TemplateFormScreen = ({ navigation, route }) => {
   const [tabName, setTabName] = useState('branding');
   const form = useTemplateForm(template);
 
-  const handleSave = async () => {
+  const handleSaveTemplate = async () => {
     // The invalid field can be on the other tab or scrolled out of view.
     if (!form.validateFields(Object.keys(form.values))) showErrorToast('validation_failed');
     if (!(await form.submit())) setTabName('branding');
@@ -41,7 +41,11 @@ const TemplateFormScreen = ({ navigation, route }) => {
         />
       }
       actions={
-        <Button label={t('templateForm.save')} isLoading={form.isSubmitting} onPress={handleSave} />
+        <Button
+          label={t('templateForm.save')}
+          isLoading={form.isSubmitting}
+          onPress={handleSaveTemplate}
+        />
       }
     >
       {form.errorText ? (

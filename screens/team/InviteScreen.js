@@ -31,7 +31,7 @@ const InviteScreen = ({ route }) => {
 
   const closeSheet = () => setOpenSheet(null);
   const sentCount = results.filter(({ outcome }) => outcome === 'sent').length;
-  const seesAllProjects = profile?.permissions.includes('project.manage');
+  const canViewAllProjects = profile?.permissions.includes('project.manage');
 
   return (
     <SettingsForm
@@ -64,7 +64,7 @@ const InviteScreen = ({ route }) => {
         label={t('projects.label')}
         value={formatProjectNames(projects, projectIds)}
         placeholder={t('invite.chooseProjects')}
-        hint={t(seesAllProjects ? 'invite.allProjectsHint' : 'invite.projectsHint')}
+        hint={t(canViewAllProjects ? 'invite.allProjectsHint' : 'invite.projectsHint')}
         onPress={() => setOpenSheet('projects')}
       />
       <ProfileSheet

@@ -29,7 +29,7 @@ const ProfileFormScreen = ({ route }) => {
     },
   });
 
-  const handleDelete = async () => {
+  const handleDeleteProfile = async () => {
     await deleteProfile(profile.id);
     setIsDeleted(true);
   };
@@ -64,7 +64,7 @@ const ProfileFormScreen = ({ route }) => {
           title={t('profile.deleteTitle', { name: profile.name })}
           message={t('profile.deleteMessage')}
           confirmLabel={t('common:actions.delete')}
-          onConfirm={handleDelete}
+          onConfirm={handleDeleteProfile}
         />
       )}
     </SettingsForm>

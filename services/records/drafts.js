@@ -11,7 +11,7 @@ import { checkLimit, requireFound } from './RecordError';
 const FIELD_NAMES = Object.keys(EMPTY_FIELDS);
 
 /** The fields that a re-inspection takes from the record that it re-inspects. */
-const CARRIED_FIELD_NAMES = ['title', 'category', 'severity', 'status', 'ownerId', 'dueDate'];
+const INHERITED_FIELD_NAMES = ['title', 'category', 'severity', 'status', 'ownerId', 'dueDate'];
 
 const findReinspectionDraftId = async (connection, eventId, previousEvidenceId) => {
   const stored = await connection.getFirst(
@@ -22,9 +22,9 @@ const findReinspectionDraftId = async (connection, eventId, previousEvidenceId) 
   return stored?.id;
 };
 
-const loadCarriedFields = async (connection, previousEvidenceId) => {
+const loadInheritedFields = async (connection, previousEvidenceId) => {
   const previous = await requireLocalRow(connection, 'evidence', previousEvidenceId);
-  return { ...pickFields(previous, CARRIED_FIELD_NAMES), previousEvidenceId };
+  return { ...pickFields(previous, INHERITED_FIELD_NAMES), previousEvidenceId };
 };
 
 const mergeFields = (draft, changes) => {
@@ -56,9 +56,9 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
 
   const createNewRecordDraft = async (connection, eventId, presetFields, previousEvidenceId) => {
     const { orgId } = await requireLocalRow(connection, 'event', eventId);
-    const carriedFields =
-      previousEvidenceId && (await loadCarriedFields(connection, previousEvidenceId));
-    const fields = { ...EMPTY_FIELDS, capturedAt: getTime(), ...carriedFields, ...presetFields };
+    const inheritedFields =
+      previousEvidenceId && (await loadInheritedFields(connection, previousEvidenceId));
+    const fields = { ...EMPTY_FIELDS, capturedAt: getTime(), ...inheritedFields, ...presetFields };
     await markEventUsed(connection, eventId);
     return createDraft(
       { id: createUuid(), orgId, eventId, isNew: true, baseVersion: 0 },

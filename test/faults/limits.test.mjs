@@ -28,8 +28,12 @@ const MEBIBYTE = 1024 * 1024;
 const MEMORY_LIMIT_BYTES = 768 * MEBIBYTE;
 const JPEG_FRAME_MARKER = Buffer.from([0xff, 0xc0]);
 
-const exceeds = (name, value) => ({ status: 422, code: 'limit_exceeded', limit: { name, value } });
-const exceedsBytes = (name, value) => ({
+const buildLimitError = (name, value) => ({
+  status: 422,
+  code: 'limit_exceeded',
+  limit: { name, value },
+});
+const buildByteLimitError = (name, value) => ({
   status: 413,
   code: 'payload_too_large',
   limit: { name, value },
@@ -87,7 +91,7 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
   it('refuses 201 mutations', async () => {
     const request = sendSync({ mutations: buildEvidenceMutations(event, 201) });
 
-    await assertRefusal(request, exceeds('max_mutations_per_request', 200));
+    await assertRefusal(request, buildLimitError('max_mutations_per_request', 200));
   });
 
   it('returns 1,000 changes per page', async () => {
@@ -103,7 +107,7 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
   it('refuses a JSON body over 8 MB', async () => {
     const request = sendSync({ cursor: 'x'.repeat(8 * MEBIBYTE) });
 
-    await assertRefusal(request, exceedsBytes('max_json_body_bytes', 8 * MEBIBYTE));
+    await assertRefusal(request, buildByteLimitError('max_json_body_bytes', 8 * MEBIBYTE));
   });
 
   it('refuses a list of two million items within that size', async () => {
@@ -127,7 +131,7 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
 
     const request = administrator.uploadFile(`/photos/${id}`, Buffer.alloc(20 * MEBIBYTE + 1));
 
-    await assertRefusal(request, exceedsBytes('max_photo_bytes', 20 * MEBIBYTE));
+    await assertRefusal(request, buildByteLimitError('max_photo_bytes', 20 * MEBIBYTE));
   });
 
   it('stops reading an upload of 2 GB', async () => {
@@ -143,7 +147,7 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
   it('refuses a photo whose header declares 3,600 megapixels', async () => {
     const photo = await createPendingPhoto(organization, await createOversizedJpeg(60_000));
 
-    await assertRefusal(photo.upload(), exceeds('max_photo_pixels', 50_000_000));
+    await assertRefusal(photo.upload(), buildLimitError('max_photo_pixels', 50_000_000));
   });
 
   it('refuses the 51st photo of a record', async () => {
@@ -153,7 +157,7 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
 
     const request = administrator.sendMutation(buildPhotoMutation(evidence, jpeg));
 
-    await assertRefusal(request, exceeds('max_photos_per_record', 50));
+    await assertRefusal(request, buildLimitError('max_photos_per_record', 50));
   });
 
   it('derives the variants of four photos of 50 megapixels', async () => {
@@ -169,13 +173,13 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
   it('refuses a logo over 5 MB', async () => {
     const request = uploadLogo(Buffer.alloc(5 * MEBIBYTE + 1));
 
-    await assertRefusal(request, exceedsBytes('max_logo_bytes', 5 * MEBIBYTE));
+    await assertRefusal(request, buildByteLimitError('max_logo_bytes', 5 * MEBIBYTE));
   });
 
   it('refuses a logo whose header declares 3,600 megapixels', async () => {
     const request = uploadLogo(await createOversizedPng(60_000));
 
-    await assertRefusal(request, exceeds('max_logo_pixels', 25_000_000));
+    await assertRefusal(request, buildLimitError('max_logo_pixels', 25_000_000));
   });
 
   it('accepts six concurrent logos of 25 megapixels', async () => {
@@ -189,7 +193,7 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
   it('refuses a report of 5,001 records', async () => {
     await administrator.sendMutations(buildEvidenceMutations(event, 5001));
 
-    await assertRefusal(requestReport(organization), exceeds('max_report_records', 5000));
+    await assertRefusal(requestReport(organization), buildLimitError('max_report_records', 5000));
   });
 
   it('refuses a report of 10,050 photos', async () => {
@@ -203,6 +207,6 @@ describe('with 768 MB of memory the server', REQUIRES_PRLIMIT, () => {
       FROM evidence, generate_series(1, 50) WHERE event_id = '${event.id}';
       ALTER TABLE photos ENABLE TRIGGER USER`);
 
-    await assertRefusal(requestReport(organization), exceeds('max_report_photos', 10_000));
+    await assertRefusal(requestReport(organization), buildLimitError('max_report_photos', 10_000));
   });
 });

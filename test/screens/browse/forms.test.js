@@ -8,12 +8,12 @@ const scenario = setUpBrowseScenario();
 
 const DatePicker = ({ onChange }) => <TextInput aria-label="Date picker" onChangeText={onChange} />;
 
-const chooseDate = async (fieldName, date) => {
+const selectDate = async (fieldName, date) => {
   await pressButton(fieldName);
   await enterText('Date picker', date);
 };
 
-const chooseMember = async (fieldName, memberName) => {
+const selectMember = async (fieldName, memberName) => {
   await pressButton(fieldName);
   fireEvent.press(await screen.findByRole('checkbox', { name: memberName }));
   await pressButton('Done');
@@ -30,7 +30,7 @@ describe('Project form', () => {
 
   it('creates a project with its creator and the chosen members', async () => {
     await enterText('Project name', ' Ward 7 Roads ');
-    await chooseMember(/^Members/, /Dana Reyes/);
+    await selectMember(/^Members/, /Dana Reyes/);
 
     await pressButton('Create project');
 
@@ -66,8 +66,8 @@ describe('Event form', () => {
     await scenario.renderApp(getLaunchOptions());
     await navigateTo('EventForm', { projectId: scenario.projectId });
     await enterText('Event title', 'Roof inspection');
-    await chooseDate(/^Start date/, '2027-02-01');
-    await chooseMember(/^Assigned agents/, /Dana Reyes/);
+    await selectDate(/^Start date/, '2027-02-01');
+    await selectMember(/^Assigned agents/, /Dana Reyes/);
 
     await pressButton('Create event');
 
@@ -81,7 +81,7 @@ describe('Event form', () => {
 
   it('refuses an end date before the start date', async () => {
     await scenario.openRoute('EventForm', getLaunchOptions());
-    await chooseDate(/^End date/, '2026-01-07');
+    await selectDate(/^End date/, '2026-01-07');
 
     await pressButton('Save');
 

@@ -99,7 +99,7 @@ describe('the markup editor', () => {
     expect(screen.getByLabelText('Photo with 1 mark')).toBeVisible();
   });
 
-  it('keeps the shapes when the phone cannot store them', async () => {
+  it('keeps the shapes when the device cannot store them', async () => {
     await openEditor();
     await tapPhoto();
     scenario.adapters.sqlite.setDiskFull(true);

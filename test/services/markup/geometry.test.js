@@ -38,7 +38,7 @@ describe('the geometry that the server also draws', () => {
 });
 
 describe('a square crop of a wide photo', () => {
-  const cropAround = (startX, endX, options) => {
+  const computeArrowCrop = (startX, endX, options) => {
     const arrow = { type: 'arrow', points: [startX, endX].map((x) => [x, 0.5]) };
     return computeCropFrame(
       [arrow],
@@ -49,19 +49,19 @@ describe('a square crop of a wide photo', () => {
   };
 
   it('stays centred when that shows the markup', () => {
-    expect(cropAround(0.4, 0.5)).toEqual({ left: -50, top: 0, width: 200, height: 100 });
+    expect(computeArrowCrop(0.4, 0.5)).toEqual({ left: -50, top: 0, width: 200, height: 100 });
   });
 
   it('shifts to markup at the edge', () => {
-    expect(cropAround(0.8, 1)).toEqual({ left: -100, top: 0, width: 200, height: 100 });
+    expect(computeArrowCrop(0.8, 1)).toEqual({ left: -100, top: 0, width: 200, height: 100 });
   });
 
   it('centres markup that is wider than the square', () => {
-    expect(cropAround(0, 0.72)).toEqual({ left: -30, top: 0, width: 200, height: 100 });
+    expect(computeArrowCrop(0, 0.72)).toEqual({ left: -30, top: 0, width: 200, height: 100 });
   });
 
   it('shrinks the photo when all markup must show', () => {
-    expect(cropAround(0, 1, { showsAllMarkup: true })).toEqual({
+    expect(computeArrowCrop(0, 1, { showsAllMarkup: true })).toEqual({
       left: 0,
       top: 25,
       width: 100,

@@ -10,7 +10,7 @@ const createFinding = (fields) =>
 const createFollowUp = (previousEventId = scenario.eventId) =>
   scenario.createServerRow('event', { projectId: scenario.projectId, previousEventId });
 
-const reinspect = async (record, event, fields, device = scenario.device) => {
+const saveReinspection = async (record, event, fields, device = scenario.device) => {
   const { drafts } = device.workspace;
   const draft = await drafts.openDraft({ eventId: event.id, previousEvidenceId: record.id });
   return drafts.saveDraft(draft.id, fields);
@@ -22,7 +22,7 @@ const getFindingStatus = async (record, device = scenario.device) =>
   (await device.getEvidence(record.id)).findingStatus;
 
 describe('a re-inspection', () => {
-  const carriedFields = {
+  const inheritedFields = {
     title: 'Blocked gully',
     category: 'Drainage',
     severity: 'high',
@@ -33,24 +33,28 @@ describe('a re-inspection', () => {
 
   beforeEach(async () => {
     createFinding({ status: 'noAction' });
-    first = createFinding({ ...carriedFields, ownerId: scenario.agent.id, description: 'Silted' });
+    first = createFinding({
+      ...inheritedFields,
+      ownerId: scenario.agent.id,
+      description: 'Silted',
+    });
     followUp = createFollowUp();
     scenario.updateServerRow('event', scenario.eventId, { status: 'closed' });
     await scenario.device.syncOnce();
   });
 
   it('carries over the title, category, severity, owner and due date', async () => {
-    const id = await reinspect(first, followUp);
+    const id = await saveReinspection(first, followUp);
 
     expect(await scenario.device.getEvidence(id)).toMatchObject({
-      ...carriedFields,
+      ...inheritedFields,
       ownerName: 'Dana Reyes',
       description: '',
     });
   });
 
   it('is shown and found under the original number', async () => {
-    await reinspect(first, followUp);
+    await saveReinspection(first, followUp);
     await scenario.device.syncOnce();
 
     const { items } = await scenario.device.workspace.evidence.listEvidence(followUp.id, {
@@ -61,7 +65,7 @@ describe('a re-inspection', () => {
   });
 
   it('sets the status of the finding and leaves the closed record unchanged', async () => {
-    await reinspect(first, followUp, { status: 'verified' });
+    await saveReinspection(first, followUp, { status: 'verified' });
     await scenario.device.syncOnce();
 
     expect(await scenario.device.getEvidence(first.id)).toMatchObject({
@@ -72,13 +76,16 @@ describe('a re-inspection', () => {
   });
 
   it('is the latest record even if the device clock is behind', async () => {
-    await reinspect(first, followUp, { status: 'fixed', capturedAt: '1999-01-01T00:00:00.000Z' });
+    await saveReinspection(first, followUp, {
+      status: 'fixed',
+      capturedAt: '1999-01-01T00:00:00.000Z',
+    });
 
     expect(await getFindingStatus(first)).toBe('fixed');
   });
 
   it('reopens the finding when it is deleted', async () => {
-    const id = await reinspect(first, followUp, { status: 'fixed' });
+    const id = await saveReinspection(first, followUp, { status: 'fixed' });
 
     await scenario.device.workspace.evidence.deleteEvidence(id);
 
@@ -104,11 +111,11 @@ describe('a re-inspection', () => {
 
     beforeEach(async () => {
       otherDevice = await scenario.openDevice(scenario.administrator);
-      await reinspect(first, followUp, {
+      await saveReinspection(first, followUp, {
         status: 'verified',
         capturedAt: '2026-03-02T12:00:00.000Z',
       });
-      await reinspect(
+      await saveReinspection(
         first,
         followUp,
         { status: 'open', capturedAt: '2026-03-02T09:00:00.000Z' },
@@ -209,13 +216,13 @@ describe('the checklist', () => {
   });
 
   it('lists a re-inspected finding last, even if it is still open', async () => {
-    await reinspect(crack, followUp);
+    await saveReinspection(crack, followUp);
 
     expect(listTitles(await getFindings().listChecklist(followUp.id))).toEqual(['Leak', 'Crack']);
   });
 
   it('reports another page when only re-inspections exceed the limit', async () => {
-    await reinspect(crack, followUp);
+    await saveReinspection(crack, followUp);
 
     expect(await getFindings().listChecklist(followUp.id, { limit: 1 })).toMatchObject({
       items: [{ title: 'Leak' }],
@@ -224,7 +231,7 @@ describe('the checklist', () => {
   });
 
   it('passes skipped and new findings on to the next follow-up', async () => {
-    await reinspect(crack, followUp, { status: 'verified' });
+    await saveReinspection(crack, followUp, { status: 'verified' });
     await scenario.device.captureEvidence(followUp.id, {
       title: 'Rust',
       capturedAt: '2026-02-01T09:00:00.000Z',
@@ -288,7 +295,7 @@ describe('a re-inspection of a refused record', () => {
     followUp = createFollowUp();
     await scenario.device.syncOnce();
     firstId = await scenario.device.captureEvidence(scenario.eventId, { photoCount: 1 });
-    secondId = await reinspect({ id: firstId }, followUp, { status: 'fixed' });
+    secondId = await saveReinspection({ id: firstId }, followUp, { status: 'fixed' });
     scenario.updateServerRow('event', scenario.eventId, { status: 'closed' });
     await scenario.device.syncOnce();
   });
@@ -354,7 +361,7 @@ describe('work that is all created offline', () => {
   it('is sent in an order that keeps the links', async () => {
     const firstId = await device.captureEvidence(event.id);
     await device.editEvidence(firstId, { dueDate: '2026-04-01' });
-    await reinspect({ id: firstId }, { id: followUpId }, {}, device);
+    await saveReinspection({ id: firstId }, { id: followUpId }, {}, device);
 
     await device.syncOnce();
 

@@ -1,5 +1,5 @@
 import { canSeparatePins, computeBoundingRegion } from '../../../utils/mapRegion';
-import { findWorstSeverity } from '../../../utils/severity';
+import { findHighestSeverity } from '../../../utils/severity';
 
 const TOWN_REGION = { latitude: 51, longitude: 1, latitudeDelta: 0.1, longitudeDelta: 0.1 };
 const WALL = { lat: 51, lng: 1 };
@@ -43,12 +43,14 @@ describe('canSeparatePins', () => {
   });
 });
 
-describe('findWorstSeverity', () => {
+describe('findHighestSeverity', () => {
   it.each([
     [['low', 'high', 'medium'], 'high'],
     [[null, 'low', 'medium'], 'medium'],
     [[null], null],
   ])('reduces %j to %s', (severities, expectedSeverity) => {
-    expect(findWorstSeverity(severities.map((severity) => ({ severity })))).toBe(expectedSeverity);
+    expect(findHighestSeverity(severities.map((severity) => ({ severity })))).toBe(
+      expectedSeverity,
+    );
   });
 });
