@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { toggleValue } from '../utils/toggleValue';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 import OptionList from './OptionList';
@@ -8,10 +9,7 @@ import OptionList from './OptionList';
 const MultiPickerSheet = ({ options, values, emptyMessage, onChange, onClose, ...sheetProps }) => {
   const { t } = useTranslation('common');
 
-  const handleSelect = (value) =>
-    onChange(
-      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
-    );
+  const handleSelect = (value) => onChange(toggleValue(values, value));
 
   return (
     <BottomSheet

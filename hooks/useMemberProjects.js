@@ -1,4 +1,4 @@
-import { toggleValue } from '../utils/team';
+import { toggleValue } from '../utils/toggleValue';
 import { showErrorToast } from '../utils/toast';
 import useAssignableProjects from './useAssignableProjects';
 import useAsyncAction from './useAsyncAction';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { includesPermissions, toggleValue } from '../utils/team';
+import { includesPermissions } from '../utils/team';
+import { toggleValue } from '../utils/toggleValue';
 import usePermissions from './usePermissions';
 
 /**

@@ -17,7 +17,7 @@ const mapRules = (rules, getValue) =>
  * `errorText` when it belongs to none.
  *
  * @param {object} options
- * @param {Record<string, import('../utils/accountFields').FieldRule>} options.rules By field name.
+ * @param {Record<string, import('../utils/fieldRules').FieldRule>} options.rules By field name.
  * @param {Record<string, string>} [options.initialTexts]
  * @param {(values: Record<string, string>) => Promise<unknown>} options.onSubmit
  */

@@ -1,25 +1,11 @@
+import { createNameRule } from './fieldRules';
 import { MAX_LENGTHS } from './limits';
-import { cleanLine, countCharacters } from './text';
+import { countCharacters } from './text';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const CODE_LENGTH = 8;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-
-/**
- * @typedef {object} FieldRule
- * @property {(text: string) => string} [normalize] Converts typed text to the submitted value.
- * @property {(value: string) => string | null} validate Returns the translation key of an error.
- */
-
-/** Returns the rule of a required line of text. `requiredKey` is the error for a blank one. */
-export const createNameRule = (maxLength, requiredKey) => ({
-  normalize: cleanLine,
-  validate: (name) => {
-    if (name === '') return requiredKey;
-    return countCharacters(name) > maxLength ? 'errors:fields.too_long' : null;
-  },
-});
 
 const validateNewPassword = (password) => {
   const characterCount = countCharacters(password);
@@ -27,7 +13,7 @@ const validateNewPassword = (password) => {
   return characterCount > MAX_PASSWORD_LENGTH ? 'account:validation.passwordTooLong' : null;
 };
 
-/** @type {Record<string, FieldRule>} */
+/** @type {Record<string, import('./fieldRules').FieldRule>} */
 export const FIELD_RULES = {
   email: {
     normalize: (text) => text.trim().toLowerCase(),

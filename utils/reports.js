@@ -1,6 +1,7 @@
 import i18n from '../locales';
 import { formatDate, formatDateRange, getCurrentDate } from './formatDate';
 import { SEVERITIES_DESCENDING } from './severity';
+import { truncateText } from './text';
 
 const OFFICE_MIME_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 const MAX_FILE_NAME_CHARACTERS = 60;
@@ -41,7 +42,7 @@ export const formatByteSize = (byteSize) =>
 /** "Riverside Depot Retaining wall survey 2027-01-12.zip": without the names' punctuation. */
 export const formatArchiveName = ({ project, title }) => {
   const words = `${project.name} ${title}`.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  const name = [...words.join(' ')].slice(0, MAX_FILE_NAME_CHARACTERS).join('').trim();
+  const name = truncateText(words.join(' '), MAX_FILE_NAME_CHARACTERS).trim();
   return `${name} ${getCurrentDate()}.zip`.trim();
 };
 

@@ -62,7 +62,3 @@ export const findDefaultInviteProfile = (profiles, heldPermissions) =>
       !permissions.includes('member.manage') &&
       includesPermissions(heldPermissions, permissions),
   );
-
-/** Returns `values` with `value` added, or removed if it was present. */
-export const toggleValue = (values, value) =>
-  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];

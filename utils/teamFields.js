@@ -1,5 +1,5 @@
-import { createNameRule } from './accountFields';
 import { parseEmailList } from './emailList';
+import { createNameRule } from './fieldRules';
 import { MAX_CATEGORIES, MAX_EMAILS_PER_INVITE, MAX_LENGTHS } from './limits';
 import { cleanLine, cleanText, countCharacters } from './text';
 
@@ -10,7 +10,7 @@ const validateEmailList = (text) => {
   return emails.length === 0 ? 'team:validation.noEmails' : null;
 };
 
-/** @type {Record<string, import('./accountFields').FieldRule>} */
+/** @type {Record<string, import('./fieldRules').FieldRule>} */
 export const TEAM_FIELD_RULES = {
   emailList: { validate: validateEmailList },
   profileName: createNameRule(MAX_LENGTHS.name, 'team:validation.profileName'),

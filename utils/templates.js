@@ -1,5 +1,6 @@
+import { createNameRule, validateLength } from './fieldRules';
 import { MAX_LENGTHS } from './limits';
-import { cleanLine, countCharacters } from './text';
+import { cleanLine } from './text';
 
 const HEX_COLOR_PATTERN = /^#?([0-9A-F]{3}|[0-9A-F]{6})$/;
 
@@ -24,20 +25,14 @@ export const parseColor = (text) => {
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 };
 
-const validateLength = (text, maxLength) =>
-  countCharacters(text) > maxLength ? 'errors:fields.too_long' : null;
-
 const PAGE_TEXT_RULE = {
   normalize: cleanLine,
   validate: (text) => validateLength(text, MAX_LENGTHS.pageText),
 };
 
-/** @type {Record<string, import('./accountFields').FieldRule>} */
+/** @type {Record<string, import('./fieldRules').FieldRule>} */
 export const TEMPLATE_RULES = {
-  name: {
-    normalize: cleanLine,
-    validate: (name) => (name ? validateLength(name, MAX_LENGTHS.name) : 'errors:fields.required'),
-  },
+  name: createNameRule(MAX_LENGTHS.name, 'errors:fields.required'),
   primaryColor: {
     normalize: parseColor,
     validate: (color) => (parseColor(color) ? null : 'reports:templateForm.invalidColor'),

@@ -21,6 +21,9 @@ export const cleanLine = (text) => cleanText(text).replace(/\s+/g, ' ');
 /** Counts Unicode code points, as the server does; `length` counts UTF-16 code units. */
 export const countCharacters = (text) => Array.from(text).length;
 
+/** Returns at most the first `maxLength` code points of `text`. */
+export const truncateText = (text, maxLength) => Array.from(text).slice(0, maxLength).join('');
+
 /** Removes case and diacritics, so that "ação" matches "Acao". */
 export const normalizeSearchText = (text) =>
   cleanLine(text).normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase();

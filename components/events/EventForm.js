@@ -6,6 +6,7 @@ import useRecordForm from '../../hooks/useRecordForm';
 import useWorkspace from '../../hooks/useWorkspace';
 import { getCurrentDate } from '../../utils/formatDate';
 import { MAX_LENGTHS } from '../../utils/limits';
+import { truncateText } from '../../utils/text';
 import { showToast } from '../../utils/toast';
 import Banner from '../Banner';
 import DateField from '../DateField';
@@ -17,7 +18,7 @@ const createFollowUpTitle = (t, { event, followUpSummary: { earlierEvents } }) =
   const { title } = earlierEvents.at(-1) ?? event;
   const number = earlierEvents.length + 1;
   const key = number === 1 ? 'findings:followUp.firstTitle' : 'findings:followUp.numberedTitle';
-  return Array.from(t(key, { title, number })).slice(0, MAX_LENGTHS.title).join('');
+  return truncateText(t(key, { title, number }), MAX_LENGTHS.title);
 };
 
 /**
