@@ -25,11 +25,11 @@ pub async fn forward_notifications(state: AppState) -> Result<(), BoxError> {
 async fn forward_until_disconnected(state: &AppState) -> sqlx::Result<()> {
     let mut listener = connect_listener(&state.pool, CHANNEL).await?;
     // Notifications that were sent while nothing listened are lost.
-    state.subscriptions.signal_all();
+    state.subscriptions.notify_all_subscribers();
 
     while let Some(notification) = listener.try_recv().await? {
         if let Ok(id) = notification.payload().parse() {
-            state.subscriptions.signal(id);
+            state.subscriptions.notify_subscribers(id);
         }
     }
     Ok(())

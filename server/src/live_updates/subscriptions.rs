@@ -20,13 +20,13 @@ impl Subscriptions {
         receiver
     }
 
-    pub(super) fn signal(&self, id: Uuid) {
+    pub(super) fn notify_subscribers(&self, id: Uuid) {
         if let Some(sender) = self.lock_senders().get(&id) {
             sender.send_replace(());
         }
     }
 
-    pub(super) fn signal_all(&self) {
+    pub(super) fn notify_all_subscribers(&self) {
         for sender in self.lock_senders().values() {
             sender.send_replace(());
         }

@@ -37,7 +37,7 @@ impl Rect {
     }
 }
 
-/// A place in the document that a link or bookmark leads to.
+/// The target of a link or bookmark.
 #[derive(Debug, Clone, Copy)]
 pub struct PagePosition {
     pub page_index: usize,
@@ -112,12 +112,12 @@ impl<'a> Block<'a> {
     }
 
     pub fn add_item(&mut self, bounds: Rect, content: Content<'a>) {
-        self.grow_to(bounds.x + bounds.width, bounds.y + bounds.height);
+        self.expand_size(bounds.x + bounds.width, bounds.y + bounds.height);
         self.items.push(Item { bounds, content });
     }
 
     pub fn add_block(&mut self, x: f32, y: f32, block: Self) {
-        self.grow_to(x + block.width, y + block.height);
+        self.expand_size(x + block.width, y + block.height);
         self.items.extend(block.items.into_iter().map(|mut item| {
             item.bounds.x += x;
             item.bounds.y += y;
@@ -134,7 +134,7 @@ impl<'a> Block<'a> {
             self.add_item(bounds, Content::Text(Rc::clone(line), color));
             baseline += style.line_height;
         }
-        self.grow_to(x + text.width, y + text.get_height());
+        self.expand_size(x + text.width, y + text.get_height());
     }
 
     pub fn add_centered_text(&mut self, bounds: Rect, text: &ShapedText, color: Color) {
@@ -160,7 +160,7 @@ impl<'a> Block<'a> {
         }
     }
 
-    fn grow_to(&mut self, width: f32, height: f32) {
+    fn expand_size(&mut self, width: f32, height: f32) {
         self.width = self.width.max(width);
         self.height = self.height.max(height);
     }

@@ -28,13 +28,15 @@ impl<'a> PhotoGrid<'a> {
     pub fn new(report: &Report, entry: &'a Entry, start_index: usize, bounds: Frame) -> Self {
         let remaining_count = entry.photos.len() - start_index;
         if entry.has_photo_pairs() && remaining_count >= 2 {
-            return Self::arrange(report, entry, &(start_index..start_index + 2), 2, bounds);
+            return Self::arrange_photos(report, entry, &(start_index..start_index + 2), 2, bounds);
         }
         let max_count = remaining_count.min(MAX_PHOTOS_PER_SLIDE);
         let arrange_photos = |photo_count: usize| {
             let indices = start_index..start_index + photo_count;
             (1..=photo_count)
-                .map(|column_count| Self::arrange(report, entry, &indices, column_count, bounds))
+                .map(|column_count| {
+                    Self::arrange_photos(report, entry, &indices, column_count, bounds)
+                })
                 .max_by(|first, second| {
                     first
                         .get_min_long_edge()
@@ -46,7 +48,7 @@ impl<'a> PhotoGrid<'a> {
             .unwrap_or_default()
     }
 
-    fn arrange(
+    fn arrange_photos(
         report: &Report,
         entry: &'a Entry,
         photo_indices: &Range<usize>,

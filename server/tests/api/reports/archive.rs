@@ -144,7 +144,9 @@ async fn numbers_the_photos_of_two_reinspections_under_the_original_number(pool:
 async fn omits_deleted_and_outstanding_photos(pool: PgPool) {
     let scenario = ReportScenario::new(pool).await;
     let (record, jpeg) = (scenario.add_record(json!({})).await, create_jpeg(64, 48));
-    scenario.announce_photo(&record, &jpeg, json!({})).await;
+    scenario
+        .sync_photo_metadata(&record, &jpeg, json!({}))
+        .await;
     scenario
         .add_photo(&record, &jpeg, json!({ "deleted": true }))
         .await;

@@ -13,7 +13,11 @@ impl ReportScenario {
         fixture.event = self.app.save_row(&fixture.administrator, event).await;
     }
 
-    pub(super) async fn reinspect(&self, previous: &TestMutation, status: &str) -> TestMutation {
+    pub(super) async fn add_reinspection(
+        &self,
+        previous: &TestMutation,
+        status: &str,
+    ) -> TestMutation {
         (self.add_record(json!({ "previousEvidenceId": previous.id, "status": status }))).await
     }
 
@@ -39,7 +43,7 @@ async fn pairs_dated_photos_under_the_original_number(pool: PgPool) {
     let original = scenario.add_record(json!({})).await;
     scenario.add_dated_photo(&original, "2026-03-02").await;
     scenario.start_follow_up().await;
-    let reinspection = scenario.reinspect(&original, "fixed").await;
+    let reinspection = scenario.add_reinspection(&original, "fixed").await;
     scenario.add_dated_photo(&reinspection, "2026-04-07").await;
 
     let captions = scenario.find_lines(" · ").await;
@@ -57,12 +61,12 @@ async fn takes_earlier_photos_from_the_latest_inspection_that_has_any(pool: PgPo
     let first = scenario.add_record(json!({})).await;
     scenario.add_dated_photo(&first, "2026-03-02").await;
     scenario.start_follow_up().await;
-    let second = scenario.reinspect(&first, "open").await;
+    let second = scenario.add_reinspection(&first, "open").await;
     scenario.add_dated_photo(&second, "2026-04-07").await;
     scenario.start_follow_up().await;
-    let third = scenario.reinspect(&second, "open").await;
+    let third = scenario.add_reinspection(&second, "open").await;
     scenario.start_follow_up().await;
-    scenario.reinspect(&third, "fixed").await;
+    scenario.add_reinspection(&third, "fixed").await;
 
     let captions = scenario.find_lines("Before").await;
 
@@ -81,7 +85,7 @@ async fn counts_only_open_findings_as_not_yet_reinspected(pool: PgPool) {
         scenario.add_record(fields).await;
     }
     scenario.start_follow_up().await;
-    scenario.reinspect(&original, "open").await;
+    scenario.add_reinspection(&original, "open").await;
     scenario.add_record(json!({})).await;
 
     let lines = scenario.find_lines("re-inspected").await;
@@ -97,7 +101,7 @@ async fn keeps_the_earlier_event_as_it_was(pool: PgPool) {
         .add_record(json!({ "dueDate": "2026-04-01" }))
         .await;
     scenario.start_follow_up().await;
-    scenario.reinspect(&original, "fixed").await;
+    scenario.add_reinspection(&original, "fixed").await;
     scenario.fixture.event = original_event;
 
     assert_eq!(scenario.find_lines("Status").await, ["Status: Open"]);

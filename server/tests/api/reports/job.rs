@@ -32,7 +32,7 @@ async fn fails_without_a_file_when_every_attempt_fails(pool: PgPool) {
     let scenario = ReportScenario::new(pool).await;
     let record = scenario.add_record(json!({})).await;
     scenario
-        .announce_photo(&record, &create_jpeg(64, 48), json!({}))
+        .sync_photo_metadata(&record, &create_jpeg(64, 48), json!({}))
         .await;
     let claim_missing_file = "UPDATE photos SET uploaded_at = now(), has_variants = true";
     scenario.app.execute_sql(claim_missing_file).await;

@@ -61,7 +61,7 @@ impl ReportScenario {
     }
 
     /// Syncs a photo's metadata without uploading its file.
-    async fn announce_photo(
+    async fn sync_photo_metadata(
         &self,
         record: &TestMutation,
         jpeg: &[u8],
@@ -72,7 +72,7 @@ impl ReportScenario {
     }
 
     async fn add_photo(&self, record: &TestMutation, jpeg: &[u8], fields: Value) -> TestMutation {
-        let photo = self.announce_photo(record, jpeg, fields).await;
+        let photo = self.sync_photo_metadata(record, jpeg, fields).await;
         let response = self
             .app
             .upload_photo(&self.fixture.agent, photo.id, jpeg)

@@ -32,7 +32,7 @@ async fn create_scenario_with_outstanding_photo(pool: PgPool) -> ReportScenario 
         .add_photo(&record, &create_jpeg(64, 48), json!({}))
         .await;
     scenario
-        .announce_photo(&record, &create_jpeg(48, 64), json!({}))
+        .sync_photo_metadata(&record, &create_jpeg(48, 64), json!({}))
         .await;
     scenario
 }

@@ -28,7 +28,7 @@ fn create_oversized_report() -> Report {
     report
 }
 
-/// Puts `text` in every place that shows a user's text.
+/// Puts `text` in every field that holds a user's text.
 fn set_user_text(report: &mut Report, text: &str) {
     let cover = &mut report.cover;
     let entry = &mut report.entries[0];
