@@ -164,14 +164,14 @@ describe('a re-inspected finding in its project', () => {
     ['high', 1],
     ['low', 0],
   ])('with the latest severity %s counts as %i high', async (severity, expectedCount) => {
-    await reinspect(first, followUp, { severity });
+    await saveReinspection(first, followUp, { severity });
     await scenario.device.syncOnce();
 
     expect(await countHighFindings()).toBe(expectedCount);
   });
 
   it('counts with its earlier severity once the re-inspection is deleted', async () => {
-    const id = await reinspect(first, followUp, { severity: 'low' });
+    const id = await saveReinspection(first, followUp, { severity: 'low' });
 
     await scenario.device.workspace.evidence.deleteEvidence(id);
 
@@ -179,19 +179,19 @@ describe('a re-inspected finding in its project', () => {
   });
 
   it('has one pin, that of its latest record', async () => {
-    const id = await reinspect(first, followUp, location);
+    const id = await saveReinspection(first, followUp, location);
 
     expect(await listPinIds({ projectId: scenario.projectId })).toEqual([id]);
   });
 
   it('keeps its earlier pin if the re-inspection has no location', async () => {
-    await reinspect(first, followUp);
+    await saveReinspection(first, followUp);
 
     expect(await listPinIds({ projectId: scenario.projectId })).toEqual([first.id]);
   });
 
   it('keeps its pin on the map of the earlier event', async () => {
-    await reinspect(first, followUp, location);
+    await saveReinspection(first, followUp, location);
 
     expect(await listPinIds({ eventId: scenario.eventId })).toEqual([first.id]);
   });
