@@ -1,4 +1,4 @@
-//! The same tests for the directory store and, when `TEST_S3_ENDPOINT` is set, the S3 store.
+//! The same tests for the directory store and the S3 store at `TEST_S3_ENDPOINT`.
 //!
 //! That server must have the bucket and accept the credentials below.
 
@@ -51,10 +51,9 @@ macro_rules! test_each_store {
             }
 
             #[tokio::test]
+            #[ignore = "needs TEST_S3_ENDPOINT"]
             async fn in_s3() {
-                let Ok(endpoint) = std::env::var("TEST_S3_ENDPOINT") else {
-                    return eprintln!("skipped: TEST_S3_ENDPOINT is not set");
-                };
+                let endpoint = std::env::var("TEST_S3_ENDPOINT").unwrap();
                 $name(connect_s3_store(endpoint).await, &create_key()).await;
             }
         }

@@ -69,12 +69,11 @@ async fn hides_rows_from_another_organization(pool: PgPool) {
 
 /// The other tests connect as the role in `DATABASE_URL`, which in CI is a plain owner.
 #[sqlx::test(migrations = false)]
-async fn hides_rows_from_another_organization_when_connected_as_superuser(pool: PgPool) {
+#[ignore = "needs TEST_SUPERUSER_DATABASE_URL"]
+async fn hides_rows_from_another_organization_with_superuser(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let Ok(url) = std::env::var("TEST_SUPERUSER_DATABASE_URL") else {
-        return eprintln!("skipped: TEST_SUPERUSER_DATABASE_URL is not set");
-    };
+    let url = std::env::var("TEST_SUPERUSER_DATABASE_URL").unwrap();
     populate_tables(&app, &fixture).await;
     let outsider = app.create_organization().await;
     let options = url

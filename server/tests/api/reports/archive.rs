@@ -218,10 +218,8 @@ async fn writes_longitude_first_and_no_geometry_without_a_location(pool: PgPool)
 }
 
 #[sqlx::test(migrations = false)]
+#[ignore = "needs ogrinfo; set TEST_OGRINFO"]
 async fn writes_geojson_that_ogrinfo_reads(pool: PgPool) {
-    if std::env::var_os("TEST_OGRINFO").is_none() {
-        return eprintln!("skipped: TEST_OGRINFO is not set");
-    }
     let scenario = ReportScenario::new(pool).await;
     scenario.add_record_with_photo(json!({})).await;
     let archive = scenario.extract_archive().await;
