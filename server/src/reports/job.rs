@@ -94,9 +94,7 @@ async fn store_report(
     if !unreadable_ids.is_empty() {
         warnings.push(ReportWarning::UnreadablePhotos);
         for entry in &mut report.entries {
-            entry
-                .photos
-                .retain(|photo| !unreadable_ids.contains(&photo.id));
+            entry.remove_photos(&unreadable_ids);
         }
     }
     let photo_count = report.count_photos();

@@ -33,6 +33,19 @@ fn labels_no_stage_without_earlier_photos() {
 }
 
 #[test]
+fn keeps_each_side_of_a_pair_when_a_photo_is_removed() {
+    let mut entries = create_report(2, 2).entries;
+    let earlier_photos = entries.remove(0).photos;
+    let entry = &mut entries[0];
+    entry.pair_photos(&earlier_photos);
+
+    entry.remove_photos(&[earlier_photos[0].id].into());
+
+    let stages: Vec<_> = entry.photos.iter().map(|photo| photo.stage).collect();
+    assert_eq!(stages, [Before, After, After].map(Some));
+}
+
+#[test]
 fn puts_a_photo_of_this_event_on_the_cover() {
     let report = create_follow_up_report(1);
 

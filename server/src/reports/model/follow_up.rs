@@ -1,6 +1,9 @@
 //! What a report says about the follow-up of findings. See docs/follow-up.md.
 
+use std::collections::HashSet;
+
 use chrono::NaiveDate;
+use uuid::Uuid;
 
 use super::text::join_parts;
 use super::{Entry, FindingStatus, Labels, Photo};
@@ -57,6 +60,15 @@ impl Entry {
                 }));
             }
         }
+    }
+
+    /// Removes photos, and pairs the others again so that each keeps its side of the row.
+    pub fn remove_photos(&mut self, photo_ids: &HashSet<Uuid>) {
+        let earlier_photos: Vec<_>;
+        (earlier_photos, self.photos) = (std::mem::take(&mut self.photos).into_iter())
+            .filter(|photo| !photo_ids.contains(&photo.id))
+            .partition(|photo| photo.stage == Some(PhotoStage::Before));
+        self.pair_photos(&earlier_photos);
     }
 
     pub fn has_photo_pairs(&self) -> bool {

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::ReportScenario;
-use crate::support::{create_jpeg, wait_until};
+use crate::support::{create_jpeg, wait_until, wait_until_blocked};
 
 /// Runs the real workers until the report has `status`, and returns the report.
 async fn run_workers_until(scenario: &ReportScenario, report_id: Uuid, status: &str) -> Value {
@@ -135,4 +135,22 @@ async fn ignores_the_retry_of_a_finished_report(pool: PgPool) {
     let response = scenario.retry_report(&scenario.manager, report_id).await;
 
     assert_eq!(response.expect_json(200), expected_report);
+}
+
+#[sqlx::test(migrations = false)]
+async fn omits_a_record_that_commits_while_the_report_loads(pool: PgPool) {
+    let (scenario, report_id) = ReportScenario::with_queued_report(pool.clone()).await;
+    // The loader reads the template after the event and before the records.
+    let mut lock_holder = pool.begin().await.unwrap();
+    let lock = sqlx::query("LOCK TABLE templates");
+    lock.execute(&mut *lock_holder).await.unwrap();
+
+    let (report, ()) = tokio::join!(scenario.run_job(report_id), async {
+        wait_until_blocked(&pool).await;
+        scenario.add_record(json!({})).await;
+        lock_holder.commit().await.unwrap();
+    });
+
+    assert_eq!(report["status"], "done");
+    assert_eq!(report["recordCount"], 1);
 }
