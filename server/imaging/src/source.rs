@@ -1,7 +1,8 @@
 //! The steps that photos and logos share: size check, decoding, resizing, orientation and colour.
 
-use fast_image_resize::images::{Image, ImageRef};
-use fast_image_resize::{FilterType, PixelType, ResizeAlg, ResizeOptions, Resizer};
+use fast_image_resize::images::{TypedImage, TypedImageRef};
+use fast_image_resize::pixels::{U8x3, U8x4};
+use fast_image_resize::{FilterType, PixelTrait, ResizeAlg, ResizeOptions, Resizer};
 use image::metadata::Orientation;
 use image::{DynamicImage, ImageBuffer, ImageDecoder};
 use moxcms::{CmsError, ColorProfile, DataColorSpace, Layout, TransformOptions};
@@ -58,16 +59,25 @@ pub(crate) fn resize_image(
     channels: Channels,
     max_edge: u32,
 ) -> Result<DynamicImage, ImagingError> {
-    let pixel_type = match channels {
-        Channels::Rgb => PixelType::U8x3,
-        Channels::Rgba => PixelType::U8x4,
-    };
     let dimensions = get_dimensions(image).limit_long_edge(max_edge);
-    let source = ImageRef::new(image.width(), image.height(), image.as_bytes(), pixel_type)?;
-    let mut target = Image::new(dimensions.width, dimensions.height, pixel_type);
+    let bytes = match channels {
+        Channels::Rgb => resize_pixels::<U8x3>(image, dimensions)?,
+        Channels::Rgba => resize_pixels::<U8x4>(image, dimensions)?,
+    };
+    Ok(create_image(dimensions, channels, bytes))
+}
+
+/// Uses the typed interface, because the untyped one compiles the resizer for every pixel type.
+fn resize_pixels<P: PixelTrait>(
+    image: &DynamicImage,
+    Dimensions { width, height }: Dimensions,
+) -> Result<Vec<u8>, ImagingError> {
+    let source = TypedImageRef::<P>::from_buffer(image.width(), image.height(), image.as_bytes())?;
+    let mut bytes = vec![0; width as usize * height as usize * P::size()];
+    let mut target = TypedImage::<P>::from_buffer(width, height, &mut bytes)?;
     let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom));
-    Resizer::new().resize(&source, &mut target, &options)?;
-    Ok(create_image(dimensions, channels, target.into_vec()))
+    Resizer::new().resize_typed(&source, &mut target, &options)?;
+    Ok(bytes)
 }
 
 pub(crate) fn get_dimensions(image: &DynamicImage) -> Dimensions {
