@@ -1,6 +1,7 @@
 //! Request handling that every feature shares.
 
 mod client_address;
+pub mod date_rules;
 mod json;
 pub mod middleware;
 pub mod multipart;

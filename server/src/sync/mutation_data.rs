@@ -2,7 +2,7 @@
 //!
 //! These types deserialize from API names and serialize to column names for `apply_mutation`.
 
-use chrono::{DateTime, Datelike, NaiveDate, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use serde::de::Error;
 use serde::{Deserialize, Deserializer, Serialize};
@@ -13,6 +13,7 @@ use super::markup::{MAX_SHAPE_COUNT, Shape, check_total_point_count};
 use super::rows::{
     CaptureSource, EventStatus, FindingStatus, LocationSource, ProjectStatus, Severity,
 };
+use crate::http::date_rules::{check_not_before, check_year};
 use crate::http::text::{deserialize_optional_trimmed, deserialize_trimmed};
 
 const MAX_NAME_LENGTH: usize = 120;
@@ -59,7 +60,7 @@ pub struct EventData {
     site_name: Option<String>,
     #[garde(custom(check_year))]
     start_date: NaiveDate,
-    #[garde(inner(custom(check_year), custom(check_not_before(self.start_date))))]
+    #[garde(inner(custom(check_year), custom(check_not_before(Some(self.start_date)))))]
     end_date: Option<NaiveDate>,
     status: EventStatus,
     /// User ids. Those of users who are not active members are dropped.
@@ -175,18 +176,6 @@ fn deserialize_timestamp<'de, D: Deserializer<'de>>(
     let time = DateTime::<Utc>::deserialize(deserializer)?;
     DateTime::from_timestamp_micros(time.timestamp_micros())
         .ok_or_else(|| D::Error::custom("time is out of range"))
-}
-
-/// Accepts any year that RFC 3339 and PostgreSQL share, since a device's clock may be wrong.
-fn check_year(date: &impl Datelike, _context: &()) -> garde::Result {
-    check_condition(
-        (1..=9999).contains(&date.year()),
-        "year is outside 1 to 9999",
-    )
-}
-
-fn check_not_before(start_date: NaiveDate) -> impl FnOnce(&NaiveDate, &()) -> garde::Result {
-    move |end_date, _context| check_condition(*end_date >= start_date, "date is before startDate")
 }
 
 fn check_sha256(digest: &str, _context: &()) -> garde::Result {

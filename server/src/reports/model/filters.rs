@@ -1,11 +1,12 @@
 //! Which of an event's records a report holds.
 
-use chrono::{Datelike, NaiveDate};
+use chrono::NaiveDate;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::Severity;
+use crate::http::date_rules::{check_not_before, check_year};
 
 /// An empty list or a null date restricts nothing.
 #[derive(Debug, Clone, Default, Serialize, Deserialize, ToSchema, Validate)]
@@ -21,22 +22,4 @@ pub struct ReportFilters {
     pub categories: Vec<String>,
     #[garde(length(max = 3))]
     pub severities: Vec<Severity>,
-}
-
-fn check_year(date: &NaiveDate, _context: &()) -> garde::Result {
-    match date.year() {
-        1..=9999 => Ok(()),
-        year => Err(garde::Error::new(format!(
-            "year {year} is not from 1 to 9999"
-        ))),
-    }
-}
-
-fn check_not_before(start_date: Option<NaiveDate>) -> impl Fn(&NaiveDate, &()) -> garde::Result {
-    move |&end_date, _context| {
-        if start_date > Some(end_date) {
-            return Err(garde::Error::new("endDate is before startDate"));
-        }
-        Ok(())
-    }
 }
