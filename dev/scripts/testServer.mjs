@@ -8,6 +8,7 @@ const OPTIONAL_TEST_FILTERS = {
   TEST_SUPERUSER_DATABASE_URL: 'with_superuser',
   TEST_S3_ENDPOINT: '::in_s3',
   TEST_OGRINFO: 'ogrinfo',
+  TEST_OOXML_VALIDATOR_PATH: 'office::validation',
 };
 
 await runScript(async () => {
@@ -17,7 +18,7 @@ await runScript(async () => {
     .filter(([name]) => process.env[name])
     .map(([, filter]) => filter);
   if (filters.length > 0) {
-    const options = ['--locked', '--test', 'api', '--', '--ignored', ...filters];
+    const options = ['--locked', '--tests', '--', '--ignored', ...filters];
     await runCargo(['test', ...options], { DATABASE_URL });
   }
 });
