@@ -17,6 +17,7 @@ const ToggleRow = ({ isOn, onChange, isDisabled, ...rowProps }) => (
           disabled={isDisabled}
           trackColor={{ false: colors.outline, true: colors.primary }}
           thumbColor={colors.card}
+          activeThumbColor={colors.card}
         />
       </View>
     }

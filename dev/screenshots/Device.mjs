@@ -1,0 +1,171 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import { DEMO_PASSWORD } from '../seed/demoUsers.mjs';
+import { listControlProblems, scaleText } from './pageScripts.mjs';
+
+const require = createRequire(import.meta.url);
+
+const LARGE_SCREEN = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const SMALL_SCREEN = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
+const MIN_TARGET_SIZE = 48;
+const ACTION_TIMEOUT_MS = 30_000;
+const LAUNCH_TIMEOUT_MS = 120_000;
+// Layout, list measurement and image fades have no common completion event.
+const RENDER_DELAY_MS = 400;
+
+const DEFAULT_OPTIONS = {
+  email: null,
+  language: 'en',
+  fontScale: 1,
+  permissions: ['camera', 'geolocation'],
+};
+
+/** One installation of the app, in its own browser context. Scenes drive it by role and name. */
+export class Device {
+  #environment;
+  #options;
+  #devToolsSession;
+  #sceneName;
+  #isSignedIn = false;
+
+  /** `options` overrides DEFAULT_OPTIONS. With an `email`, each scene starts signed in. */
+  static async create(environment, options) {
+    const device = new Device();
+    device.#environment = environment;
+    device.#options = { ...DEFAULT_OPTIONS, ...options };
+    const { language, permissions } = device.#options;
+    const context = await environment.browser.newContext({
+      hasTouch: true,
+      locale: language === 'en' ? 'en-GB' : language,
+      geolocation: { latitude: 51.38742, longitude: 0.54318, accuracy: 4 },
+      permissions,
+    });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    context.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
+    device.page = await context.newPage();
+    device.page.on('pageerror', (error) => device.#reportProblem(`uncaught ${error.message}`));
+    device.#devToolsSession = await context.newCDPSession(device.page);
+    return device;
+  }
+
+  /** Restores the network and launches the app. Its stored data is kept. */
+  async startScene(sceneName) {
+    const { preview, backend } = this.#environment;
+    this.#sceneName = sceneName;
+    await this.page.goto('about:blank');
+    await this.restoreNetwork();
+    await this.#setScreen(LARGE_SCREEN);
+    await this.page.goto(`${preview.url}/?${new URLSearchParams({ apiUrl: backend.apiUrl })}`);
+    if (this.#options.email && !this.#isSignedIn) {
+      await this.signIn(this.#options.email);
+      this.#isSignedIn = true;
+    }
+  }
+
+  async signIn(email, password = DEMO_PASSWORD) {
+    await this.fillField(this.getString('account:fields.email'), email);
+    await this.fillField(this.getString('account:fields.password'), password);
+    await this.pressControl(this.getString('account:signIn.submit'));
+  }
+
+  /** Returns the string for `key` (`namespace:path.in.file`) in the device's language. */
+  getString(key) {
+    const [namespace, keyPath] = key.split(':');
+    const strings = require(`../../locales/${this.#options.language}/${namespace}.json`);
+    return keyPath.split('.').reduce((value, segment) => value[segment], strings);
+  }
+
+  /** Presses a control for each of `names`, in order. Of several matches, the topmost is last. */
+  async pressControl(...names) {
+    for (const name of names) {
+      const locators = CONTROL_ROLES.map((role) =>
+        this.page.getByRole(role, { name, exact: true }),
+      );
+      await locators
+        .reduce((union, locator) => union.or(locator))
+        .last()
+        .click();
+    }
+  }
+
+  fillField(label, text) {
+    const inputs = this.page.locator('input:visible, textarea:visible');
+    return this.page.getByLabel(label, { exact: true }).and(inputs).last().fill(text);
+  }
+
+  #findText(text) {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  waitForText(text, options) {
+    return this.#findText(text).waitFor(options);
+  }
+
+  scrollToText(text) {
+    return this.#findText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  }
+
+  goOffline() {
+    return this.page.context().setOffline(true);
+  }
+
+  /** Leaves requests for the API path `pathname` unanswered. */
+  stallRequests(pathname) {
+    return this.page.route(`${this.#environment.backend.apiUrl}${pathname}*`, () => {});
+  }
+
+  /** Answers requests for the API path `pathname` with status 500. */
+  failRequests(pathname) {
+    const json = { code: 'internal_error', message: 'Simulated', fields: null, limit: null };
+    return this.page.route(`${this.#environment.backend.apiUrl}${pathname}*`, (route) =>
+      route.fulfill({ status: 500, json }),
+    );
+  }
+
+  async restoreNetwork() {
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await this.page.context().setOffline(false);
+  }
+
+  /** Saves the state at both sizes, once `expectedText` is shown, and checks its controls. */
+  async captureState(stateName, expectedText) {
+    if (expectedText) await this.waitForText(expectedText);
+    for (const screen of [LARGE_SCREEN, SMALL_SCREEN]) {
+      await this.#setScreen(screen);
+      const { fontScale } = this.#options;
+      if (fontScale !== 1) {
+        await this.page.waitForTimeout(RENDER_DELAY_MS);
+        await this.page.evaluate(scaleText, fontScale);
+      }
+      await this.page.waitForTimeout(RENDER_DELAY_MS);
+      await this.saveImage(stateName);
+      const problems = await this.page.evaluate(listControlProblems, MIN_TARGET_SIZE);
+      problems.forEach((problem) => this.#reportProblem(problem));
+    }
+    await this.#setScreen(LARGE_SCREEN);
+  }
+
+  saveImage(stateName) {
+    const { width, height } = this.page.viewportSize();
+    const fileName = `${this.#sceneName}-${stateName}.png`;
+    return this.page.screenshot({
+      path: path.join(this.#environment.outputDirectory, `${width}x${height}`, fileName),
+      animations: 'disabled',
+    });
+  }
+
+  close() {
+    return this.page.context().close();
+  }
+
+  async #setScreen({ width, height, insets }) {
+    await this.#devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await this.page.setViewportSize({ width, height });
+  }
+
+  #reportProblem(description) {
+    this.#environment.problems.add(`${this.#sceneName}: ${description}`);
+  }
+}

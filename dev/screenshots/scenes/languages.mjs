@@ -1,0 +1,36 @@
+import { ADMINISTRATOR, openEvent } from './steps.mjs';
+
+const OPTIONS_BY_SCENE_NAME = {
+  portuguese: { language: 'pt-BR' },
+  spanish: { language: 'es' },
+  'large-text': { fontScale: 2 },
+};
+
+async function visitMainScreens(device) {
+  const pressKeys = (...keys) => device.pressControl(...keys.map((key) => device.getString(key)));
+
+  await device.captureState('sign-in', device.getString('account:signIn.forgotPassword'));
+  await device.signIn(ADMINISTRATOR.email);
+  await device.captureState('projects', 'City Works Department');
+  await pressKeys('menu:tabs.menu');
+  await device.captureState('menu');
+  await pressKeys('menu:tabs.projects');
+  await openEvent(device);
+  await device.captureState('event');
+  await pressKeys('reports:export.open');
+  await device.captureState('export');
+  await pressKeys('common:actions.back');
+  await device.pressControl(/Vertical crack at bay 3/);
+  await device.captureState('record');
+  await pressKeys('markup:title');
+  await device.captureState('markup');
+  await pressKeys('common:actions.close', 'common:actions.back', 'events:detail.addEvidence');
+  await device.captureState('editor');
+  await pressKeys('evidence:photos.add');
+  await device.captureState('camera');
+}
+
+export default Object.entries(OPTIONS_BY_SCENE_NAME).map(([name, deviceOptions]) => ({
+  deviceOptions,
+  scenes: { [name]: visitMainScreens },
+}));

@@ -1,0 +1,28 @@
+import { DEMO_USERS } from '../../seed/demoUsers.mjs';
+
+export const [ADMINISTRATOR, MANAGER, AGENT, VIEWER] = DEMO_USERS.map(({ email }) => ({ email }));
+
+export const openProject = (device) => device.pressControl(/^Riverside Depot/);
+
+export async function openEvent(device, title = /^Retaining wall survey/) {
+  await openProject(device);
+  await device.pressControl(title);
+}
+
+export async function openRecord(device) {
+  await openEvent(device);
+  await device.pressControl(/Drain cover displaced/);
+}
+
+/** Captures the loading and error states of the screen that `names` open and that requests `pathname`. */
+export async function captureRequestStates(device, pathname, ...names) {
+  await device.stallRequests(pathname);
+  await device.pressControl(...names);
+  await device.captureState('loading');
+  await device.page.reload();
+  await device.failRequests(pathname);
+  await device.pressControl(...names);
+  await device.captureState('error', 'Try again');
+  await device.restoreNetwork();
+  await device.pressControl('Try again');
+}

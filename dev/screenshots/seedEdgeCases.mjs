@@ -1,0 +1,75 @@
+import { loadDemoPhotos } from '../seed/demoPhotos.mjs';
+import { DEMO_PASSWORD } from '../seed/demoUsers.mjs';
+import { ApiClient } from '../support/apiClient.mjs';
+import { buildCreateMutation, buildUpdateMutation } from '../support/mutations.mjs';
+
+export const LONG_TEXT_EMAIL = 'maria.aparecida.vasconcelos-albuquerque@engineering.example.com';
+export const CONTRACTOR_EMAIL = 'contractor@example.com';
+
+const LONG_RECORD = {
+  title:
+    'Spalling and exposed reinforcement on the underside of the northern approach span, between piers 14 and 15',
+  category: 'Reinforced and prestressed concrete superstructure',
+  description: 'The cover has delaminated and the outer bars have lost section. '.repeat(8).trim(),
+  severity: 'medium',
+  lat: -33.85678,
+  lng: -151.21529,
+  accuracyM: 140,
+  locationSource: 'gps',
+  isLocationMocked: true,
+  dueDate: '2026-01-20',
+};
+
+async function createUser(addresses, email, displayName) {
+  const client = new ApiClient(addresses);
+  await client.createAccount({ email, displayName, password: DEMO_PASSWORD });
+  await client.acceptCurrentTerms();
+  return client;
+}
+
+/** Creates a second organization with long text, and the rows that sync failure scenes change. */
+export async function seedEdgeCases(addresses) {
+  const administrator = await createUser(
+    addresses,
+    LONG_TEXT_EMAIL,
+    'Maria Aparecida dos Santos Vasconcelos-Albuquerque',
+  );
+  await administrator.createOrganization({
+    name: 'Vasconcelos, Albuquerque & Partners Consulting Structural Engineers',
+  });
+  const createRow = (entity, data) => administrator.sendMutation(buildCreateMutation(entity, data));
+
+  const project = await createRow('project', {
+    name: 'Estuary Crossing and Northern Approach Viaduct Principal Inspection Programme',
+    client: 'Department for Regional Infrastructure, Transport and Coastal Defence',
+    description: LONG_RECORD.description,
+  });
+  const event = await createRow('event', {
+    projectId: project.id,
+    title: 'Underside inspection of spans 12 to 19 by rope access during the night closure',
+    siteName: 'Northern approach viaduct, seaward side, below the service walkway',
+    startDate: '2025-12-29',
+    endDate: '2026-01-09',
+  });
+  const eventId = event.id;
+  const record = await createRow('evidence', {
+    ...LONG_RECORD,
+    eventId,
+    ownerId: administrator.user.id,
+  });
+  const [jpegBytes] = await loadDemoPhotos({ scene: 'rust', title: record.title });
+  await administrator.addPhoto(record, jpegBytes, { caption: LONG_RECORD.title });
+  const duplicate = await createRow('evidence', { eventId, title: 'Duplicate record' });
+  await administrator.sendMutation(buildUpdateMutation('evidence', duplicate, { deleted: true }));
+
+  const contractor = await createUser(addresses, CONTRACTOR_EMAIL, 'Tom Reid');
+  await administrator.addMember(contractor, {
+    profileName: 'Field agent',
+    projectIds: [project.id],
+  });
+  const contractorEvent = await createRow('event', { projectId: project.id, title: 'Deck survey' });
+  const contractorRecord = await contractor.sendMutation(
+    buildCreateMutation('evidence', { eventId: contractorEvent.id, title: 'Loose handrail' }),
+  );
+  return { administrator, contractor, contractorEvent, contractorRecord };
+}
