@@ -29,7 +29,11 @@ const Banner = ({
           accessible
           role={tone === 'danger' ? 'alert' : 'status'}
           aria-live="polite"
-          style={[styles.texts, isFullWidth && styles.stripTexts]}
+          style={[
+            styles.texts,
+            isFullWidth && styles.stripTexts,
+            title && message && styles.longTexts,
+          ]}
         >
           {title ? (
             <AppText variant="label" color={foreground}>
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   texts: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.md },
+  longTexts: { flexBasis: 200 },
   stripTexts: { paddingVertical: spacing.sm + 2 },
   action: {
     justifyContent: 'center',

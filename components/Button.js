@@ -28,11 +28,13 @@ const DISABLED_PALETTE = createPalette(colors.textOnTint, colors.divider);
 const Button = ({
   label,
   icon,
+  isIconTrailing = false,
   variant = 'primary',
   isCompact = false,
   isLoading = false,
   isDisabled = false,
   disabledReason,
+  labelProps,
   style,
   ...pressableProps
 }) => {
@@ -51,6 +53,7 @@ const Button = ({
         style={({ pressed }) => [
           styles.button,
           isCompact && styles.compact,
+          isIconTrailing && styles.reversed,
           surface,
           pressed && pressedStyle,
         ]}
@@ -63,6 +66,7 @@ const Button = ({
           color={color}
           align="center"
           style={styles.label}
+          {...labelProps}
         >
           {label}
         </AppText>
@@ -90,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   compact: { minHeight: sizes.touchTarget },
+  reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
 });
 

@@ -1,31 +1,43 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing, tones } from '../theme';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 
+// In a shorter window, the full illustration would push the message out of view.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
+
 /** Fills its parent and scrolls when it does not fit. `children` are Buttons. */
-const EmptyState = ({ icon, tone = 'primary', title, message, children }) => (
-  <ScrollView
-    alwaysBounceVertical={false}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}
-  >
-    <View style={styles.illustration}>
-      <View style={[styles.ring, { backgroundColor: tones[tone].background }]} />
-      <IconCircle icon={icon} tone={tone} size={76} />
-    </View>
-    <AppText variant="displaySmall" role="heading" align="center">
-      {title}
-    </AppText>
-    {message ? (
-      <AppText variant="bodyLarge" color={colors.textSecondary} align="center">
-        {message}
+const EmptyState = ({ icon, tone = 'primary', title, message, children }) => {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION;
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {isCompact ? (
+        <IconCircle icon={icon} tone={tone} size={48} />
+      ) : (
+        <View style={styles.illustration}>
+          <View style={[styles.ring, { backgroundColor: tones[tone].background }]} />
+          <IconCircle icon={icon} tone={tone} size={76} />
+        </View>
+      )}
+      <AppText variant="displaySmall" role="heading" align="center">
+        {title}
       </AppText>
-    ) : null}
-    {children ? <View style={styles.actions}>{children}</View> : null}
-  </ScrollView>
-);
+      {message ? (
+        <AppText variant="bodyLarge" color={colors.textSecondary} align="center">
+          {message}
+        </AppText>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {

@@ -19,7 +19,13 @@ const Header = ({ title, onBack, onClose, right }) => {
       </View>
       <View style={styles.title}>
         {title ? (
-          <AppText variant="header" role="heading" align="center" numberOfLines={1}>
+          <AppText
+            variant="header"
+            role="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         ) : null}

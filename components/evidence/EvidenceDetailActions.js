@@ -25,6 +25,7 @@ const EvidenceDetailActions = ({ evidence, onMarkUp, onEdit, onRestore, onSelect
       <Button
         {...props}
         variant="secondary"
+        isIconTrailing={direction === 'next'}
         label={t(`detail.${direction}`)}
         aria-label={accessibleName}
       />

@@ -11,7 +11,7 @@ const SeverityField = ({ value, onChange }) => {
     <ToneRadioField
       label={t('fields.severity')}
       optionStyles={severityStyles}
-      optionLayout={{ minWidth: '28%' }}
+      optionLayout={{ minWidth: '31%' }}
       getOptionLabel={(severity) => t(`common:severity.${severity}`)}
       value={value}
       onSelect={(severity) => onChange(severity === value ? null : severity)}

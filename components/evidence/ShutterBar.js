@@ -41,7 +41,12 @@ const ShutterBar = ({ lastPhoto, photoCount, isShutterDisabled, onShutter, onDon
         <View style={styles.shutterDisc} />
       </Pressable>
       <View style={styles.side}>
-        <Button label={t('common:actions.done')} onPress={onDone} style={styles.doneButton} />
+        <Button
+          label={t('common:actions.done')}
+          labelProps={{ numberOfLines: 1, adjustsFontSizeToFit: true }}
+          onPress={onDone}
+          style={styles.doneButton}
+        />
       </View>
     </View>
   );
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   shutterDisc: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.onDark },
-  doneButton: { alignSelf: 'flex-end', minWidth: 88 },
+  doneButton: { alignSelf: 'flex-end', minWidth: 88, maxWidth: '100%' },
 });
 
 export default ShutterBar;

@@ -78,6 +78,7 @@ const UnsentItemCard = ({ item, onRemedy }) => {
               label={t(`sync.remedies.${remedy}`)}
               accessibilityHint={title}
               onPress={() => onRemedy(remedy, item)}
+              style={styles.remedy}
               {...REMEDY_BUTTON_PROPS[remedy]}
             />
           ))}
@@ -92,6 +93,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   remedies: { gap: spacing.sm },
+  remedy: { minWidth: '48%' },
 });
 
 export default UnsentItemCard;

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, pressedStyle, spacing } from '../../theme';
+import { colors, pressedStyle, sizes, spacing } from '../../theme';
 import AppText from '../AppText';
 import TitleRow from './TitleRow';
 
@@ -11,9 +11,8 @@ const DetailHeading = ({ title, status, description, onDescriptionPress, childre
     {description ? (
       <Pressable
         role="button"
-        hitSlop={spacing.sm}
         onPress={onDescriptionPress}
-        style={({ pressed }) => pressed && pressedStyle}
+        style={({ pressed }) => [styles.description, pressed && pressedStyle]}
       >
         <AppText color={colors.textOnTint} numberOfLines={2}>
           {description}
@@ -30,6 +29,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.card,
+  },
+  description: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.xs,
   },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.lg },
 });

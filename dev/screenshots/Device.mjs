@@ -2,7 +2,8 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { DEMO_PASSWORD } from '../seed/demoUsers.mjs';
-import { listControlProblems, scaleText } from './pageScripts.mjs';
+import { waitUntil } from '../support/processes.mjs';
+import { isContentLoaded, listControlProblems, scaleText } from './pageScripts.mjs';
 
 const require = createRequire(import.meta.url);
 
@@ -14,6 +15,7 @@ const ACTION_TIMEOUT_MS = 30_000;
 const LAUNCH_TIMEOUT_MS = 120_000;
 // Layout, list measurement and image fades have no common completion event.
 const RENDER_DELAY_MS = 400;
+const PHOTO_IDLE_TIME_MS = 2000;
 
 const DEFAULT_OPTIONS = {
   email: null,
@@ -29,6 +31,7 @@ export class Device {
   #devToolsSession;
   #sceneName;
   #isSignedIn = false;
+  #lastPhotoRequestTime = 0;
 
   /** `options` overrides DEFAULT_OPTIONS. With an `email`, each scene starts signed in. */
   static async create(environment, options) {
@@ -46,6 +49,9 @@ export class Device {
     context.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
     device.page = await context.newPage();
     device.page.on('pageerror', (error) => device.#reportProblem(`uncaught ${error.message}`));
+    device.page.on('request', (request) => {
+      if (request.url().includes('/photos/')) device.#lastPhotoRequestTime = Date.now();
+    });
     device.#devToolsSession = await context.newCDPSession(device.page);
     return device;
   }
@@ -129,9 +135,18 @@ export class Device {
     await this.page.context().setOffline(false);
   }
 
-  /** Saves the state at both sizes, once `expectedText` is shown, and checks its controls. */
+  /** Captures the state once `expectedText` is shown and no skeleton, spinner or download is left. */
   async captureState(stateName, expectedText) {
     if (expectedText) await this.waitForText(expectedText);
+    await this.page.waitForFunction(isContentLoaded);
+    await waitUntil(() => Date.now() - this.#lastPhotoRequestTime > PHOTO_IDLE_TIME_MS, {
+      description: 'photo transfers to end',
+    });
+    await this.captureImmediately(stateName);
+  }
+
+  /** Saves the screen at both sizes and checks its controls. */
+  async captureImmediately(stateName) {
     for (const screen of [LARGE_SCREEN, SMALL_SCREEN]) {
       await this.#setScreen(screen);
       const { fontScale } = this.#options;

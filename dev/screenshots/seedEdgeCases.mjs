@@ -18,6 +18,7 @@ const LONG_RECORD = {
   locationSource: 'gps',
   isLocationMocked: true,
   dueDate: '2026-01-20',
+  capturedAt: new Date().toISOString(),
 };
 
 async function createUser(addresses, email, displayName) {
@@ -69,7 +70,11 @@ export async function seedEdgeCases(addresses) {
   });
   const contractorEvent = await createRow('event', { projectId: project.id, title: 'Deck survey' });
   const contractorRecord = await contractor.sendMutation(
-    buildCreateMutation('evidence', { eventId: contractorEvent.id, title: 'Loose handrail' }),
+    buildCreateMutation('evidence', {
+      eventId: contractorEvent.id,
+      title: 'Loose handrail',
+      capturedAt: LONG_RECORD.capturedAt,
+    }),
   );
   return { administrator, contractor, contractorEvent, contractorRecord };
 }

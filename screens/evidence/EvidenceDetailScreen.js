@@ -76,7 +76,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       backgroundColor={colors.card}
-      actionNote={isLocked ? getErrorText(editDenialCode) : null}
+      actionNote={isLocked && evidence.syncState !== 'error' ? getErrorText(editDenialCode) : null}
       actions={
         <EvidenceDetailActions
           evidence={evidence}

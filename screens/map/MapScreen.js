@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
-import Header from '../../components/Header';
+import Hero from '../../components/Hero';
 import EvidenceMap from '../../components/map/EvidenceMap';
 import ScopeCard from '../../components/map/ScopeCard';
 import ScopeSheet from '../../components/map/ScopeSheet';
 import Screen from '../../components/Screen';
 import SkeletonList from '../../components/SkeletonList';
 import useMapScope from '../../hooks/useMapScope';
+import useSession from '../../hooks/useSession';
 
 const MapScreen = () => {
   const { t } = useTranslation('map');
+  const { organization } = useSession();
   const { query, selectScope } = useMapScope();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -25,7 +27,11 @@ const MapScreen = () => {
   };
 
   if (query.error || !scope?.project) {
-    return <Screen header={<Header title={t('title')} />}>{renderPlaceholder()}</Screen>;
+    return (
+      <Screen header={<Hero eyebrow={organization?.name} title={t('title')} />}>
+        {renderPlaceholder()}
+      </Screen>
+    );
   }
 
   return (

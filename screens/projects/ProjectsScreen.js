@@ -59,13 +59,14 @@ const ProjectsScreen = ({ navigation }) => {
               onChangeText={setSearchText}
               style={styles.searchField}
             />
-            {isAllowed('project.create') && (
+            {isAllowed('project.create') && !searchText && (
               <Button
                 isCompact
                 variant="secondary"
                 icon="add"
                 label={t('create')}
                 onPress={() => navigation.navigate('ProjectForm')}
+                style={styles.createButton}
               />
             )}
           </View>
@@ -111,7 +112,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  searchField: { flexGrow: 1, flexBasis: 130 },
+  searchField: { flexGrow: 100, flexBasis: 120 },
+  // It grows noticeably only when it wraps onto its own row.
+  createButton: { flexGrow: 1 },
 });
 
 export default ProjectsScreen;

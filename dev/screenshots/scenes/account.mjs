@@ -67,9 +67,10 @@ async function resetPassword(device, { backend }) {
 async function startFirstSync(device) {
   await device.stallRequests('/sync');
   await device.signIn(AGENT.email);
-  await device.captureState('loading', 'Demo Inspections');
+  await device.waitForText('Demo Inspections');
+  await device.captureImmediately('loading');
   await device.goOffline();
-  await device.captureState('offline');
+  await device.captureImmediately('offline');
 }
 
 export default [

@@ -20,7 +20,7 @@ const scenes = {
     await device.pressControl('Findings');
     await device.captureState('findings');
     await device.pressControl('More actions', 'Edit project');
-    await device.captureState('form');
+    await device.captureState('form', 'Marcus Webb');
     await device.pressControl(/^Members/);
     await device.captureState('members');
   },

@@ -12,7 +12,7 @@ const scenes = {
     await device.captureState('camera');
     await device.pressControl('Done', 'Structure', 'High');
     await device.fillField('Title', 'Vertical crack at bay 4');
-    await device.fillField('Description', 'um crack runs the the full height its about 4 mm wide');
+    await device.fillField('Description', 'um crack runs the the full height, about 4 mm wide');
     await device.captureState('populated');
     await device.pressControl('Photo 1 of 2');
     await device.captureState('photo');

@@ -9,7 +9,7 @@ const scenes = {
     await device.pressControl('More actions', 'Delete record');
     await device.captureState('delete');
     await device.pressControl('Cancel', /^Photo 1 of/);
-    await device.captureState('photo');
+    await device.captureState('photo', 'Photo 1 of 2');
   },
 
   async markup(device) {
@@ -20,7 +20,7 @@ const scenes = {
     await canvas.tap();
     await device.pressControl('Text', 'Yellow');
     const { height } = await canvas.boundingBox();
-    await canvas.click({ position: { x: 120, y: height / 2 - 90 } });
+    await canvas.click({ position: { x: 150, y: height / 2 + 70 } });
     await device.fillField('Text on the photo', 'Moved 60 cm');
     await device.captureState('text');
     await device.pressControl('Done');

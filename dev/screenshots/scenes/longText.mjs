@@ -25,7 +25,7 @@ const scenes = {
     await device.pressControl('Menu');
     await device.captureState('menu');
     await device.pressControl('Members & permissions');
-    await device.captureState('members', 'contractor@example.com');
+    await device.captureState('members', 'Tom Reid');
     await device.pressControl(/Maria Aparecida/);
     await device.captureState('member');
   },

@@ -20,7 +20,7 @@ const scenes = {
       await device.pressControl(/^(Back|Close)$/);
     }
     await device.pressControl('Terms of use', 'View PDF');
-    await device.captureState('terms-pdf');
+    await device.captureState('terms-pdf', 'Terms PDF');
   },
 
   async devices(device) {

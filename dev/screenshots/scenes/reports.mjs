@@ -27,6 +27,7 @@ const scenes = {
     await device.captureState('archive');
     await device.pressControl('Close');
     await device.goOffline();
+    await device.scrollToText('Needs a connection');
     await device.captureState('offline');
   },
 
@@ -34,7 +35,8 @@ const scenes = {
     await openEvent(device);
     await device.stallRequests('/reports/*-');
     await device.pressControl('Export', 'Create PDF');
-    await device.captureState('waiting', 'You can leave this screen');
+    await device.waitForText('You can leave this screen');
+    await device.captureImmediately('waiting');
     await device.page.reload();
     await device.restoreNetwork();
     await device.pressControl('Reports');

@@ -18,7 +18,7 @@ export async function openRecord(device) {
 export async function captureRequestStates(device, pathname, ...names) {
   await device.stallRequests(pathname);
   await device.pressControl(...names);
-  await device.captureState('loading');
+  await device.captureImmediately('loading');
   await device.page.reload();
   await device.failRequests(pathname);
   await device.pressControl(...names);

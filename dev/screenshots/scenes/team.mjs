@@ -5,7 +5,7 @@ const OPEN_MEMBERS = ['Menu', 'Members & permissions'];
 const scenes = {
   async members(device) {
     await captureRequestStates(device, '/members', ...OPEN_MEMBERS);
-    await device.captureState('populated', 'agent@example.com');
+    await device.captureState('populated', 'Priya Nair');
     await device.pressControl(/Priya Nair/);
     await device.captureState('member');
     await device.pressControl(/^Customize/);
