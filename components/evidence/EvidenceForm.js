@@ -197,8 +197,8 @@ const EvidenceForm = ({
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.xs },
-  action: { minWidth: '47%' },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
+  action: { minWidth: '40%' },
 });
 
 export default EvidenceForm;

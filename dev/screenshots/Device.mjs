@@ -110,7 +110,7 @@ export class Device {
   }
 
   scrollToText(text) {
-    return this.#findText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    return this.#findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
   goOffline() {

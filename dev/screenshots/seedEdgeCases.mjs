@@ -4,6 +4,7 @@ import { ApiClient } from '../support/apiClient.mjs';
 import { buildCreateMutation, buildUpdateMutation } from '../support/mutations.mjs';
 
 export const LONG_TEXT_EMAIL = 'maria.aparecida.vasconcelos-albuquerque@engineering.example.com';
+export const DEPUTY_EMAIL = 'deputy@example.com';
 export const CONTRACTOR_EMAIL = 'contractor@example.com';
 
 const LONG_RECORD = {
@@ -62,6 +63,9 @@ export async function seedEdgeCases(addresses) {
   await administrator.addPhoto(record, jpegBytes, { caption: LONG_RECORD.title });
   const duplicate = await createRow('evidence', { eventId, title: 'Duplicate record' });
   await administrator.sendMutation(buildUpdateMutation('evidence', duplicate, { deleted: true }));
+
+  const deputy = await createUser(addresses, DEPUTY_EMAIL, 'Sam Patel');
+  await administrator.addMember(deputy, { profileName: 'Administrator' });
 
   const contractor = await createUser(addresses, CONTRACTOR_EMAIL, 'Tom Reid');
   await administrator.addMember(contractor, {

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  searchField: { flexGrow: 100, flexBasis: 120 },
+  searchField: { flexGrow: 100, flexBasis: 130 },
   // It grows noticeably only when it wraps onto its own row.
   createButton: { flexGrow: 1 },
 });

@@ -73,8 +73,15 @@ async function startFirstSync(device) {
   await device.captureImmediately('offline');
 }
 
+async function failLaunch(device) {
+  await device.failRequests('/me');
+  await device.signIn(AGENT.email);
+  await device.captureState('error', 'Your account didn’t load');
+}
+
 export default [
   { scenes: newUserScenes },
   { scenes: { 'reset-password': resetPassword } },
+  { scenes: { launch: failLaunch } },
   { scenes: { 'first-sync': startFirstSync } },
 ];

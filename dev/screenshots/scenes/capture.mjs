@@ -9,6 +9,7 @@ const scenes = {
     await device.pressControl('Add evidence', 'Save');
     await device.captureState('invalid');
     await device.pressControl('Add photo', 'Take photo', 'Take photo');
+    await device.page.getByRole('img', { name: '2 photos' }).locator('img').first().waitFor();
     await device.captureState('camera');
     await device.pressControl('Done', 'Structure', 'High');
     await device.fillField('Title', 'Vertical crack at bay 4');

@@ -18,7 +18,7 @@ async function visitMainScreens(device) {
   await openEvent(device);
   await device.captureState('event');
   await pressKeys('reports:export.open');
-  await device.captureState('export');
+  await device.captureState('export', 'Standard');
   await pressKeys('common:actions.back');
   await device.pressControl(/Vertical crack at bay 3/);
   await device.captureState('record');

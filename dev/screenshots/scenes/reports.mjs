@@ -17,6 +17,7 @@ const scenes = {
   async export(device) {
     await openEvent(device);
     await device.pressControl('Export');
+    await device.waitForText('Standard');
     await device.captureState('ready', 'are ready');
     await device.pressControl(/^Dates/);
     await device.captureState('dates');
@@ -44,6 +45,16 @@ const scenes = {
     await device.captureState('list');
     await device.pressControl(/Retaining wall survey/);
     await device.captureState('ready', 'Ready to share');
+  },
+
+  async 'failed-report'(device, { backend }) {
+    await device.page.route(`${backend.apiUrl}/reports/*-*`, async (route) => {
+      const report = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...report, status: 'failed', errorCode: 'internal_error' } });
+    });
+    await openEvent(device);
+    await device.pressControl('Export', 'Create PDF');
+    await device.captureState('error', 'The report wasn’t created');
   },
 };
 

@@ -19,6 +19,9 @@ const scenes = {
     await device.captureState('empty');
     await device.fillField('Email addresses', 'tom@example.com, agent@example.com, sam@example');
     await device.captureState('populated');
+    await device.fillField('Email addresses', 'tom@example.com');
+    await device.pressControl('Send 1 invite', /tom@example.com/);
+    await device.captureState('pending', 'Resend invite');
   },
 
   async profiles(device) {
@@ -37,7 +40,7 @@ const scenes = {
   },
 
   async 'manage-terms'(device) {
-    await device.pressControl('Menu', 'Manage terms');
+    await captureRequestStates(device, '/terms/acceptances', 'Menu', 'Manage terms');
     await device.captureState('acceptances', 'members accepted');
     await device.pressControl('Write a new version');
     await device.captureState('editor');
