@@ -47,10 +47,21 @@ export async function ensureDatabase(databaseUrl) {
   }
 }
 
+/** Avoids `WITH (FORCE)`, which is refused to a plain owner while autovacuum is connected. */
+async function dropDatabase(databaseUrl) {
+  const name = getDatabaseName(databaseUrl);
+  await queryCluster(
+    databaseUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [name],
+  );
+  await queryCluster(databaseUrl, `DROP DATABASE ${pg.escapeIdentifier(name)}`);
+}
+
 /** Creates an empty database in the cluster of `clusterUrl`. */
 export async function createTemporaryDatabase(clusterUrl = DATABASE_URL) {
   const name = `pinproof_temporary_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(clusterUrl, name);
   await ensureDatabase(url);
-  return { url, drop: () => queryCluster(url, `DROP DATABASE ${name} WITH (FORCE)`) };
+  return { url, drop: () => dropDatabase(url) };
 }

@@ -22,14 +22,7 @@ export async function prepareQueries(prepareArgs = []) {
     throw new SetupError(`sqlx-cli was not found. Run: ${SQLX_INSTALL_COMMAND}`);
   }
   // Checking the dependencies first keeps the queries of apalis-postgres out of server/.sqlx/.
-  await runCargo([
-    'check',
-    '--locked',
-    '--package',
-    'apalis-postgres',
-    '--package',
-    'pinproof-imaging',
-  ]);
+  await runCargo(['check', '--locked', '--all-targets']);
   const database = await createTemporaryDatabase();
   try {
     const env = { DATABASE_URL: database.url };
