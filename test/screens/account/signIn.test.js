@@ -38,7 +38,7 @@ describe('with a password', () => {
   it('shows a refusal and keeps the typed email', async () => {
     await submitPassword('dana@example.com', 'wrong password');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/email and password don't match/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/email and password don’t match/);
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana@example.com');
   });
 

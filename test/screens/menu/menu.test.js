@@ -72,7 +72,7 @@ describe('password', () => {
   it('explains a wrong current password', async () => {
     await changePassword('not my password');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent("That isn't your current password.");
+    expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password.');
   });
 });
 
