@@ -121,7 +121,8 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
           if (existing?.hasContent || existing?.isNew) {
             return existing;
           }
-          const editedId = evidenceId ?? existing?.id;
+          // A list can still show a draft that was just saved, whose id is now the record's.
+          const editedId = evidenceId ?? draftId ?? existing?.id;
           const draft = editedId
             ? await createEditDraft(connection, editedId)
             : await createNewRecordDraft(connection, eventId, fields, previousEvidenceId);

@@ -67,7 +67,7 @@ test("a PDF holds the template's logo and colour, and each record's coordinates"
   await fillField(page, 'Colour code', '0b3d91');
   await selectLogo(page);
   await pressButton(page, 'Save template');
-  await expect(page.getByText('Logo, 9 fields')).toBeVisible();
+  await expect(page.getByText('Logo, 9 fields', { exact: true })).toBeVisible();
   await pressButton(page, 'Back');
   await openExportWithTemplate(page, organization, 'Client report');
 

@@ -9,4 +9,6 @@ export async function openEvent(page, { project, event }) {
   await page.getByRole('button', { name: event.title }).click();
 }
 
-export const openRecord = (page, title) => page.getByRole('button', { name: title }).click();
+/** Opens the saved record, and not the card of a draft with the same title. */
+export const openRecord = (page, title) =>
+  page.getByRole('button', { name: title }).filter({ hasNotText: 'Resume' }).click();

@@ -39,6 +39,14 @@ describe('a new record', () => {
     expect(await drafts.listDrafts()).toEqual([]);
   });
 
+  it('opens as an edit of its record when it is resumed after being saved', async () => {
+    await drafts.saveDraft(id, { title: 'Crack' });
+
+    const draft = await drafts.openDraft({ eventId: scenario.eventId, draftId: id });
+
+    expect(draft).toMatchObject({ id, isNew: false, fields: { title: 'Crack' } });
+  });
+
   it('includes a photo that was still being imported when Save was pressed', async () => {
     await Promise.all([device.addPhoto(id), drafts.saveDraft(id, { title: 'Crack' })]);
 
