@@ -1,12 +1,10 @@
 //! The background job that turns a queued report into a stored file.
 
 use std::convert::Infallible;
-use std::fs::File;
-use std::io::{self, BufRead, BufReader};
+use std::io::Write;
 use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
-use sha2::{Digest, Sha256};
 use sqlx::PgPool;
 use tokio::runtime::Handle;
 use tokio::sync::watch;
@@ -14,6 +12,7 @@ use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::docx::render_docx;
+use super::file_hash::write_while_hashing;
 use super::job_state::{
     JobParameters, StoredReport, mark_done, mark_failed, mark_running, save_progress,
 };
@@ -28,7 +27,6 @@ use crate::auth::Tenant;
 use crate::jobs::{Job, JobError};
 use crate::state::AppState;
 
-const HASH_BUFFER_BYTES: usize = 128 * 1024;
 const PROGRESS_INTERVAL: Duration = Duration::from_millis(300);
 /// The progress at which rendering ends. Storing the file is the rest.
 const RENDERING_END: f32 = 0.95;
@@ -119,10 +117,14 @@ async fn store_report(
                     .send_replace(rendering_start + (RENDERING_END - rendering_start) * fraction);
             },
         };
-        (photos.storage)
-            .write_temporary_file(|file| render_format(format, &fonts, &report, &context, file))
+        photos.storage.write_temporary_file(|file| {
+            write_while_hashing(file, |output| {
+                render_format(format, &fonts, &report, &context, output)
+            })
+        })
     });
-    let (render_result, path) = rendering.await??;
+    let (hashing_result, path) = rendering.await??;
+    let (render_result, sha256) = hashing_result?;
     warnings.extend(render_result?);
 
     let byte_size = tokio::fs::metadata(&path).await?.len();
@@ -131,13 +133,11 @@ async fn store_report(
         Uuid::new_v4(),
         format.get_extension()
     );
-    let finished_file = File::open(&path)?;
-    let hashing = spawn_blocking(|| compute_file_sha256(finished_file));
     state.storage.put_file(&file_key, path).await?;
     Ok(StoredReport {
         file_key,
         byte_size,
-        sha256: hashing.await??,
+        sha256,
         issuer_name,
         issued_at,
         record_count,
@@ -146,29 +146,18 @@ async fn store_report(
     })
 }
 
-/// A pass of its own, because a ZIP writer goes back to complete each entry's header.
-fn compute_file_sha256(file: File) -> io::Result<String> {
-    let mut reader = BufReader::with_capacity(HASH_BUFFER_BYTES, file);
-    let mut hasher = Sha256::new();
-    while !reader.fill_buf()?.is_empty() {
-        hasher.update(reader.buffer());
-        reader.consume(reader.buffer().len());
-    }
-    Ok(hex::encode(hasher.finalize()))
-}
-
 fn render_format(
     format: ReportFormat,
     fonts: &FontLibrary,
     report: &Report,
     context: &RenderContext,
-    file: &mut File,
+    output: &mut (dyn Write + Send),
 ) -> Result<Vec<ReportWarning>, RenderError> {
     match format {
-        ReportFormat::Pdf => render_pdf(fonts, report, context, file),
-        ReportFormat::Pptx => render_pptx(report, context, file),
-        ReportFormat::Docx => render_docx(report, context, file),
-        ReportFormat::Xlsx => render_xlsx(report, context, file),
+        ReportFormat::Pdf => render_pdf(fonts, report, context, output),
+        ReportFormat::Pptx => render_pptx(report, context, output),
+        ReportFormat::Docx => render_docx(report, context, output),
+        ReportFormat::Xlsx => render_xlsx(report, context, output),
     }
 }
 

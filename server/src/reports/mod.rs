@@ -3,6 +3,7 @@
 
 mod archive;
 pub mod docx;
+mod file_hash;
 mod file_name;
 mod follow_up;
 mod job;

@@ -1,8 +1,7 @@
 //! Builders of reports and photos. Tests change the returned structs' fields as they need.
 
 use std::collections::HashMap;
-use std::fs::File;
-use std::io::{self, Cursor};
+use std::io::{self, Cursor, Write};
 
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
@@ -144,7 +143,11 @@ pub struct RenderedFile {
 
 /// Runs a renderer and reads back the file that it wrote.
 pub fn render_report(
-    render: impl Fn(&Report, &RenderContext, &mut File) -> Result<Vec<ReportWarning>, RenderError>,
+    render: impl Fn(
+        &Report,
+        &RenderContext,
+        &mut (dyn Write + Send),
+    ) -> Result<Vec<ReportWarning>, RenderError>,
     report: &Report,
     photos: &dyn PhotoSource,
 ) -> RenderedFile {

@@ -5,7 +5,7 @@ mod entry;
 mod page;
 
 use std::collections::HashSet;
-use std::fs::File;
+use std::io::Write;
 
 use askama::Template;
 
@@ -21,7 +21,7 @@ use page::{CoverFooterPart, FooterPart, HeaderPart, Page};
 pub fn render_docx(
     report: &Report,
     context: &RenderContext,
-    output: &mut File,
+    output: &mut (dyn Write + Send),
 ) -> Result<Vec<ReportWarning>, RenderError> {
     let mut package = Package::new(output, "word", context.photos);
     let page = Page::new(report.paper_size);

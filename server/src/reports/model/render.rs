@@ -1,7 +1,8 @@
 //! What a renderer receives besides the report, and what it returns.
 //!
 //! A renderer is a blocking function
-//! `fn(&Report, &RenderContext, &mut File) -> Result<Vec<ReportWarning>, RenderError>`.
+//! `fn(&Report, &RenderContext, &mut dyn Write) -> Result<Vec<ReportWarning>, RenderError>`.
+//! Its output is append-only, so that the file can be hashed while it is written.
 
 use std::io;
 

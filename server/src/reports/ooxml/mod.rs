@@ -3,6 +3,7 @@
 pub mod geometry;
 pub mod package;
 pub mod picture;
+mod seekable_buffer;
 pub mod shape;
 pub mod summary;
 pub mod text;

@@ -1,7 +1,6 @@
 //! Streams the ZIP container of a Word or PowerPoint file (ECMA-376 part 2), one part at a time.
 
 use std::collections::HashSet;
-use std::fs::File;
 use std::io::{BufWriter, Write};
 
 use askama::Template;
@@ -12,6 +11,7 @@ use crate::reports::model::{Color, PhotoSource, RenderError, Report, Severity, S
 
 use super::FONT_FAMILY;
 use super::picture::Media;
+use super::seekable_buffer::SeekableBuffer;
 
 const BUFFER_BYTES: usize = 64 * 1024;
 /// XML is a small share of a report's size, so compression favors speed.
@@ -47,7 +47,7 @@ impl Relationship {
 }
 
 pub struct Package<'a> {
-    zip: ZipWriter<BufWriter<&'a mut File>>,
+    zip: ZipWriter<SeekableBuffer<&'a mut dyn Write>>,
     /// `word` or `ppt`. The paths that the methods take are relative to it.
     root_directory: &'static str,
     photos: &'a dyn PhotoSource,
@@ -57,12 +57,14 @@ pub struct Package<'a> {
 
 impl<'a> Package<'a> {
     pub fn new(
-        output: &'a mut File,
+        output: &'a mut dyn Write,
         root_directory: &'static str,
         photos: &'a dyn PhotoSource,
     ) -> Self {
+        let mut zip = ZipWriter::new(SeekableBuffer::new(output));
+        zip.set_flush_on_finish_file(true);
         Self {
-            zip: ZipWriter::new(BufWriter::with_capacity(BUFFER_BYTES, output)),
+            zip,
             root_directory,
             photos,
             content_types: Vec::new(),

@@ -1,6 +1,6 @@
 //! The display list between layout and drawing. The origin is the top left, and y points down.
 
-use std::rc::Rc;
+use std::sync::Arc;
 
 use super::shaping::{ShapedText, TextLine};
 use crate::reports::model::{Color, Photo, PhotoSize};
@@ -47,7 +47,7 @@ pub struct PagePosition {
 #[derive(Clone)]
 pub enum Content<'a> {
     /// The bounds' origin is the start of the baseline.
-    Text(Rc<TextLine>, Color),
+    Text(Arc<TextLine>, Color),
     /// A description and the index of one of its lines, at the bounds' width. See `description`.
     DeferredLine(&'a str, usize),
     /// A filled rectangle and its corner radius.
@@ -90,8 +90,8 @@ impl<'a> Block<'a> {
 
     /// One block per line, so that a page can end between any two.
     pub fn split_lines(text: &ShapedText, color: Color) -> Vec<Self> {
-        let create_block = |line: &Rc<TextLine>| {
-            let lines = vec![Rc::clone(line)];
+        let create_block = |line: &Arc<TextLine>| {
+            let lines = vec![Arc::clone(line)];
             Self::from_text(&ShapedText { lines, ..*text }, color)
         };
         text.lines.iter().map(create_block).collect()
@@ -131,7 +131,7 @@ impl<'a> Block<'a> {
         let mut baseline = y + style.line_height / 2.0 + style.size * HALF_CAP_HEIGHT;
         for line in &text.lines {
             let bounds = Rect::new(x, baseline, text.width, 0.0);
-            self.add_item(bounds, Content::Text(Rc::clone(line), color));
+            self.add_item(bounds, Content::Text(Arc::clone(line), color));
             baseline += style.line_height;
         }
         self.expand_size(x + text.width, y + text.get_height());

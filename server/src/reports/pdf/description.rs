@@ -5,7 +5,7 @@
 //! lines, and is shaped again when its page is drawn.
 
 use std::ptr;
-use std::rc::Rc;
+use std::sync::Arc;
 
 use super::block::{Block, Content};
 use super::shaping::{ShapedText, TextShaper};
@@ -41,7 +41,7 @@ pub fn shape_deferred_lines(shaper: &mut TextShaper, page: &mut Block) {
                     shaper.shape_body(description, item.bounds.width),
                 )
             });
-            item.content = Content::Text(Rc::clone(&shaped_text.lines[line_index]), Color::TEXT);
+            item.content = Content::Text(Arc::clone(&shaped_text.lines[line_index]), Color::TEXT);
         }
     }
 }

@@ -1,6 +1,6 @@
 //! PDF rendering, in four stages: `shaping` turns text into glyphs; the parts (`cover`, `summary`,
 //! `register`, `entry`) build blocks that `pagination` places on pages; `drawing` hands the pages
-//! to krilla; and `photo_embedding` appends the photos to the file.
+//! to krilla; and `photo_embedding` writes the photos and the pages to the file.
 
 mod block;
 mod components;
@@ -9,6 +9,7 @@ mod description;
 mod drawing;
 mod entry;
 mod fonts;
+mod object_writer;
 mod page_frame;
 mod pagination;
 mod photo_embedding;

@@ -1,13 +1,14 @@
 //! Assembles a report: cover, summary, location plot, register, entries, verification.
 
-use std::fs::File;
+use std::io::Write;
+use std::thread;
 
 use krilla::Document;
 use krilla::image::Image;
 use krilla::metadata::Metadata;
 use krilla::outline::{Outline, OutlineNode};
 
-use super::block::{Block, PagePosition};
+use super::block::{Block, PagePosition, Rect};
 use super::components::ReportLayout;
 use super::description::shape_deferred_lines;
 use super::drawing::{PdfCanvas, create_destination};
@@ -15,6 +16,7 @@ use super::fonts::FontLibrary;
 use super::page_frame::{PageFrame, PageSize};
 use super::pagination::Paginator;
 use super::photo_embedding::{PhotoPlaceholders, write_with_photos};
+use super::register::Register;
 use super::shaping::{TextShaper, replace_controls};
 use super::styles::TextStyle;
 use crate::reports::model::{PhotoSize, RenderContext, RenderError, Report, ReportWarning};
@@ -29,7 +31,7 @@ pub fn render_pdf(
     fonts: &FontLibrary,
     report: &Report,
     context: &RenderContext,
-    file: &mut File,
+    output: &mut (dyn Write + Send),
 ) -> Result<Vec<ReportWarning>, RenderError> {
     let embedding_context = RenderContext {
         photos: context.photos,
@@ -38,7 +40,7 @@ pub fn render_pdf(
         },
     };
     let mut warnings = Vec::new();
-    write_with_photos(&embedding_context, file, |placeholders| {
+    write_with_photos(&embedding_context, output, |placeholders| {
         for photo in report.entries.iter().flat_map(|entry| &entry.photos) {
             placeholders.enqueue_photo(photo, PhotoSize::Full);
         }
@@ -58,13 +60,8 @@ fn draw_report<'a>(
     on_progress: impl Fn(f32),
 ) -> Result<(Document, bool), RenderError> {
     let page_size = PageSize::from(report.paper_size);
-    let mut layout = ReportLayout {
-        report,
-        shaper: TextShaper::new(fonts),
-        width: page_size.get_content_width(),
-        heading_color: report.template.primary_color.darken_for_text(),
-    };
-    let (pages, outline) = layout.create_pages(page_size, |fraction| {
+    let mut layout = ReportLayout::new(fonts, report, page_size);
+    let (pages, outline) = layout.create_pages(fonts, page_size, |fraction| {
         on_progress(LAYOUT_SHARE * fraction);
     });
     let mut shaper = layout.shaper;
@@ -86,40 +83,58 @@ fn draw_report<'a>(
     Ok((canvas.document, shaper.has_missing_glyphs))
 }
 
+/// The pages before and after the entries. Each position counts from its own first page.
+struct SupportingSections<'a> {
+    summary_pages: Vec<Block<'a>>,
+    summary_position: PagePosition,
+    plot_position: Option<PagePosition>,
+    register: Register,
+    appendix_pages: Vec<Block<'a>>,
+    appendix_position: PagePosition,
+    has_missing_glyphs: bool,
+}
+
 impl<'a> ReportLayout<'a> {
+    fn new(fonts: &FontLibrary, report: &'a Report, page_size: PageSize) -> Self {
+        Self {
+            report,
+            shaper: TextShaper::new(fonts),
+            width: page_size.get_content_width(),
+            heading_color: report.template.primary_color.darken_for_text(),
+        }
+    }
+
     /// Returns the pages and their bookmarks.
     fn create_pages(
         &mut self,
+        fonts: &FontLibrary,
         page_size: PageSize,
         on_progress: impl Fn(f32),
     ) -> (Vec<Block<'a>>, Outline) {
         let report = self.report;
         let frame = self.create_page_frame(page_size);
-
-        let mut paginator = Paginator::new(frame.body);
-        let summary_position = self.add_summary(&mut paginator);
-        let plot_position = self.add_location_plot(&mut paginator);
-        let register = self.add_register(&mut paginator);
-        let mut summary_pages = paginator.into_pages();
-
-        let mut paginator = Paginator::new(frame.body);
-        let mut entry_positions = Vec::new();
-        for entry in &report.entries {
-            let position = self.add_entry(&mut paginator, entry);
-            entry_positions.push(shift_position(
-                position,
-                COVER_PAGE_COUNT + summary_pages.len(),
-            ));
-            on_progress(entry_positions.len() as f32 / report.entries.len() as f32);
+        let body = frame.body;
+        let (mut sections, (entry_pages, mut entry_positions)) = thread::scope(|scope| {
+            let sections = scope
+                .spawn(|| Self::new(fonts, report, page_size).create_supporting_sections(body));
+            let entries = self.create_entry_pages(body, on_progress);
+            (sections.join().expect("layout does not panic"), entries)
+        });
+        self.shaper.has_missing_glyphs |= sections.has_missing_glyphs;
+        for position in &mut entry_positions {
+            *position = shift_position(*position, COVER_PAGE_COUNT + sections.summary_pages.len());
         }
-        self.link_register(&register, &mut summary_pages, &entry_positions);
+        self.link_register(
+            &sections.register,
+            &mut sections.summary_pages,
+            &entry_positions,
+        );
 
         let mut pages = vec![self.create_cover(page_size)];
-        pages.extend(summary_pages);
-        pages.extend(paginator.into_pages());
-        let mut paginator = Paginator::new(frame.body);
-        let appendix_position = shift_position(self.add_verification(&mut paginator), pages.len());
-        pages.extend(paginator.into_pages());
+        pages.extend(sections.summary_pages);
+        pages.extend(entry_pages);
+        let appendix_position = shift_position(sections.appendix_position, pages.len());
+        pages.extend(sections.appendix_pages);
         frame.decorate_pages(
             &mut self.shaper,
             &report.labels,
@@ -128,9 +143,9 @@ impl<'a> ReportLayout<'a> {
         );
 
         let section_positions = [
-            ("summary", Some(summary_position)),
-            ("locations", plot_position),
-            ("register", Some(register.position)),
+            ("summary", Some(sections.summary_position)),
+            ("locations", sections.plot_position),
+            ("register", Some(sections.register.position)),
         ];
         let mut outline = Outline::new();
         for (message_id, position) in section_positions {
@@ -151,6 +166,36 @@ impl<'a> ReportLayout<'a> {
         let appendix_title = report.labels.get_text("verification");
         outline.push_child(create_bookmark(&appendix_title, appendix_position));
         (pages, outline)
+    }
+
+    /// Also returns each entry's position.
+    fn create_entry_pages(
+        &mut self,
+        body: Rect,
+        on_progress: impl Fn(f32),
+    ) -> (Vec<Block<'a>>, Vec<PagePosition>) {
+        let entries = &self.report.entries;
+        let mut paginator = Paginator::new(body);
+        let mut positions = Vec::new();
+        for entry in entries {
+            positions.push(self.add_entry(&mut paginator, entry));
+            on_progress(positions.len() as f32 / entries.len() as f32);
+        }
+        (paginator.into_pages(), positions)
+    }
+
+    fn create_supporting_sections(mut self, body: Rect) -> SupportingSections<'a> {
+        let mut summary = Paginator::new(body);
+        let mut appendix = Paginator::new(body);
+        SupportingSections {
+            summary_position: self.add_summary(&mut summary),
+            plot_position: self.add_location_plot(&mut summary),
+            register: self.add_register(&mut summary),
+            summary_pages: summary.into_pages(),
+            appendix_position: self.add_verification(&mut appendix),
+            appendix_pages: appendix.into_pages(),
+            has_missing_glyphs: self.shaper.has_missing_glyphs,
+        }
     }
 
     fn create_page_frame(&mut self, page_size: PageSize) -> PageFrame<'a> {

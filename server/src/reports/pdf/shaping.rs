@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 use std::ops::Range;
-use std::rc::Rc;
+use std::sync::Arc;
 
 use krilla::text::{Font, GlyphId};
 use parley::{
@@ -20,7 +20,7 @@ const MISSING_GLYPH_ID: u32 = 0;
 /// Lines of one style. Clones share the glyphs.
 #[derive(Clone)]
 pub struct ShapedText {
-    pub lines: Vec<Rc<TextLine>>,
+    pub lines: Vec<Arc<TextLine>>,
     /// Of the longest line.
     pub width: f32,
     pub style: TextStyle,
@@ -34,7 +34,7 @@ impl ShapedText {
 
 pub struct TextLine {
     /// The whole paragraph, which the glyphs' text ranges index.
-    pub paragraph: Rc<str>,
+    pub paragraph: Arc<str>,
     pub font_size: f32,
     pub runs: Vec<GlyphRun>,
 }
@@ -119,7 +119,7 @@ impl TextShaper {
         max_width: f32,
         alignment: Alignment,
     ) -> ShapedText {
-        let paragraph: Rc<str> = replace_controls(text).into();
+        let paragraph: Arc<str> = replace_controls(text).into();
         let (families, weight) = match style.typeface {
             Typeface::Regular => (TEXT_FAMILIES, FontWeight::NORMAL),
             Typeface::SemiBold => (TEXT_FAMILIES, FontWeight::SEMI_BOLD),
@@ -160,8 +160,8 @@ impl TextShaper {
                     glyphs,
                 });
             }
-            lines.push(Rc::new(TextLine {
-                paragraph: Rc::clone(&paragraph),
+            lines.push(Arc::new(TextLine {
+                paragraph: Arc::clone(&paragraph),
                 font_size: style.size,
                 runs,
             }));

@@ -8,7 +8,7 @@ mod slide;
 mod summary;
 mod verification;
 
-use std::fs::File;
+use std::io::Write;
 
 use askama::Template;
 
@@ -22,7 +22,7 @@ use slide::{Slide, SlidePart};
 pub fn render_pptx(
     report: &Report,
     context: &RenderContext,
-    output: &mut File,
+    output: &mut (dyn Write + Send),
 ) -> Result<Vec<ReportWarning>, RenderError> {
     let mut package = Package::new(output, "ppt", context.photos);
     write_master_and_layouts(&mut package, report)?;

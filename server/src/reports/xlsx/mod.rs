@@ -7,7 +7,6 @@ mod summary;
 mod table;
 mod verification;
 
-use std::fs::File;
 use std::io::{BufWriter, Write};
 
 use rust_xlsxwriter::{DocProperties, Format, FormatAlign, Image, Workbook, Worksheet, XlsxError};
@@ -31,7 +30,7 @@ const MAX_ALT_TEXT_UTF16_LENGTH: usize = 255;
 pub fn render_xlsx(
     report: &Report,
     context: &RenderContext,
-    output: &mut File,
+    output: &mut (dyn Write + Send),
 ) -> Result<Vec<ReportWarning>, RenderError> {
     let mut workbook = Workbook::new();
     workbook.set_properties(&create_properties(report));

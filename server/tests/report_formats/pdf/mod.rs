@@ -5,7 +5,7 @@ mod structure;
 mod text;
 mod verification;
 
-use std::fs::File;
+use std::io::Write;
 
 use pinproof_server::reports::model::*;
 use pinproof_server::reports::pdf::{FontLibrary, render_pdf};
@@ -21,9 +21,9 @@ const FIRST_ENTRY_PAGE: u32 = 3;
 fn render_with_bundled_fonts(
     report: &Report,
     context: &RenderContext,
-    file: &mut File,
+    output: &mut (dyn Write + Send),
 ) -> Result<Vec<ReportWarning>, RenderError> {
-    render_pdf(&FontLibrary::load(None).unwrap(), report, context, file)
+    render_pdf(&FontLibrary::load(None).unwrap(), report, context, output)
 }
 
 fn render_file(report: &Report) -> RenderedFile {
