@@ -3,7 +3,6 @@ import { registerRootComponent } from 'expo';
 
 import App from '../App';
 import { applyDeviceLocales } from '../locales';
-import { camera } from '../services/device/camera';
 import { crypto } from '../services/device/crypto';
 import { deviceInfo } from '../services/device/deviceInfo';
 import { gallery } from '../services/device/gallery';
@@ -11,6 +10,7 @@ import { haptics } from '../services/device/haptics';
 import { images } from '../services/device/images';
 import { network } from '../services/device/network';
 import { sqlite } from '../services/device/sqlite';
+import { camera } from './adapters/camera';
 import { crashReporter } from './adapters/crashReporter';
 import DatePicker from './adapters/DatePicker';
 import { files } from './adapters/files';
@@ -22,10 +22,11 @@ import { sharing } from './adapters/sharing';
 import { speech, speechControls } from './adapters/speech';
 import { systemSettings } from './adapters/systemSettings';
 
-const nativeAdapters = { camera, crypto, deviceInfo, gallery, haptics, images, network, sqlite };
+const nativeAdapters = { crypto, deviceInfo, gallery, haptics, images, network, sqlite };
 
 // These replace the adapters whose libraries do not run in a browser.
 const fakeAdapters = {
+  camera,
   crashReporter,
   DatePicker,
   files,

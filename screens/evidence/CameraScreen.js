@@ -37,7 +37,7 @@ const CameraScreen = ({ navigation, route }) => {
   const settings = useCameraSettings();
   const [status, setStatus] = useState('starting');
   const cameraRef = useRef(null);
-  const lastCaptureRef = useRef(null);
+  const lastCaptureRef = useRef(Promise.resolve());
 
   const capture = useAsyncAction(
     async () => {
@@ -52,8 +52,9 @@ const CameraScreen = ({ navigation, route }) => {
     { onError: () => showToast(t('camera.captureFailed'), 'error') },
   );
 
+  // The camera takes one shot at a time, so a press during a shot is queued and not dropped.
   const handleShutter = () => {
-    lastCaptureRef.current = Promise.all([lastCaptureRef.current, capture.run()]);
+    lastCaptureRef.current = lastCaptureRef.current.then(() => capture.run());
   };
 
   // Unmounting the preview would abort a shot in progress. This also covers Android's back button.
@@ -132,7 +133,7 @@ const CameraScreen = ({ navigation, route }) => {
       <ShutterBar
         lastPhoto={draftPhotos.photos.at(-1) ?? null}
         photoCount={photoCount}
-        isShutterDisabled={status !== 'ready' || capture.isRunning || draftPhotos.isFull}
+        isShutterDisabled={status !== 'ready' || draftPhotos.isFull}
         onShutter={handleShutter}
         onDone={handleDone}
       />

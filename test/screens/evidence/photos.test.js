@@ -66,6 +66,20 @@ describe('camera', () => {
     expect((await scenario.saveRecord()).photos).toHaveLength(1);
   });
 
+  it('takes a second shot when the shutter is pressed during the first', async () => {
+    let finishShot;
+    const { camera, createImageFile } = scenario.adapters;
+    camera.takePictureAsync.mockReturnValueOnce(new Promise((resolve) => (finishShot = resolve)));
+    renderCamera();
+    await pressButton('Take photo');
+
+    await pressButton('Take photo');
+    await act(async () => finishShot({ uri: createImageFile() }));
+    await pressButton('Done');
+
+    expect((await scenario.saveRecord()).photos).toHaveLength(2);
+  });
+
   it('tags a shot with a fix that arrives after the shutter', async () => {
     renderCamera();
     await pressButton('Take photo');
