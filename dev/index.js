@@ -21,6 +21,7 @@ import { secureStorage } from './adapters/secureStorage';
 import { sharing } from './adapters/sharing';
 import { speech, speechControls } from './adapters/speech';
 import { systemSettings } from './adapters/systemSettings';
+import { emulateFontScale } from './emulateFontScale';
 
 const nativeAdapters = { crypto, deviceInfo, gallery, haptics, images, network, sqlite };
 
@@ -41,8 +42,10 @@ const fakeAdapters = {
 
 const adapters = { ...nativeAdapters, ...fakeAdapters };
 
-const apiUrl =
-  new URLSearchParams(window.location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
+const searchParams = new URLSearchParams(window.location.search);
+const apiUrl = searchParams.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
+
+if (searchParams.has('fontScale')) emulateFontScale(Number(searchParams.get('fontScale')));
 
 // For the browser console and end-to-end tests.
 window.pinproof = { speech: speechControls };

@@ -151,4 +151,7 @@ const styles = StyleSheet.create({
   cluster: { position: 'absolute', transform: 'translate(-50%, -50%)' },
 });
 
-export const map = { isConfigured: true, MapView };
+// `?hasMapKeys=false` previews a build without Maps keys.
+const isConfigured = new URLSearchParams(window.location.search).get('hasMapKeys') !== 'false';
+
+export const map = { isConfigured, MapView };

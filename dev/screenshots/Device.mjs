@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { DEMO_PASSWORD } from '../seed/demoUsers.mjs';
 import { waitUntil } from '../support/processes.mjs';
-import { isContentLoaded, listControlProblems, scaleText } from './pageScripts.mjs';
+import { installQueryInterceptor, isContentLoaded, listControlProblems } from './pageScripts.mjs';
 
 const require = createRequire(import.meta.url);
 
@@ -16,11 +16,13 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 // Layout, list measurement and image fades have no common completion event.
 const RENDER_DELAY_MS = 400;
 const PHOTO_IDLE_TIME_MS = 2000;
+const QUERY_FAULT_STORAGE_KEY = 'queryFault';
 
 const DEFAULT_OPTIONS = {
   email: null,
   language: 'en',
   fontScale: 1,
+  hasMapKeys: true,
   permissions: ['camera', 'geolocation'],
 };
 
@@ -31,6 +33,7 @@ export class Device {
   #devToolsSession;
   #sceneName;
   #isSignedIn = false;
+  #hasQueryFault = false;
   #lastPhotoRequestTime = 0;
 
   /** `options` overrides DEFAULT_OPTIONS. With an `email`, each scene starts signed in. */
@@ -47,6 +50,7 @@ export class Device {
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     context.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
+    await context.addInitScript(installQueryInterceptor, QUERY_FAULT_STORAGE_KEY);
     device.page = await context.newPage();
     device.page.on('pageerror', (error) => device.#reportProblem(`uncaught ${error.message}`));
     device.page.on('request', (request) => {
@@ -56,14 +60,17 @@ export class Device {
     return device;
   }
 
-  /** Restores the network and launches the app. Its stored data is kept. */
+  /** Restores the network and the database, and launches the app. Its stored data is kept. */
   async startScene(sceneName) {
     const { preview, backend } = this.#environment;
     this.#sceneName = sceneName;
+    if (this.#hasQueryFault) await this.restoreQueries();
     await this.page.goto('about:blank');
     await this.restoreNetwork();
     await this.#setScreen(LARGE_SCREEN);
-    await this.page.goto(`${preview.url}/?${new URLSearchParams({ apiUrl: backend.apiUrl })}`);
+    const { fontScale, hasMapKeys } = this.#options;
+    const searchParams = new URLSearchParams({ apiUrl: backend.apiUrl, fontScale, hasMapKeys });
+    await this.page.goto(`${preview.url}/?${searchParams}`);
     if (this.#options.email && !this.#isSignedIn) {
       await this.signIn(this.#options.email);
       this.#isSignedIn = true;
@@ -135,6 +142,23 @@ export class Device {
     await this.page.context().setOffline(false);
   }
 
+  /**
+   * Holds the first local statement whose SQL matches the RegExp `pattern`, and so every statement
+   * queued behind it, until restoreQueries. The fault outlasts a reload.
+   */
+  stallQueries(pattern) {
+    return this.#setQueryFault({ kind: 'stall', pattern: pattern.source });
+  }
+
+  /** Rejects each local statement whose SQL matches the RegExp `pattern`, until restoreQueries. */
+  failQueries(pattern) {
+    return this.#setQueryFault({ kind: 'fail', pattern: pattern.source });
+  }
+
+  restoreQueries() {
+    return this.#setQueryFault(null);
+  }
+
   /** Captures the state once `expectedText` is shown and no skeleton, spinner or download is left. */
   async captureState(stateName, expectedText) {
     if (expectedText) await this.waitForText(expectedText);
@@ -149,11 +173,6 @@ export class Device {
   async captureImmediately(stateName) {
     for (const screen of [LARGE_SCREEN, SMALL_SCREEN]) {
       await this.#setScreen(screen);
-      const { fontScale } = this.#options;
-      if (fontScale !== 1) {
-        await this.page.waitForTimeout(RENDER_DELAY_MS);
-        await this.page.evaluate(scaleText, fontScale);
-      }
       await this.page.waitForTimeout(RENDER_DELAY_MS);
       await this.saveImage(stateName);
       const problems = await this.page.evaluate(listControlProblems, MIN_TARGET_SIZE);
@@ -173,6 +192,14 @@ export class Device {
 
   close() {
     return this.page.context().close();
+  }
+
+  #setQueryFault(fault) {
+    this.#hasQueryFault = fault !== null;
+    return this.page.evaluate(
+      ([key, json]) => sessionStorage.setItem(key, json),
+      [QUERY_FAULT_STORAGE_KEY, JSON.stringify(fault)],
+    );
   }
 
   async #setScreen({ width, height, insets }) {

@@ -26,17 +26,23 @@ export function isContentLoaded() {
 }
 
 /**
- * Multiplies the size of all text except icons by `fontScale`, once for each element. The preview
- * drops maxFontSizeMultiplier, so only the limit of tab labels is reproduced.
+ * Stalls or fails the SQLite statements that the `{ kind, pattern }` in sessionStorage under
+ * `storageKey` selects, by intercepting the messages to the SQLite worker.
  */
-export function scaleText(fontScale) {
-  const maxTabLabelScale = 1.3;
-  const selector = ':is([dir=auto], input, textarea):not([data-is-scaled], [aria-hidden=true])';
-  for (const element of document.querySelectorAll(selector)) {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = element.closest('[role=tab]') ? Math.min(fontScale, maxTabLabelScale) : fontScale;
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    element.dataset.isScaled = 'true';
-  }
+export function installQueryInterceptor(storageKey) {
+  const pollIntervalMs = 100;
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function interceptMessage(message, ...options) {
+    const fault = JSON.parse(sessionStorage.getItem(storageKey));
+    const isAffected =
+      fault && message.type === 'prepare' && new RegExp(fault.pattern).test(message.data.source);
+    if (!isAffected) {
+      postMessage.call(this, message, ...options);
+    } else if (fault.kind === 'stall') {
+      setTimeout(() => this.postMessage(message, ...options), pollIntervalMs);
+    } else {
+      const data = { id: message.id, error: 'disk I/O error' };
+      this.dispatchEvent(new MessageEvent('message', { data }));
+    }
+  };
 }

@@ -26,3 +26,17 @@ export async function captureRequestStates(device, pathname, ...names) {
   await device.restoreNetwork();
   await device.pressControl('Try again');
 }
+
+/**
+ * Captures the loading and error states of the screen that `names` open and that runs a local
+ * statement matching `pattern`, as `PREFIX-loading` and `PREFIX-error`. Ends with the screen loaded.
+ */
+export async function captureQueryStates(device, { prefix, pattern }, ...names) {
+  await device.stallQueries(pattern);
+  await device.pressControl(...names);
+  await device.captureImmediately(`${prefix}-loading`);
+  await device.failQueries(pattern);
+  await device.captureState(`${prefix}-error`, 'Try again');
+  await device.restoreQueries();
+  await device.pressControl('Try again');
+}
