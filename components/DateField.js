@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import useAdapters from '../hooks/useAdapters';
-import { formatDate, getCurrentDate } from '../utils/formatDate';
+import { formatCalendarDate, getCurrentDate } from '../utils/formatDate';
 import SelectField from './SelectField';
 
 /** A YYYY-MM-DD date chosen in the system picker. `isClearable` allows `onChange(null)`. */
@@ -25,7 +25,7 @@ const DateField = ({ value, minimumDate, isClearable = false, onChange, style, .
   return (
     <View style={style}>
       <SelectField
-        value={value && formatDate(value)}
+        value={value && formatCalendarDate(value)}
         placeholder={t('field.chooseDate')}
         icon="calendar-outline"
         onPress={handlePress}

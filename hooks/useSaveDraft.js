@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { extractTitle } from '../services/capture/defaultTitle';
 import { RecordError } from '../services/records/RecordError';
 import { waitForPhotoImports } from '../stores/photoImportStore';
-import { formatTime } from '../utils/formatDate';
+import { formatClockTime } from '../utils/formatDate';
 import { showToast } from '../utils/toast';
 import useAdapters from './useAdapters';
 import useAsyncAction from './useAsyncAction';
@@ -24,7 +24,7 @@ const useSaveDraft = ({ draftId, getFields }) => {
     extractTitle(description) ||
     t(category ? 'editor.defaultTitleWithCategory' : 'editor.defaultTitle', {
       category,
-      time: formatTime(capturedAt),
+      time: formatClockTime(capturedAt),
     });
 
   const action = useAsyncAction(async (onSaved) => {

@@ -30,8 +30,8 @@ const useTeamActions = (team) => {
     assignProfile: createAction(members.assignProfile),
     customizePermissions: createAction(members.customizePermissions),
     removeMember: createAction(members.removeMember),
-    createProfile: createAction(profiles.createProfile),
-    updateProfile: createAction(profiles.updateProfile),
+    createPermissionProfile: createAction(profiles.createPermissionProfile),
+    updatePermissionProfile: createAction(profiles.updatePermissionProfile),
     deleteProfile: createAction(profiles.deleteProfile),
   };
 };

@@ -185,9 +185,9 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
 
       selectOrganization: (orgId) => enterOrganization(session, { orgId }),
 
-      createOrganization: (name) =>
-        addOrganization(({ createOrganization }) =>
-          createOrganization({
+      registerOrganization: (name) =>
+        addOrganization(({ registerOrganization }) =>
+          registerOrganization({
             name,
             timeZone: adapters.deviceInfo.getTimeZone(),
             reportLanguage: getLanguage(),

@@ -1,5 +1,5 @@
 import i18n from '../locales';
-import { formatDate } from './formatDate';
+import { formatCalendarDate } from './formatDate';
 import { formatCoordinates } from './formatLocation';
 
 const LOCATION_FIELD_NAMES = ['lat', 'lng', 'accuracyM', 'locationSource'];
@@ -26,7 +26,7 @@ const formatFieldValue = (fieldName, record) => {
   if (fieldName === 'severity') return i18n.t(`common:severity.${value ?? 'none'}`);
   if (fieldName === 'status') return i18n.t(`findings:status.${value}`);
   if (fieldName === 'ownerId' && value) return record.ownerName ?? translate('unknownUser');
-  if (fieldName === 'dueDate' && value) return formatDate(value);
+  if (fieldName === 'dueDate' && value) return formatCalendarDate(value);
   if (fieldName === 'markup') {
     return value.length > 0 ? translate('values.shapeCount', { count: value.length }) : '';
   }

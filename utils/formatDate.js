@@ -17,10 +17,10 @@ const isCurrentYear = (value) => dayjs().isSame(value, 'year');
 export const getCurrentDate = () => dayjs().format('YYYY-MM-DD');
 
 /** "10 Jan 2027". `value` is a YYYY-MM-DD date or a timestamp, shown in the device's zone. */
-export const formatDate = (value) => applyFormat(value, 'date');
+export const formatCalendarDate = (value) => applyFormat(value, 'date');
 
 /** "10:31" */
-export const formatTime = (timestamp) => applyFormat(timestamp, 'time');
+export const formatClockTime = (timestamp) => applyFormat(timestamp, 'time');
 
 /** "10 Jan 2027, 10:31" */
 export const formatDateTime = (timestamp) => applyFormat(timestamp, 'dateTime');
@@ -31,7 +31,7 @@ export const formatShortDate = (value) =>
 
 /** "10:31" for the current day, "9 Jan, 10:31" for the current year, otherwise "9 Jan 2026". */
 export const formatShortDateTime = (timestamp) => {
-  if (dayjs().isSame(timestamp, 'day')) return formatTime(timestamp);
+  if (dayjs().isSame(timestamp, 'day')) return formatClockTime(timestamp);
   return applyFormat(timestamp, isCurrentYear(timestamp) ? 'dayMonthTime' : 'date');
 };
 
@@ -46,7 +46,7 @@ export const formatDateRange = (startDate, endDate) => {
   if (start.isSame(endDate, 'year')) {
     return `${applyFormat(startDate, 'dayMonth')} – ${formatShortDate(endDate)}`;
   }
-  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  return `${formatCalendarDate(startDate)} – ${formatCalendarDate(endDate)}`;
 };
 
 /** "Just now", "2 min ago", "3 h ago", "2 days ago", and the date after MAX_RELATIVE_DAY_COUNT. */

@@ -42,16 +42,19 @@ export const canReadProject = ({ userId, permissions }, project) =>
 export const getDenialCode = (actor, action, target = {}) => {
   const { any, own = [], needsActiveProject, needsOpenEvent } = ACTION_RULES[action];
   const { event, evidence, project = event?.project } = target;
-  const hasPermission = (name) => actor.permissions.includes(name);
+  const holdsPermission = (name) => actor.permissions.includes(name);
   const sufficientPermissions = evidence?.authorId === actor.userId ? [...any, ...own] : any;
 
-  if (!sufficientPermissions.some(hasPermission) || (project && !canReadProject(actor, project))) {
+  if (
+    !sufficientPermissions.some(holdsPermission) ||
+    (project && !canReadProject(actor, project))
+  ) {
     return 'permission_denied';
   }
   if (needsActiveProject && project?.status === 'archived') {
     return 'project_archived';
   }
-  if (needsOpenEvent && event?.status === 'closed' && !hasPermission('event.manage')) {
+  if (needsOpenEvent && event?.status === 'closed' && !holdsPermission('event.manage')) {
     return 'event_closed';
   }
   return null;

@@ -1,5 +1,5 @@
 import i18n from '../locales';
-import { formatDate, formatDateRange, getCurrentDate } from './formatDate';
+import { formatCalendarDate, formatDateRange, getCurrentDate } from './formatDate';
 import { SEVERITIES_DESCENDING } from './severity';
 import { truncateText } from './text';
 
@@ -48,8 +48,8 @@ export const formatArchiveName = ({ project, title }) => {
 
 const formatDateFilter = ({ startDate, endDate }) => {
   if (startDate && endDate) return formatDateRange(startDate, endDate);
-  if (startDate) return i18n.t('reports:filters.fromDate', { date: formatDate(startDate) });
-  return endDate ? i18n.t('reports:filters.untilDate', { date: formatDate(endDate) }) : '';
+  if (startDate) return i18n.t('reports:filters.fromDate', { date: formatCalendarDate(startDate) });
+  return endDate ? i18n.t('reports:filters.untilDate', { date: formatCalendarDate(endDate) }) : '';
 };
 
 /** Returns the display text of each filter, which is empty for one that restricts nothing. */

@@ -11,10 +11,10 @@ import { getSubmitKeyProps } from './inputProps';
 
 const CreateOrganizationForm = () => {
   const { t } = useTranslation('account');
-  const createOrganization = useSessionStore((state) => state.createOrganization);
+  const registerOrganization = useSessionStore((state) => state.registerOrganization);
   const form = useTextForm({
     rules: { name: FIELD_RULES.organizationName },
-    onSubmit: ({ name }) => createOrganization(name),
+    onSubmit: ({ name }) => registerOrganization(name),
   });
 
   return (

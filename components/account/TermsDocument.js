@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
-import { formatDate } from '../../utils/formatDate';
+import { formatCalendarDate } from '../../utils/formatDate';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
@@ -19,7 +19,7 @@ const TermsDocument = ({ terms, header }) => {
         <View style={styles.version}>
           <Badge tone="primary" label={t('terms.version', { version: terms.version })} />
           <AppText variant="meta" color={colors.textSecondary}>
-            {t('terms.published', { date: formatDate(terms.publishedAt) })}
+            {t('terms.published', { date: formatCalendarDate(terms.publishedAt) })}
           </AppText>
         </View>
         <TermsText body={terms.body} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
-import { formatDate } from '../../utils/formatDate';
+import { formatCalendarDate } from '../../utils/formatDate';
 import PhotoThumbnail from '../PhotoThumbnail';
 import Row from '../Row';
 import FindingStatusBadge from './FindingStatusBadge';
@@ -13,7 +13,7 @@ const FindingRecordRow = ({ record, isCurrent, onPress }) => {
 
   return (
     <Row
-      label={formatDate(record.capturedAt)}
+      label={formatCalendarDate(record.capturedAt)}
       description={isCurrent ? t('chain.shown') : record.eventTitle}
       left={
         <PhotoThumbnail

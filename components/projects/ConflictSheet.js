@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useConflict from '../../hooks/useConflict';
 import useMembers from '../../hooks/useMembers';
 import { colors } from '../../theme';
-import { formatDate } from '../../utils/formatDate';
+import { formatCalendarDate } from '../../utils/formatDate';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
@@ -18,7 +18,7 @@ const ConflictSheet = ({ record, onClose }) => {
   const formatValue = (fieldName, value) => {
     if (!value?.length) return t('notice.emptyValue');
     if (fieldName === 'status') return t(`status.${value}`);
-    if (fieldName.endsWith('Date')) return formatDate(value);
+    if (fieldName.endsWith('Date')) return formatCalendarDate(value);
     if (!Array.isArray(value)) return value;
     return members
       .filter(({ userId }) => value.includes(userId))

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../theme';
-import { formatDate, formatDateTime } from '../../utils/formatDate';
+import { formatCalendarDate, formatDateTime } from '../../utils/formatDate';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Button from '../Button';
@@ -48,7 +48,7 @@ const AcceptanceList = ({ terms, acceptances }) => {
         </AppText>
         <AppText color={colors.textSecondary}>
           {terms.orgId
-            ? t('account:terms.published', { date: formatDate(terms.publishedAt) })
+            ? t('account:terms.published', { date: formatCalendarDate(terms.publishedAt) })
             : t('terms.standard')}
         </AppText>
         <ProgressBar

@@ -15,7 +15,7 @@ import { formatLastSync } from '../../components/team/teamText';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useTeam from '../../hooks/useTeam';
 import useTeamActions from '../../hooks/useTeamActions';
-import { formatDate } from '../../utils/formatDate';
+import { formatCalendarDate } from '../../utils/formatDate';
 import { showErrorToast, showToast } from '../../utils/toast';
 
 const MemberDetailScreen = ({ navigation, route }) => {
@@ -67,7 +67,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
         <Banner
           tone={member.isInviteExpired ? 'warning' : 'info'}
           message={t(member.isInviteExpired ? 'invite.expired' : 'invite.expires', {
-            date: formatDate(member.inviteExpiresAt),
+            date: formatCalendarDate(member.inviteExpiresAt),
           })}
         />
       )}

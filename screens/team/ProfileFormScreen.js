@@ -16,7 +16,8 @@ import { TEAM_FIELD_RULES } from '../../utils/teamFields';
 const ProfileFormScreen = ({ route }) => {
   const profile = route.params?.profile;
   const { t } = useTranslation('team');
-  const { createProfile, updateProfile, deleteProfile } = useTeamActions(useTeam());
+  const { createPermissionProfile, updatePermissionProfile, deleteProfile } =
+    useTeamActions(useTeam());
   const selection = usePermissionSelection(profile?.permissions ?? []);
   const [isDeleted, setIsDeleted] = useState(false);
 
@@ -25,7 +26,7 @@ const ProfileFormScreen = ({ route }) => {
     initialTexts: { name: profile?.name },
     onSubmit: ({ name }) => {
       const data = { name, permissions: selection.permissions };
-      return profile ? updateProfile(profile.id, data) : createProfile(data);
+      return profile ? updatePermissionProfile(profile.id, data) : createPermissionProfile(data);
     },
   });
 

@@ -6,13 +6,10 @@ export const createOrganizationsApi = ({ requestJson }) => ({
    * @param {{ name: string, timeZone: string, reportLanguage?: string }} data
    * @returns {Promise<Schemas['OwnOrganization']>}
    */
-  createOrganization: (data) => requestJson({ method: 'post', url: '/orgs', data }),
+  registerOrganization: (data) => requestJson({ method: 'post', url: '/orgs', data }),
 
   /** @returns {Promise<Schemas['OwnOrganization']>} */
   joinOrganization: (code) => requestJson({ method: 'post', url: '/orgs/join', data: { code } }),
-
-  /** @returns {Promise<Schemas['Organization']>} */
-  getOrganization: (orgId) => requestJson({ url: '/orgs/current', orgId }),
 
   /** @returns {Promise<Schemas['Organization']>} */
   updateOrganization: (orgId, data) =>

@@ -6,10 +6,11 @@ export const createProfilesApi = ({ requestJson, requestNoContent }) => ({
   listProfiles: (orgId) => requestJson({ url: '/profiles', orgId }),
 
   /** @returns {Promise<Schemas['Profile']>} */
-  createProfile: (orgId, data) => requestJson({ method: 'post', url: '/profiles', orgId, data }),
+  createPermissionProfile: (orgId, data) =>
+    requestJson({ method: 'post', url: '/profiles', orgId, data }),
 
   /** @returns {Promise<Schemas['Profile']>} */
-  updateProfile: (orgId, profileId, data) =>
+  updatePermissionProfile: (orgId, profileId, data) =>
     requestJson({ method: 'put', url: `/profiles/${profileId}`, orgId, data }),
 
   deleteProfile: (orgId, profileId) =>

@@ -27,8 +27,8 @@ export const setUpSessionScenario = () => {
   scenario.getState = () => scenario.sessionStore.getState();
 
   /** Creates a user who has accepted the default terms and belongs to no organization. */
-  scenario.createUser = (email, displayName) => {
-    const user = scenario.server.createUser({ email, displayName, password: TEST_PASSWORD });
+  scenario.registerUser = (email, displayName) => {
+    const user = scenario.server.registerUser({ email, displayName, password: TEST_PASSWORD });
     scenario.server.acceptCurrentTerms(user.id);
     return user;
   };
@@ -79,9 +79,9 @@ export const setUpSessionScenario = () => {
     const adapters = { ...createMemoryAdapters(), deviceInfo };
     Object.assign(scenario, { server, adapters, sessionStore: null });
 
-    const administrator = scenario.createUser('morgan@example.com', 'Morgan Hale');
-    const agent = scenario.createUser('dana@example.com', 'Dana Reyes');
-    const orgId = server.createOrganization(administrator);
+    const administrator = scenario.registerUser('morgan@example.com', 'Morgan Hale');
+    const agent = scenario.registerUser('dana@example.com', 'Dana Reyes');
+    const orgId = server.registerOrganization(administrator);
     server.addMember(orgId, agent, 'Field agent');
     const projectId = server.createRow(orgId, 'project', { memberIds: [agent.id] }).id;
     const eventId = server.createRow(orgId, 'event', { projectId }).id;

@@ -36,9 +36,9 @@ export const setUpSyncScenario = (serverOptions) => {
 
   beforeEach(async () => {
     const server = await startFakeServer(serverOptions);
-    const administrator = server.createUser({ displayName: 'Morgan Hale' });
-    const agent = server.createUser({ displayName: 'Dana Reyes' });
-    const orgId = server.createOrganization(administrator);
+    const administrator = server.registerUser({ displayName: 'Morgan Hale' });
+    const agent = server.registerUser({ displayName: 'Dana Reyes' });
+    const orgId = server.registerOrganization(administrator);
     server.addMember(orgId, agent, 'Field agent');
     const projectId = server.createRow(orgId, 'project', { memberIds: [agent.id] }).id;
     const eventId = server.createRow(orgId, 'event', { projectId }).id;

@@ -8,7 +8,7 @@ const scenario = setUpAppScenario();
 let user;
 
 beforeEach(() => {
-  user = scenario.createUser('ana@example.com', 'Ana Souza');
+  user = scenario.registerUser('ana@example.com', 'Ana Souza');
 });
 
 const submitInviteCode = async (code) => {

@@ -44,7 +44,7 @@ describe('evidence detail', () => {
 
   it('shows a viewer no edit or delete control', async () => {
     const { server, orgId, projectId, agent } = scenario;
-    const viewer = server.createUser({ displayName: 'Sam Ito' });
+    const viewer = server.registerUser({ displayName: 'Sam Ito' });
     server.addMember(orgId, viewer, 'Viewer');
     scenario.updateServerRow('project', projectId, { memberIds: [agent.id, viewer.id] });
     const evidenceId = await createSyncedRecord();

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 it('switches to another organization', async () => {
-  const orgId = scenario.server.createOrganization(scenario.agent, { name: 'Reyes Surveys' });
+  const orgId = scenario.server.registerOrganization(scenario.agent, { name: 'Reyes Surveys' });
   await scenario.getState().refreshAccount();
 
   await pressButton(/Switch or add/);

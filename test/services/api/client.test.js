@@ -15,7 +15,7 @@ const countRefreshRequests = () =>
 
 beforeEach(async () => {
   server = await startFakeServer();
-  user = server.createUser();
+  user = server.registerUser();
   tokens = server.createSession(user.id);
   onSessionRevoked = jest.fn();
   const tokenStore = {
@@ -113,7 +113,7 @@ it('rejects with the code and status of an error body', async () => {
 });
 
 it('sends the organization id of a tenant route as a header', async () => {
-  const orgId = server.createOrganization(user);
+  const orgId = server.registerOrganization(user);
 
   await api.terms.getCurrentTerms(orgId);
 

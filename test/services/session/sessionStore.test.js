@@ -196,7 +196,7 @@ describe('signing out', () => {
 
 describe('organizations', () => {
   it('remembers the selected organization at the next launch', async () => {
-    await getState().createOrganization('Reyes Surveys');
+    await getState().registerOrganization('Reyes Surveys');
     const { orgId } = getState();
 
     await launchApp();
@@ -207,7 +207,7 @@ describe('organizations', () => {
 
   it('creates an organization in the language of the app', async () => {
     applyDeviceLocales([{ languageCode: 'pt', regionCode: 'BR' }]);
-    await getState().createOrganization('Reyes Vistorias');
+    await getState().registerOrganization('Reyes Vistorias');
     applyDeviceLocales([]);
 
     expect(scenario.listRequests('POST /orgs')).toMatchObject([
@@ -219,7 +219,7 @@ describe('organizations', () => {
     const hold = scenario.server.holdNextResponse('GET /me');
     const staleRefresh = getState().refreshAccount();
     await hold.processed;
-    await getState().createOrganization('Reyes Surveys');
+    await getState().registerOrganization('Reyes Surveys');
 
     hold.release();
     await staleRefresh;
@@ -228,7 +228,7 @@ describe('organizations', () => {
   });
 
   it("gates on an organization's own terms when the user joins it", async () => {
-    const orgId = scenario.server.createOrganization(scenario.administrator);
+    const orgId = scenario.server.registerOrganization(scenario.administrator);
     scenario.server.publishTerms({ orgId, version: 'Site rules' });
 
     await getState().joinOrganization(scenario.server.createInvite(orgId));

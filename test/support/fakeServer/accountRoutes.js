@@ -43,7 +43,7 @@ export const createAccountRoutes = (accounts) => {
       const email = requireValue(isValid && pendingSignInEmail, 'invalid_code');
       pendingSignInEmail = null;
       return startSession(
-        findUser(email) ?? accounts.createUser({ email, displayName: null }),
+        findUser(email) ?? accounts.registerUser({ email, displayName: null }),
         body,
       );
     },
@@ -112,7 +112,7 @@ export const createAccountRoutes = (accounts) => {
     },
 
     'POST /orgs': ({ user, body }) => {
-      const orgId = accounts.createOrganization(user, body);
+      const orgId = accounts.registerOrganization(user, body);
       return describeMembership(organizations.get(orgId), user.id);
     },
 

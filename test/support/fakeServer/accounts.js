@@ -79,7 +79,7 @@ export const createAccounts = () => {
     /** Adds a member, or changes an existing member's profile. */
     addMember,
 
-    createUser: ({ email, displayName = 'Dana Reyes', password } = {}) => {
+    registerUser: ({ email, displayName = 'Dana Reyes', password } = {}) => {
       const id = randomUUID();
       const user = {
         id,
@@ -107,7 +107,7 @@ export const createAccounts = () => {
       forEachSession(userId, (session) => Object.assign(session, { isRevoked: true })),
 
     /** Returns the id of a new organization whose administrator is `user`. */
-    createOrganization: (user, settings = {}) => {
+    registerOrganization: (user, settings = {}) => {
       const id = randomUUID();
       organizations.set(id, {
         settings: {
