@@ -6,6 +6,8 @@ import { parseStoredRow, writeLocalRow } from '../database/rows';
 import { enqueueMutation } from './mutationQueue';
 import { recordConflict } from './mutationResults';
 
+const FIRST_VERSION = 1;
+
 /** Marks every accepted row as unverified until the server delivers it again. */
 export const beginRestore = async (connection, orgId) => {
   for (const { table } of Object.values(ENTITIES)) {
@@ -27,20 +29,46 @@ const enqueueRow = async (connection, entity, row) => {
   await enqueueMutation(connection, entity, row, pickData(entity, row));
 };
 
-/** Resends this device's last edit if the restore undid it, or offers it as a conflict. */
+/**
+ * Resends this device's last edit if the restore undid it. If the row has been edited since, its
+ * version cannot show whether the backup held the edit, which is then offered as a conflict.
+ */
 const recoverOwnEdit = async (connection, entity, stored, restoredRow) => {
   const { serverRow, localRow, ownVersion, isQueued } = stored;
-  const isLost =
-    ownVersion === serverRow.version &&
-    restoredRow.version <= ownVersion &&
-    listChangedFields(entity, serverRow, restoredRow).length > 0;
-  if (!isLost || isQueued) {
+  const isLastEditOwn = ownVersion === serverRow.version && ownVersion > FIRST_VERSION;
+  if (
+    !isLastEditOwn ||
+    isQueued ||
+    listChangedFields(entity, serverRow, restoredRow).length === 0
+  ) {
     return;
   }
-  if (Date.parse(restoredRow.updatedAt) > Date.parse(serverRow.updatedAt)) {
+  const isEditedSince =
+    restoredRow.version >= ownVersion ||
+    Date.parse(restoredRow.updatedAt) > Date.parse(serverRow.updatedAt);
+  if (isEditedSince) {
     await recordConflict(connection, entity, restoredRow, localRow);
   } else {
     await enqueueRow(connection, entity, { ...restoredRow, ...pickData(entity, localRow) });
+  }
+};
+
+/** The restored server reuses version numbers, so they stay only if the row is still the same. */
+const clearStaleOwnVersions = async (
+  connection,
+  entity,
+  { serverRow, ownVersion },
+  restoredRow,
+) => {
+  const isUnchanged =
+    restoredRow.version === ownVersion &&
+    listChangedFields(entity, serverRow, restoredRow).length === 0;
+  if (ownVersion !== null && !isUnchanged) {
+    await connection.run(
+      `UPDATE ${ENTITIES[entity].table} SET own_base_version = NULL, own_version = NULL
+       WHERE id = $id`,
+      { id: restoredRow.id },
+    );
   }
 };
 
@@ -62,6 +90,7 @@ export const reconcileRestoredRows = async (connection, entity, restoredRows) =>
   for (const stored of storedRows.map(parseStoredRow)) {
     const restoredRow = rowsById.get(stored.id);
     await recoverOwnEdit(connection, entity, stored, restoredRow);
+    await clearStaleOwnVersions(connection, entity, stored, restoredRow);
     if (stored.hasOriginal && stored.isCreatedLocally && !restoredRow.uploadedAt) {
       await enqueueUpload(connection, restoredRow);
     }
@@ -70,11 +99,6 @@ export const reconcileRestoredRows = async (connection, entity, restoredRows) =>
   await connection.run(
     `UPDATE mutation_queue SET error_code = NULL
      WHERE record_id IN (SELECT id FROM ${table} WHERE ${condition})`,
-    parameters,
-  );
-  // The restored server reuses version numbers.
-  await connection.run(
-    `UPDATE ${table} SET own_base_version = NULL, own_version = NULL WHERE ${condition}`,
     parameters,
   );
 };

@@ -110,6 +110,18 @@ it("has no conflict when the device's own edit syncs while a draft is open", asy
   expect(await device.getEvidence(id)).toMatchObject({ title: 'Second', hasConflict: false });
 });
 
+it('has no conflict between two edits that were queued during a server restore', async () => {
+  const { server, device, orgId } = scenario;
+  await device.editEvidence(id, { title: 'First' });
+  await device.editEvidence(id, { title: 'Second' });
+  const restoreBackup = server.createBackup(orgId);
+  restoreBackup();
+
+  await device.connect();
+
+  expect(await device.getEvidence(id)).toMatchObject({ title: 'Second', hasConflict: false });
+});
+
 it('has no conflict when only a photo was added', async () => {
   const { device } = scenario;
   await device.workspace.drafts.openDraft({ evidenceId: id });

@@ -59,6 +59,39 @@ it('sends an edit that was queued for a lost record', async () => {
   expect(scenario.listServerRows('evidence')).toMatchObject([{ title: 'Edited offline' }]);
 });
 
+it("shows no conflict for the user's restored record that someone else has edited", async () => {
+  const { device, eventId } = scenario;
+  const id = await device.captureEvidence(eventId);
+  await device.syncOnce();
+  const restoreBackup = createBackup();
+  restoreBackup();
+  scenario.updateServerRow('evidence', id, { title: 'Reviewed' });
+
+  await device.connect();
+
+  expect(await device.getEvidence(id)).toMatchObject({ title: 'Reviewed', hasConflict: false });
+});
+
+it("does not overwrite a photo's later caption with one that the restore undid", async () => {
+  const { device, eventId } = scenario;
+  const id = await device.captureEvidence(eventId, { photoCount: 1 });
+  await device.syncOnce();
+  const [{ id: photoId }] = scenario.listServerRows('photo');
+  const restoreBackup = createBackup();
+  await device.workspace.drafts.openDraft({ evidenceId: id });
+  await device.workspace.drafts.updatePhoto(id, photoId, { caption: 'Mine' });
+  await device.workspace.drafts.saveDraft(id);
+  await device.syncOnce();
+  restoreBackup();
+  scenario.updateServerRow('photo', photoId, { caption: 'Theirs' });
+
+  await device.connect();
+
+  expect(await device.workspace.conflicts.listPhotoConflicts(id)).toMatchObject([
+    { current: { caption: 'Theirs' }, local: { caption: 'Mine' } },
+  ]);
+});
+
 it("keeps another user's lost record without resending it", async () => {
   const { device, eventId } = scenario;
   const restoreBackup = createBackup();
@@ -178,6 +211,18 @@ describe('an edit that the restore undid', () => {
 
     expect(await scenario.device.getEvidence(id)).toMatchObject({
       title: 'Edited after the restore',
+      conflict: { localData: { title: 'Edited after the backup' } },
+    });
+  });
+
+  it('becomes a conflict if later edits have passed its version', async () => {
+    scenario.updateServerRow('evidence', id, { severity: 'low' });
+    scenario.updateServerRow('evidence', id, { severity: 'high' });
+
+    await scenario.device.connect();
+
+    expect(await scenario.device.getEvidence(id)).toMatchObject({
+      severity: 'high',
       conflict: { localData: { title: 'Edited after the backup' } },
     });
   });
