@@ -3,7 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { getLanguage } from '../locales';
 import { createApi } from '../services/api';
 import { createErrorReporter } from '../services/errorReporter';
-import { loadCredentials, saveCredentials } from '../services/session/credentials';
+import {
+  deleteCredentials,
+  loadCredentials,
+  saveCredentials,
+} from '../services/session/credentials';
 import { openSession } from '../services/session/session';
 
 /**
@@ -118,7 +122,8 @@ export const createSessionStore = ({ adapters, apiUrl }) =>
     };
 
     const endSession = async (release) => {
-      await session?.signOut();
+      // There is no session after a failed start.
+      await (session ? session.signOut() : deleteCredentials(adapters.secureStorage));
       set({ isResettingPassword: false });
       await closeSession('signedOut', release);
     };

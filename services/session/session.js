@@ -76,12 +76,21 @@ export const openSession = async ({
       }
     },
 
-    /** Forgets the credentials. It works offline, where the server's session is left to expire. */
+    /**
+     * Deletes the credentials. It works offline, where the server's session is left to expire. If
+     * it rejects, the session continues.
+     */
     signOut: async () => {
+      const wasActive = isActive;
       isActive = false;
+      try {
+        await deleteCredentials(adapters.secureStorage);
+      } catch (error) {
+        isActive = wasActive;
+        throw error;
+      }
       workspace.sync.stop();
       api.auth.signOut().catch(reportError);
-      await deleteCredentials(adapters.secureStorage);
     },
 
     /** Closes the workspace, and deletes it if the server has everything in it. */

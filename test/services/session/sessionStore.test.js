@@ -178,6 +178,27 @@ describe('signing out', () => {
     expect(getState().status).toBe('signedOut');
   });
 
+  it('forgets the credentials after a launch that could not open the database', async () => {
+    jest.spyOn(scenario.adapters.sqlite, 'openDatabase').mockRejectedValueOnce(new Error('EIO'));
+    await launchApp();
+    await getState().signOut();
+
+    await launchApp();
+
+    expect(scenario.adapters.crashReporter.errors.splice(0)).toHaveLength(1);
+    expect(getState().status).toBe('signedOut');
+  });
+
+  it('keeps syncing if the credentials cannot be deleted', async () => {
+    jest.spyOn(scenario.adapters.secureStorage, 'deleteItem').mockRejectedValue(new Error('EIO'));
+    await expect(getState().signOut()).rejects.toThrow('EIO');
+
+    await scenario.saveEvidence();
+    await waitUntilSynced();
+
+    expect(listServerEvidence()).toHaveLength(1);
+  });
+
   it("keeps the next user's tokens when a refresh of the previous user ends late", async () => {
     scenario.server.expireAccessTokens(scenario.agent.id);
     const hold = scenario.server.holdNextResponse('POST /auth/refresh');
