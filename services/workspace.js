@@ -61,7 +61,7 @@ export const openWorkspace = async (options) => {
   const databaseName = getDatabaseName(userId);
   const directoryPath = `users/${userId}`;
   const database = await openDatabase(adapters.sqlite, databaseName);
-  // A full disk must not prevent reading and sending the work that is already stored.
+  // A full disk must not prevent reading the work that is already stored.
   await database.write(clearInterruptedState).catch(reportError);
   let closePromise = null;
 

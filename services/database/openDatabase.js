@@ -14,6 +14,10 @@ import { MIGRATIONS } from './migrations';
  * @typedef {Awaited<ReturnType<typeof openDatabase>>} Database
  */
 
+// fsync on iOS leaves data in the drive's cache; fullfsync flushes it. Android ignores the setting.
+const DURABILITY_PRAGMAS = `
+  PRAGMA synchronous = FULL; PRAGMA fullfsync = ON; PRAGMA journal_mode = WAL`;
+
 const toSqlValue = (value = null) => {
   if (typeof value === 'boolean') {
     return Number(value);
@@ -67,6 +71,19 @@ const migrateDatabase = async (handle) => {
   }
 };
 
+const openMigratedHandle = async (sqlite, name) => {
+  const handle = await sqlite.openDatabase(name);
+  try {
+    await handle.execAsync(DURABILITY_PRAGMAS);
+    await migrateDatabase(handle);
+    return handle;
+  } catch (error) {
+    // expo-sqlite counts the handles of a file, and refuses to delete it while one is open.
+    await handle.closeAsync();
+    throw error;
+  }
+};
+
 /**
  * Opens and migrates a database. All reads and writes share one queue: overlapping transactions
  * on one connection corrupt each other, and a read inside one would see uncommitted rows.
@@ -75,10 +92,7 @@ const migrateDatabase = async (handle) => {
  * @param {string} name
  */
 export const openDatabase = async (sqlite, name) => {
-  const handle = await sqlite.openDatabase(name);
-  await handle.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
-  await migrateDatabase(handle);
-
+  const handle = await openMigratedHandle(sqlite, name);
   const connection = createConnection(handle);
   const enqueueTask = createTaskQueue();
   const { subscribe, emit } = createEmitter();
@@ -91,10 +105,13 @@ export const openDatabase = async (sqlite, name) => {
      * Runs `task` in one transaction and notifies subscribers after the commit.
      *
      * @param {(connection: Connection) => Promise<any>} task
+     * @param {{ notify?: boolean }} [options] `notify` is false for a write that no screen reads.
      */
-    write: async (task) => {
+    write: async (task, { notify = true } = {}) => {
       const result = await enqueueTask(() => runTransaction(handle, () => task(connection)));
-      emit();
+      if (notify) {
+        emit();
+      }
       return result;
     },
 

@@ -20,8 +20,11 @@ export const createPhotoDownloads = ({ database, api, adapters, photoFiles, isCl
       return false;
     }
     await adapters.files.writeBytes(photoFiles.getPath(id, variant), bytes);
-    const { changes: updatedCount } = await database.write((connection) =>
-      connection.run(`UPDATE photos SET ${FILE_COLUMNS[variant]} = 1 WHERE id = $id`, { id }),
+    const { changes: updatedCount } = await database.write(
+      (connection) =>
+        connection.run(`UPDATE photos SET ${FILE_COLUMNS[variant]} = 1 WHERE id = $id`, { id }),
+      // Screens get a thumbnail from `getPhotoUri`, and a first sync downloads thousands.
+      { notify: variant === 'original' },
     );
     // The project can be removed from the device during the download.
     if (updatedCount === 0) {

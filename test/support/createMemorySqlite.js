@@ -35,6 +35,7 @@ const createRowSelector = (database) => {
 /** The SQLite adapter on sql.js. A closed database keeps its content for the next open. */
 export const createMemorySqlite = () => {
   const storedDatabases = new Map();
+  const handleNames = new Map();
   let isDiskFull = false;
 
   return {
@@ -42,6 +43,7 @@ export const createMemorySqlite = () => {
       const { Database } = await loadSqlJs();
       const database = new Database(storedDatabases.get(name));
       const selectRows = createRowSelector(database);
+      handleNames.set(database, name);
       return {
         execAsync: async (sql) => {
           if (isDiskFull && sql === 'COMMIT') {
@@ -59,11 +61,15 @@ export const createMemorySqlite = () => {
         closeAsync: async () => {
           storedDatabases.set(name, database.export());
           database.close();
+          handleNames.delete(database);
         },
       };
     },
 
     deleteDatabase: async (name) => {
+      if ([...handleNames.values()].includes(name)) {
+        throw new Error(`database ${name} is open and cannot be deleted`);
+      }
       storedDatabases.delete(name);
     },
 

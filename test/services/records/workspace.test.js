@@ -49,6 +49,16 @@ it('opens for reading when the disk is full', async () => {
   expect(await (await open()).projects.listProjects('org')).toHaveLength(1);
 });
 
+it('can be destroyed after an attempt to open it has failed', async () => {
+  adapters.sqlite.setDiskFull(true);
+  await expect(open()).rejects.toThrow('disk is full');
+  adapters.sqlite.setDiskFull(false);
+
+  await (await open()).destroy();
+
+  expect(adapters.sqlite.hasDatabase('pinproof-user.db')).toBe(false);
+});
+
 it('refuses a database written by a newer version of the app', async () => {
   const handle = await adapters.sqlite.openDatabase('pinproof-user.db');
   await handle.execAsync('PRAGMA user_version = 99');

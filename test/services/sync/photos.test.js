@@ -172,6 +172,22 @@ describe('on another device', () => {
     expect(await readStoredFiles()).toEqual([THUMBNAIL_BYTES]);
   });
 
+  it('does not notify subscribers of a downloaded thumbnail', async () => {
+    await scenario.device.captureEvidence(scenario.eventId, { photoCount: 1 });
+    await scenario.device.syncOnce();
+    const heldResponse = scenario.server.holdNextResponse('GET /photos/{id}/thumbnail');
+    otherDevice.connect();
+    await heldResponse.processed;
+    const listener = jest.fn();
+    otherDevice.workspace.subscribe(listener);
+
+    heldResponse.release();
+    await otherDevice.waitUntilIdle();
+
+    expect(await readStoredFiles()).toEqual([THUMBNAIL_BYTES, THUMBNAIL_BYTES]);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('downloads the original on demand, once', async () => {
     const { photos } = otherDevice.workspace;
 
