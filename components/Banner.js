@@ -52,7 +52,7 @@ const Banner = ({
             onPress={onAction}
             style={({ pressed }) => [styles.action, pressed && pressedStyle]}
           >
-            <AppText variant="label" color={foreground} align="right" style={styles.actionLabel}>
+            <AppText variant="label" color={foreground} align="right" style={styles.actionText}>
               {actionLabel}
             </AppText>
           </Pressable>
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
-  actionLabel: { textDecorationLine: 'underline' },
+  actionText: { textDecorationLine: 'underline' },
 });
 
 export default Banner;

@@ -56,7 +56,7 @@ const BottomSheet = ({ isVisible, title, icon, right, actions, onShow, onClose, 
                 label={t('actions.close')}
                 color={colors.textSecondary}
                 onPress={onClose}
-                style={styles.closeButton}
+                style={styles.closeTarget}
               />
             )}
           </View>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   title: { flex: 1, paddingVertical: spacing.md },
-  closeButton: { marginRight: -spacing.md },
+  closeTarget: { marginRight: -spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   actions: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -2,9 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import useWorkspace from '../hooks/useWorkspace';
+import useSyncNow from '../hooks/useSyncNow';
 import { colors, spacing } from '../theme';
-import { showErrorToast } from '../utils/toast';
 import ErrorState from './ErrorState';
 import SkeletonList from './SkeletonList';
 
@@ -30,17 +29,12 @@ const CardList = ({
   bottomInset = 0,
   ...listProps
 }) => {
-  const { sync } = useWorkspace();
+  const manualSync = useSyncNow();
   const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const syncWorkspace = async () => {
-    const { errorCode } = await sync.syncNow();
-    if (errorCode) showErrorToast(errorCode);
-  };
 
   const handlePullToRefresh = async () => {
     setIsRefreshing(true);
-    await (onRefresh ?? syncWorkspace)();
+    await (onRefresh ?? manualSync.run)();
     setIsRefreshing(false);
   };
 

@@ -1,16 +1,14 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../hooks/useLayoutSpace';
 import { colors, radii, spacing, tones } from '../theme';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 
-// In a shorter window, the full illustration would push the message out of view.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
-
 /** Fills its parent and scrolls when it does not fit. `children` are Buttons. */
 const EmptyState = ({ icon, tone = 'primary', title, message, children }) => {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION;
+  // In a short window, the full illustration would push the message out of view.
+  const { isShort } = useLayoutSpace();
 
   return (
     <ScrollView
@@ -18,7 +16,7 @@ const EmptyState = ({ icon, tone = 'primary', title, message, children }) => {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {isCompact ? (
+      {isShort ? (
         <IconCircle icon={icon} tone={tone} size={48} />
       ) : (
         <View style={styles.illustration}>

@@ -1,15 +1,13 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../hooks/useLayoutSpace';
 import { sizes, spacing } from '../theme';
 import Card from './Card';
 import PhotoThumbnail from './PhotoThumbnail';
 
-const NARROW_WIDTH = 360;
-
 /** A list card: a thumbnail beside `children` and a `footer`, whose two ends wrap when needed. */
 const PhotoCard = ({ photo, icon, footer, style, children, ...cardProps }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const { isNarrow } = useLayoutSpace();
 
   return (
     <Card style={[styles.card, style]} {...cardProps}>

@@ -35,7 +35,8 @@ const useRecordForm = ({ record, initialValues, create, update, onCreated, onUpd
 
   const setValue = (fieldName, value) => {
     setValues((currentValues) => ({ ...currentValues, [fieldName]: value }));
-    if (action.fieldErrors[fieldName]) action.reset();
+    // An error can be corrected in another field: endDate by changing startDate.
+    action.reset();
   };
 
   return {

@@ -56,7 +56,7 @@ const TabNavigator = ({ navigation }) => {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabel: renderLabel,
-        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
       {tabs.map(({ name, component, labelKey, icon, selectedIcon }) => (
@@ -78,7 +78,7 @@ const TabNavigator = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  tabBar: { paddingTop: spacing.xs / 2, borderColor: colors.divider, backgroundColor: colors.card },
+  bar: { paddingTop: spacing.xs / 2, borderColor: colors.divider, backgroundColor: colors.card },
   label: { fontFamily: fonts.medium },
   selectedLabel: { fontFamily: fonts.semibold },
 });

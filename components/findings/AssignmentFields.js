@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import useMembers from '../../hooks/useMembers';
 import useSession from '../../hooks/useSession';
@@ -22,11 +21,6 @@ const AssignmentFields = ({ ownerId, dueDate, memberIds, onChange }) => {
   });
   const ownerName = options.find(({ value }) => value === ownerId)?.label;
 
-  const handleOpenSheet = () => {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  };
-
   return (
     <>
       <DateField
@@ -43,7 +37,7 @@ const AssignmentFields = ({ ownerId, dueDate, memberIds, onChange }) => {
         value={ownerId && (ownerName ?? t('evidence:unknownUser'))}
         placeholder={t('fields.noOwner')}
         icon="person-outline"
-        onPress={handleOpenSheet}
+        onPress={() => setIsSheetVisible(true)}
         onClear={() => onChange({ ownerId: null })}
       />
       <PickerSheet

@@ -1,14 +1,11 @@
-import { useWindowDimensions } from 'react-native';
-
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import SegmentedTabs from '../SegmentedTabs';
-
-const MIN_HEIGHT_FOR_MAP_HEADING = 660;
 
 /** A `heading` above SegmentedTabs. A map does not scroll, so a short window omits its heading. */
 const DetailTabs = ({ heading, value, ...tabProps }) => {
-  const { height, fontScale } = useWindowDimensions();
+  const { isShort } = useLayoutSpace();
 
-  const hasHeading = value !== 'map' || height / fontScale >= MIN_HEIGHT_FOR_MAP_HEADING;
+  const hasHeading = value !== 'map' || !isShort;
 
   return (
     <>

@@ -13,11 +13,11 @@ const NoProjectsState = () => {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
   const { isAllowed } = usePermissions();
-  const { isOnline, isSyncing, errorCode, lastSyncedAt, syncNow } = useSyncStatus();
+  const { isLoading, isOnline, isSyncing, errorCode, lastSyncedAt, syncNow } = useSyncStatus();
   const [first, second] = useProjectManagerNames();
 
   if (lastSyncedAt === null) {
-    if (isOnline && !errorCode) return <SkeletonList />;
+    if (isLoading || (isOnline && !errorCode)) return <SkeletonList />;
     return (
       <EmptyState
         icon="cloud-download-outline"

@@ -6,6 +6,7 @@ import { buildCreateMutation, buildUpdateMutation } from '../support/mutations.m
 export const LONG_TEXT_EMAIL = 'maria.aparecida.vasconcelos-albuquerque@engineering.example.com';
 export const DEPUTY_EMAIL = 'deputy@example.com';
 export const CONTRACTOR_EMAIL = 'contractor@example.com';
+export const FOUNDER_EMAIL = 'founder@example.com';
 
 const LONG_RECORD = {
   title:
@@ -22,16 +23,25 @@ const LONG_RECORD = {
   capturedAt: new Date().toISOString(),
 };
 
-async function createUser(addresses, email, displayName) {
+async function registerAccount(addresses, email, displayName) {
   const client = new ApiClient(addresses);
   await client.createAccount({ email, displayName, password: DEMO_PASSWORD });
   await client.acceptCurrentTerms();
   return client;
 }
 
-/** Creates a second organization with long text, and the rows that sync failure scenes change. */
-export async function seedEdgeCases(addresses) {
-  const administrator = await createUser(
+/** Creates an organization with two administrators and no projects. */
+async function seedEmptyOrganization(addresses) {
+  const founder = await registerAccount(addresses, FOUNDER_EMAIL, 'Ines Duarte');
+  await founder.createOrganization({ name: 'Harbour Surveys' });
+  const surveyor = await registerAccount(addresses, 'surveyor@example.com', 'Owen Price');
+  await founder.addMember(surveyor, { profileName: 'Administrator' });
+  return { founder, surveyor };
+}
+
+/** Creates an organization with long text, and the rows that sync failure scenes change. */
+async function seedLongTextOrganization(addresses) {
+  const administrator = await registerAccount(
     addresses,
     LONG_TEXT_EMAIL,
     'Maria Aparecida dos Santos Vasconcelos-Albuquerque',
@@ -64,10 +74,10 @@ export async function seedEdgeCases(addresses) {
   const duplicate = await createRow('evidence', { eventId, title: 'Duplicate record' });
   await administrator.sendMutation(buildUpdateMutation('evidence', duplicate, { deleted: true }));
 
-  const deputy = await createUser(addresses, DEPUTY_EMAIL, 'Sam Patel');
+  const deputy = await registerAccount(addresses, DEPUTY_EMAIL, 'Sam Patel');
   await administrator.addMember(deputy, { profileName: 'Administrator' });
 
-  const contractor = await createUser(addresses, CONTRACTOR_EMAIL, 'Tom Reid');
+  const contractor = await registerAccount(addresses, CONTRACTOR_EMAIL, 'Tom Reid');
   await administrator.addMember(contractor, {
     profileName: 'Field agent',
     projectIds: [project.id],
@@ -81,4 +91,12 @@ export async function seedEdgeCases(addresses) {
     }),
   );
   return { administrator, contractor, contractorEvent, contractorRecord };
+}
+
+/** Creates the organizations that the demo data lacks, and returns their clients and rows. */
+export async function seedEdgeCases(addresses) {
+  return {
+    ...(await seedLongTextOrganization(addresses)),
+    ...(await seedEmptyOrganization(addresses)),
+  };
 }

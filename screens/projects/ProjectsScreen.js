@@ -66,7 +66,7 @@ const ProjectsScreen = ({ navigation }) => {
                 icon="add"
                 label={t('create')}
                 onPress={() => navigation.navigate('ProjectForm')}
-                style={styles.createButton}
+                style={styles.newProjectButton}
               />
             )}
           </View>
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   searchField: { flexGrow: 100, flexBasis: 130 },
   // It grows noticeably only when it wraps onto its own row.
-  createButton: { flexGrow: 1 },
+  newProjectButton: { flexGrow: 1 },
 });
 
 export default ProjectsScreen;

@@ -3,9 +3,11 @@ import browse from './browse.mjs';
 import capture from './capture.mjs';
 import evidence from './evidence.mjs';
 import languages from './languages.mjs';
+import localData from './localData.mjs';
 import longText from './longText.mjs';
 import menu from './menu.mjs';
 import profiles from './profiles.mjs';
+import projectChanges from './projectChanges.mjs';
 import reports from './reports.mjs';
 import sync from './sync.mjs';
 import team from './team.mjs';
@@ -17,6 +19,8 @@ import team from './team.mjs';
 export const SCENE_GROUPS = [
   account,
   browse,
+  localData,
+  projectChanges,
   capture,
   evidence,
   reports,

@@ -1,4 +1,4 @@
-import { ADMINISTRATOR, openEvent } from './steps.mjs';
+import { ADMINISTRATOR, openProject } from './steps.mjs';
 
 const OPTIONS_BY_SCENE_NAME = {
   portuguese: { language: 'pt-BR' },
@@ -12,10 +12,28 @@ async function visitMainScreens(device) {
   await device.captureState('sign-in', device.getString('account:signIn.forgotPassword'));
   await device.signIn(ADMINISTRATOR.email);
   await device.captureState('projects', 'City Works Department');
+  await pressKeys('menu:tabs.map');
+  const [pinLabelPrefix] = device.getString('map:pinLabel').split('{{');
+  await device.pressControl(new RegExp(`^${pinLabelPrefix}`));
+  await device.captureState('map');
+  await pressKeys('menu:tabs.reports');
+  await device.captureState('reports');
   await pressKeys('menu:tabs.menu');
   await device.captureState('menu');
   await pressKeys('menu:tabs.projects');
-  await openEvent(device);
+  await openProject(device);
+  await device.captureState('project', 'Workshop walk-through');
+  await pressKeys('projects:detail.findingsTab');
+  await device.captureState('findings');
+  await pressKeys('projects:detail.eventsTab');
+  await device.pressControl(/^Follow-up: /);
+  await device.captureState('checklist');
+  await pressKeys('common:actions.more');
+  await device.captureState('event-menu');
+  await pressKeys('events:detail.edit');
+  await device.captureState('event-form');
+  await pressKeys('common:actions.close', 'common:actions.back');
+  await device.pressControl(/^Retaining wall survey/);
   await device.captureState('event');
   await pressKeys('reports:export.open');
   await device.captureState('export', 'Standard');

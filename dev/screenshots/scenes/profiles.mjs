@@ -1,5 +1,5 @@
 import { DEPUTY_EMAIL } from '../seedEdgeCases.mjs';
-import { AGENT, MANAGER, openEvent, VIEWER } from './steps.mjs';
+import { AGENT, assignProfile, MANAGER, openEvent, VIEWER } from './steps.mjs';
 
 async function visitAsProfile(device) {
   await device.captureState('projects', 'Rooftop Solar');
@@ -15,11 +15,7 @@ async function visitAsProfile(device) {
 async function losePermission(device, { edgeCases: { administrator } }) {
   await device.pressControl('Menu', 'Members & permissions');
   await device.waitForText('Tom Reid');
-  const members = await administrator.sendRequest('GET', '/members');
-  const profiles = await administrator.sendRequest('GET', '/profiles');
-  const { id } = members.find(({ email }) => email === DEPUTY_EMAIL);
-  const profileId = profiles.find(({ name }) => name === 'Viewer').id;
-  await administrator.sendRequest('PATCH', `/members/${id}`, { profileId });
+  await assignProfile(administrator, DEPUTY_EMAIL, 'Viewer');
   await device.captureState('members', 'You don’t have access');
   await device.pressControl('Back', 'Projects');
   await device.captureState('projects', 'No projects yet');

@@ -14,6 +14,15 @@ export async function openRecord(device) {
   await device.pressControl(/Drain cover displaced/);
 }
 
+/** Gives the member with `memberEmail` the profile `profileName`, through the ApiClient `client`. */
+export async function assignProfile(client, memberEmail, profileName) {
+  const members = await client.sendRequest('GET', '/members');
+  const profiles = await client.sendRequest('GET', '/profiles');
+  const { id } = members.find(({ email }) => email === memberEmail);
+  const profileId = profiles.find(({ name }) => name === profileName).id;
+  await client.sendRequest('PATCH', `/members/${id}`, { profileId });
+}
+
 /** Captures the loading and error states of the screen that `names` open and that requests `pathname`. */
 export async function captureRequestStates(device, pathname, ...names) {
   await device.stallRequests(pathname);

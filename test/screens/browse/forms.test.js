@@ -88,6 +88,17 @@ describe('Event form', () => {
     expect(await screen.findByText('Choose a date on or after the start date.')).toBeVisible();
   });
 
+  it('clears the end date error when the start date changes', async () => {
+    await scenario.openRoute('EventForm', getLaunchOptions());
+    await selectDate(/^End date/, '2026-01-07');
+    await pressButton('Save');
+    await screen.findByText('Choose a date on or after the start date.');
+
+    await selectDate(/^Start date/, '2026-01-05');
+
+    expect(screen.queryByText('Choose a date on or after the start date.')).toBeNull();
+  });
+
   it('lets the user restore an edit that lost to a change made while the form was open', async () => {
     await scenario.openRoute('EventDetail', getLaunchOptions());
     await pressButton('More actions');
