@@ -1,6 +1,7 @@
 import i18n from '../locales';
 import { formatCalendarDate } from './formatDate';
 import { formatCoordinates } from './formatLocation';
+import { SEVERITIES_DESCENDING } from './severity';
 
 const LOCATION_FIELD_NAMES = ['lat', 'lng', 'accuracyM', 'locationSource'];
 const DISPLAYED_FIELD_NAMES = [
@@ -16,7 +17,6 @@ const DISPLAYED_FIELD_NAMES = [
   'deleted',
 ];
 const PHOTO_BATCH_INTERVAL_MS = 60_000;
-const SEVERITIES = ['low', 'medium', 'high'];
 
 const translate = (key, values) => i18n.t(`evidence:${key}`, values);
 
@@ -60,7 +60,7 @@ const listDiffChanges = (diff) => {
 const selectSeverityKey = ({ before, after }) => {
   if (!after) return 'severityCleared';
   if (!before) return 'severitySet';
-  return SEVERITIES.indexOf(after) > SEVERITIES.indexOf(before)
+  return SEVERITIES_DESCENDING.indexOf(after) < SEVERITIES_DESCENDING.indexOf(before)
     ? 'severityRaised'
     : 'severityLowered';
 };

@@ -1,7 +1,7 @@
 import { parseEmailList } from './emailList';
-import { createNameRule } from './fieldRules';
+import { createNameRule, validateLength } from './fieldRules';
 import { MAX_CATEGORIES, MAX_EMAILS_PER_INVITE, MAX_LENGTHS } from './limits';
-import { cleanLine, cleanText, countCharacters } from './text';
+import { cleanLine, cleanText } from './text';
 
 const validateEmailList = (text) => {
   const { emails, invalidEntries } = parseEmailList(text);
@@ -26,10 +26,11 @@ export const createNewCategoryRule = (categories) => ({
   normalize: cleanLine,
   validate: (name) => {
     if (name === '') return null;
-    if (countCharacters(name) > MAX_LENGTHS.category) return 'errors:fields.too_long';
     if (categories.length >= MAX_CATEGORIES) return 'team:validation.tooManyCategories';
     const isListed = categories.some((category) => category.toLowerCase() === name.toLowerCase());
-    return isListed ? 'team:validation.repeatedCategory' : null;
+    return isListed
+      ? 'team:validation.repeatedCategory'
+      : validateLength(name, MAX_LENGTHS.category);
   },
 });
 

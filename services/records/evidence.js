@@ -5,9 +5,9 @@ import { queryEvent } from './events';
 import { FINDING_NUMBER, queryEvidenceItems } from './evidenceItems';
 import { queryFinding } from './findings';
 import { updateRow } from './localWrites';
+import { createPage, DEFAULT_PAGE_SIZE } from './pages';
 import { queryPhotos } from './photos';
 
-const DEFAULT_PAGE_SIZE = 50;
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
 const MAX_PLAUSIBLE_SYNC_DELAY_MS = 365 * 24 * 3_600_000;
 
@@ -109,7 +109,7 @@ export const createEvidence = (context) => {
            ORDER BY captured_at DESC, id DESC LIMIT $limit + 1`,
           { eventId, deleted, severity, category, searchWords, limit },
         );
-        return { items: items.slice(0, limit), hasMore: items.length > limit };
+        return createPage(items, limit);
       }),
 
     /** Counts an event's records in total, per severity and per category, and the deleted ones. */

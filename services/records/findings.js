@@ -2,9 +2,8 @@ import { LATEST_FIRST } from '../database/findingsSchema';
 import { getStoredRow } from '../database/rows';
 import { queryEvent } from './events';
 import { queryEvidenceItems } from './evidenceItems';
+import { createPage, DEFAULT_PAGE_SIZE } from './pages';
 import { queryPhotos } from './photos';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 const IS_EARLIER_EVENT = 'event_id IN (SELECT value FROM json_each($earlierEventIds))';
 const IS_REINSPECTION_IN_EVENT = 'event_id = $eventId AND finding_id <> id AND is_deleted = 0';
@@ -50,11 +49,6 @@ const querySelectedItems = async (connection, context, sql, parameters) => {
   const itemsById = new Map(items.map((item) => [item.id, item]));
   return ids.map((id) => itemsById.get(id));
 };
-
-const createPage = (items, limit) => ({
-  items: items.slice(0, limit),
-  hasMore: items.length > limit,
-});
 
 const queryFindingRecords = (connection, context, findingId) =>
   queryEvidenceItems(

@@ -4,23 +4,18 @@
 import { computeFindingFields } from '../../utils/findings';
 import { ENTITIES } from '../database/entities';
 import { getStoredRow, parseStoredRow, writeLocalRow } from '../database/rows';
-import { retryFailedWork } from '../sync/mutationQueue';
+import { retryFailedWork, setQueuedField } from '../sync/mutationQueue';
 
 const LINK_PATHS = { event: '$.previousEventId', evidence: '$.previousEvidenceId' };
 
 const setLink = async (connection, entity, id, previousId) => {
-  const parameters = { id, previousId, path: LINK_PATHS[entity] };
+  const path = LINK_PATHS[entity];
   await connection.run(
     `UPDATE ${ENTITIES[entity].table} SET local_row = json_set(local_row, $path, $previousId)
      WHERE id = $id`,
-    parameters,
+    { id, previousId, path },
   );
-  // Changed data makes a new mutation, so its id is cleared.
-  await connection.run(
-    `UPDATE mutation_queue SET data = json_set(data, $path, $previousId), mutation_id = NULL
-     WHERE row_id = $id`,
-    parameters,
-  );
+  await setQueuedField(connection, id, path, previousId);
   await retryFailedWork(connection, id);
 };
 

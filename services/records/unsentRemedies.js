@@ -1,5 +1,5 @@
 import { deleteEvidenceRows, getStoredRow, parseStoredRow, writeLocalRow } from '../database/rows';
-import { retryFailedWork } from '../sync/mutationQueue';
+import { retryFailedWork, setQueuedField } from '../sync/mutationQueue';
 import { deleteDraft } from './draftStorage';
 import { unlinkEvent, unlinkEvidence } from './followUpLinks';
 import { requireLocalRow, updateRow } from './localWrites';
@@ -34,12 +34,7 @@ export const moveEvidenceRows = async (connection, id, eventId) => {
     "UPDATE drafts SET draft = json_set(draft, '$.eventId', $eventId) WHERE id = $id",
     { id, eventId },
   );
-  // Changed data makes a new mutation, so its id is cleared.
-  await connection.run(
-    `UPDATE mutation_queue SET data = json_set(data, '$.eventId', $eventId), mutation_id = NULL
-     WHERE row_id = $id`,
-    { id, eventId },
-  );
+  await setQueuedField(connection, id, '$.eventId', eventId);
   if (record.projectId !== projectId) {
     await unlinkEvidence(connection, record);
   }

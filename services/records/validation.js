@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { FINDING_STATUSES } from '../../utils/findings';
 import { MAX_LENGTHS } from '../../utils/limits';
+import { SEVERITIES_DESCENDING } from '../../utils/severity';
 import { cleanLine, cleanText, countCharacters } from '../../utils/text';
 import { pickData } from '../database/entities';
 import { cleanMarkup, isValidMarkup } from './markupValidation';
@@ -45,7 +46,7 @@ const FIELD_VALIDATORS = {
   dueDate: isDate,
   status: (status, data, entity) => entity !== 'evidence' || FINDING_STATUSES.includes(status),
   markup: isValidMarkup,
-  severity: (severity) => ['low', 'medium', 'high'].includes(severity),
+  severity: (severity) => SEVERITIES_DESCENDING.includes(severity),
   lat: (lat, { lng }) => isCoordinate(lat, 90) && lng !== null,
   lng: (lng, { lat }) => isCoordinate(lng, 180) && lat !== null,
   accuracyM: (accuracyM) => Number.isFinite(accuracyM) && accuracyM >= 0,

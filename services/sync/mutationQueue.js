@@ -63,6 +63,14 @@ export const retryWaitingReinspections = async (connection, evidenceIds) => {
   }
 };
 
+/** Sets one field in a row's queued mutations. Changed data makes a new mutation, with a new id. */
+export const setQueuedField = (connection, rowId, path, value) =>
+  connection.run(
+    `UPDATE mutation_queue SET data = json_set(data, $path, $value), mutation_id = NULL
+     WHERE row_id = $rowId`,
+    { rowId, path, value },
+  );
+
 /** Replaces a row's mutations with one, at the position and base version of the invalid one. */
 const replaceInvalidMutation = async (connection, rowId, sequence, data) => {
   await connection.run(
