@@ -1,79 +1,44 @@
-import sharp from 'sharp';
-
-import { computeSha256 } from '../support/createMemoryAdapters';
+import { FINDING_STATUSES } from '../../utils/findings';
 import { orgId } from './createAdminClient';
 import { DEVICE_ROLES } from './createSimulation';
-
-const selectItem = (items, choice) => items[choice % items.length];
-
-const listEvents = (simulation, device) =>
-  device.workspace.events.listEvents(simulation.getProject().id);
-
-/** Lists the device's records, deleted ones included. */
-export const listRecords = async (simulation, device) => {
-  const records = [];
-  for (const event of await listEvents(simulation, device)) {
-    for (const deleted of [false, true]) {
-      const page = await device.workspace.evidence.listEvidence(event.id, {
-        deleted,
-        limit: 1_000,
-      });
-      records.push(...page.items);
-    }
-  }
-  return records;
-};
-
-/** Lists the records that the user can edit when they have their full access. */
-const listEditableRecords = async (simulation, device) => {
-  const isLead = DEVICE_ROLES[device.index] === 'lead';
-  const records = await listRecords(simulation, device);
-  return records.filter((record) => isLead || record.authorId === device.userId);
-};
-
-const createRecordAction = (action) => async (simulation, device, step) => {
-  const record = selectItem(await listEditableRecords(simulation, device), step.choice);
-  return record && action(simulation, device, step, record);
-};
-
-const createJpeg = (shade) =>
-  sharp({ create: { width: 16, height: 12, channels: 3, background: { r: shade, g: 90, b: 60 } } })
-    .jpeg()
-    .toBuffer();
-
-/** Adds photos to an open draft, saves it, and records the save. */
-const saveDraft = async (simulation, device, evidenceId, { title, photoCount }) => {
-  const photos = [];
-  for (let index = 0; index < photoCount; index += 1) {
-    const bytes = await createJpeg((simulation.photos.length + index) * 4);
-    const photoId = await device.addPhoto(evidenceId, bytes);
-    photos.push({ deviceIndex: device.index, evidenceId, photoId, sha256: computeSha256(bytes) });
-  }
-  await device.workspace.drafts.saveDraft(evidenceId, { title });
-  simulation.photos.push(...photos);
-  simulation.saves.push({ deviceIndex: device.index, evidenceId, title });
-};
-
-const createTitle = (device, step) => `Step ${step.index} on device ${device.index}`;
+import { PHOTO_ACTIONS } from './photoActions';
+import {
+  createRecordAction,
+  listEvents,
+  listRecords,
+  repeatAfterLostResponse,
+  repeatOnAllDevices,
+  saveDraft,
+  selectItem,
+} from './records';
 
 const captureRecord = async (simulation, device, step) => {
   const event = selectItem(await listEvents(simulation, device), step.choice);
   if (event) {
     const { id } = await device.workspace.drafts.openDraft({ eventId: event.id });
-    await saveDraft(simulation, device, id, { ...step, title: createTitle(device, step) });
+    await saveDraft(simulation, device, step, id);
   }
 };
 
 const editRecord = async (simulation, device, step, { id }) => {
   await device.workspace.drafts.openDraft({ evidenceId: id });
-  await saveDraft(simulation, device, id, { ...step, title: createTitle(device, step) });
+  await saveDraft(simulation, device, step, id);
 };
 
-const editOnAllDevices = async (simulation, _, step, record) => {
-  for (const device of simulation.devices) {
-    if ((await listEditableRecords(simulation, device)).some(({ id }) => id === record.id)) {
-      await editRecord(simulation, device, step, record);
-    }
+/** Re-inspects a record of an earlier event, which may itself be unsent or refused. */
+const reinspectRecord = async (simulation, device, step) => {
+  const events = await listEvents(simulation, device);
+  const findFollowUp = ({ eventId }) => events.find((event) => event.previousEventId === eventId);
+  const records = (await listRecords(simulation, device)).filter(findFollowUp);
+  const previous = selectItem(records, step.choice);
+  if (previous) {
+    const { id } = await device.workspace.drafts.openDraft({
+      eventId: findFollowUp(previous).id,
+      previousEvidenceId: previous.id,
+    });
+    const status = selectItem(FINDING_STATUSES, step.index);
+    await saveDraft(simulation, device, step, id, { status });
+    simulation.links.push({ id, previousId: previous.id });
   }
 };
 
@@ -83,7 +48,10 @@ const getLead = (simulation) => simulation.devices[DEVICE_ROLES.indexOf('lead')]
 export const ACTIONS = {
   captureRecord: [6, captureRecord],
   editRecord: [6, createRecordAction(editRecord)],
-  editOnAllDevices: [4, createRecordAction(editOnAllDevices)],
+  editOnAllDevices: [4, createRecordAction(repeatOnAllDevices(editRecord))],
+  editAfterLostResponse: [3, createRecordAction(repeatAfterLostResponse(editRecord))],
+  reinspectRecord: [5, reinspectRecord],
+  ...PHOTO_ACTIONS,
 
   captureOnAllDevices: [
     2,
@@ -132,13 +100,20 @@ export const ACTIONS = {
     },
   ],
 
-  createEvent: [
-    1,
-    (simulation) =>
-      getLead(simulation).workspace.events.createEvent(simulation.getProject().id, {
-        title: 'Extra visit',
-        startDate: '2026-01-09',
-      }),
+  startFollowUp: [
+    2,
+    async (simulation, _, step) => {
+      const lead = getLead(simulation);
+      const previous = selectItem(await listEvents(simulation, lead), step.choice);
+      if (previous) {
+        const id = await lead.workspace.events.createEvent(previous.projectId, {
+          title: 'Extra visit',
+          startDate: '2026-01-09',
+          previousEventId: previous.id,
+        });
+        simulation.links.push({ id, previousId: previous.id });
+      }
+    },
   ],
 
   toggleEventStatus: [
@@ -181,18 +156,6 @@ export const ACTIONS = {
       device.proxy.setOnline(choice % 2 === 0);
       device.adapters.network.setOnline(choice % 2 === 0);
     },
-  ],
-
-  // The user edits again while the outcome of their last save is unknown.
-  editAfterLostResponse: [
-    3,
-    createRecordAction(async (simulation, device, step, record) => {
-      await device.waitUntilIdle();
-      device.proxy.addFaults(['lostResponse']);
-      await editRecord(simulation, device, { ...step, index: `${step.index}a` }, record);
-      await device.waitUntilIdle();
-      await editRecord(simulation, device, step, record);
-    }),
   ],
 
   addFaults: [6, (simulation, device, { faults }) => device.proxy.addFaults(faults)],

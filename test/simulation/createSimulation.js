@@ -13,8 +13,8 @@ const openDevice = async ({ userId, tokens }, index) => {
 };
 
 /**
- * Creates one seed's project, events and freshly installed devices. `saves` and `photos` record
- * what the users have saved.
+ * Creates one seed's project, events and freshly installed devices. `saves`, `photos`,
+ * `photoEdits` and `links` record what the users have saved.
  *
  * @param {Awaited<ReturnType<import('./createAdminClient').createAdminClient>>} adminClient
  * @param {{ userId: string, tokens: object }[]} sessions One per device.
@@ -26,10 +26,12 @@ export const createSimulation = async (adminClient, sessions) => {
     status: 'active',
     memberIds,
   });
-  for (const title of ['North wall', 'South wall']) {
-    const fields = { title, startDate: '2026-01-08', status: 'open', assigneeIds: [] };
-    await adminClient.writeRow('event', { ...fields, projectId: project.id });
-  }
+  const event = { projectId: project.id, startDate: '2026-01-08', status: 'open', assigneeIds: [] };
+  const { id: previousEventId } = await adminClient.writeRow('event', {
+    ...event,
+    title: 'Survey',
+  });
+  await adminClient.writeRow('event', { ...event, title: 'Follow-up', previousEventId });
   const devices = await Promise.all(sessions.map(openDevice));
   const viewerIds = new Set();
 
@@ -82,6 +84,13 @@ export const createSimulation = async (adminClient, sessions) => {
     saves: [],
     /** @type {{ deviceIndex: number, evidenceId: string, photoId: string, sha256: string }[]} */
     photos: [],
+    /**
+     * @type {{ deviceIndex: number, evidenceId: string, photoId: string,
+     *   change?: { field: string, value: unknown } }[]} One per mutation.
+     */
+    photoEdits: [],
+    /** @type {{ id: string, previousId: string }[]} Follow-up events and re-inspections. */
+    links: [],
     getProject: () => project,
     updateProject,
     toggleViewerProfile,

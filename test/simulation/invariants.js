@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { pickFields } from '../../services/database/entities';
 import { computeSha256 } from '../support/createMemoryAdapters';
-import { listRecords } from './actions';
+import { listRecords } from './records';
 
 const listSavedUnsentItems = async ({ workspace }) =>
   (await workspace.unsent.listUnsent()).filter((item) => item.entity !== 'draft');
@@ -27,6 +27,26 @@ const compareRows = (label, localRows, serverRows, excludedIds) => {
       ]);
       return isDeepStrictEqual(localRow, serverRow) ? [] : [{ label, localRow, serverRow }];
     });
+};
+
+const isLaterInFinding = (record, other) =>
+  record.findingId === other.findingId &&
+  (record.inspectionOrder - other.inspectionOrder || record.id.localeCompare(other.id)) > 0;
+
+/** The open findings, which SQLite triggers maintain, are those whose latest record is open. */
+const listWrongOpenFindings = async ({ index, workspace: { findings } }, projectId, allRecords) => {
+  const records = allRecords.filter((record) => !record.deleted);
+  const expectedIds = records
+    .filter((record) => record.status === 'open')
+    .filter((record) => !records.some((other) => isLaterInFinding(other, record)))
+    .map(({ id }) => id)
+    .sort();
+  const { items } = await findings.listOpenFindings(projectId, { limit: 1_000 });
+  const { openCount } = await findings.countOpenFindings(projectId, '2026-01-09');
+  const listedIds = items.map(({ id }) => id).sort();
+  return isDeepStrictEqual(listedIds, expectedIds) && openCount === expectedIds.length
+    ? []
+    : [{ label: `device ${index} has wrong open findings`, listedIds, openCount, expectedIds }];
 };
 
 /** A project member's rows equal the server's, except those that are visibly in error. */
@@ -53,6 +73,7 @@ const listDisagreements = async (simulation, device, rows) => {
     ...compareRows(label, records, rows.evidence, errorIds),
     ...compareRows(label, localPhotos, rows.photos.filter(isComparable), []),
     ...compareRows(label, localHistory, rows.auditEntries, []),
+    ...(await listWrongOpenFindings(device, project.id, records)),
   ];
 };
 
@@ -78,13 +99,15 @@ const listLostPhotos = async (simulation, rows, errorIdsByDevice) => {
   const violations = [];
   for (const photo of simulation.photos) {
     const { deviceIndex, evidenceId, photoId, sha256 } = photo;
-    const { adapters, getEvidence } = simulation.devices[deviceIndex];
+    const { adapters } = simulation.devices[deviceIndex];
     let bytes = '';
     if (rows.photos.some((row) => row.id === photoId && row.uploadedAt)) {
       bytes = await simulation.adminClient.downloadOriginal(photoId);
     } else if (errorIdsByDevice[deviceIndex].includes(evidenceId)) {
-      const { localPath } = (await getEvidence(evidenceId)).photos.find(({ id }) => id === photoId);
-      bytes = await adapters.files.readBytes(localPath);
+      const localPath = adapters.files
+        .listPaths()
+        .find((path) => path.endsWith(`/${photoId}-original.jpg`));
+      bytes = localPath ? await adapters.files.readBytes(localPath) : '';
     }
     if (computeSha256(bytes) !== sha256) {
       violations.push({ label: 'lost photo', photo });
@@ -93,19 +116,57 @@ const listLostPhotos = async (simulation, rows, errorIdsByDevice) => {
   return violations;
 };
 
-/** No save is applied twice, and a record that one device alone wrote has no conflict. */
+/** Every saved caption, markup and removal is in the history, or on a record that is in error. */
+const listLostPhotoEdits = (simulation, rows, errorIdsByDevice) => {
+  const isInHistory = ({ photoId, change: { field, value } }) =>
+    rows.auditEntries.some(
+      (entry) => entry.photoId === photoId && isDeepStrictEqual(entry.diff[field]?.after, value),
+    );
+  return simulation.photoEdits
+    .filter((edit) => edit.change && !isInHistory(edit))
+    .filter(({ deviceIndex, evidenceId }) => !errorIdsByDevice[deviceIndex].includes(evidenceId))
+    .map((edit) => ({ label: 'lost photo edit', edit }));
+};
+
+/** Each accepted follow-up and re-inspection keeps its link, and continues the earlier finding. */
+const listBrokenLinks = (simulation, rows) => {
+  const findRow = (id) => [...rows.events, ...rows.evidence].find((row) => row.id === id);
+  const isLinked = (row, previous) =>
+    row.previousEventId === previous.id ||
+    (row.previousEvidenceId === previous.id &&
+      row.findingId === previous.findingId &&
+      row.inspectionOrder > previous.inspectionOrder);
+  return simulation.links
+    .map(({ id, previousId }) => ({ row: findRow(id), previous: findRow(previousId) }))
+    .filter(({ row, previous }) => row && !(previous && isLinked(row, previous)))
+    .map((link) => ({ label: 'broken link', ...link }));
+};
+
+/** No save is applied twice, and a row that one device alone wrote has no conflict. */
+const compareHistory = (saves, entries) => {
+  const hasOneWriter = new Set(saves.map((save) => save.deviceIndex)).size === 1;
+  const isValid =
+    entries.length <= saves.length && !(hasOneWriter && entries.some((entry) => entry.isConflict));
+  return isValid ? [] : [{ label: 'duplicate edit or false conflict', saves, entries }];
+};
+
 const listDuplicates = (simulation, rows) => [
-  ...rows.evidence.flatMap(({ id }) => {
-    const saves = simulation.saves.filter((save) => save.evidenceId === id);
-    const entries = rows.auditEntries.filter((entry) => entry.evidenceId === id && !entry.photoId);
-    const hasOneWriter = new Set(saves.map((save) => save.deviceIndex)).size === 1;
-    const isValid =
-      entries.length <= saves.length &&
-      !(hasOneWriter && entries.some((entry) => entry.isConflict));
-    return isValid ? [] : [{ label: 'duplicate edit or false conflict', saves, entries }];
-  }),
+  ...rows.evidence.flatMap(({ id }) =>
+    compareHistory(
+      simulation.saves.filter((save) => save.evidenceId === id),
+      rows.auditEntries.filter((entry) => entry.evidenceId === id && !entry.photoId),
+    ),
+  ),
+  ...rows.photos.flatMap(({ id }) =>
+    compareHistory(
+      simulation.photoEdits.filter((edit) => edit.photoId === id),
+      rows.auditEntries.filter((entry) => entry.photoId === id && entry.action !== 'create'),
+    ),
+  ),
   ...rows.photos.flatMap(({ id }) => {
-    const entries = rows.auditEntries.filter((entry) => entry.photoId === id);
+    const entries = rows.auditEntries.filter(
+      (entry) => entry.photoId === id && entry.action === 'create',
+    );
     const isValid = entries.length === 1 && simulation.photos.some(({ photoId }) => photoId === id);
     return isValid ? [] : [{ label: 'duplicate photo', entries }];
   }),
@@ -124,6 +185,8 @@ export const listViolations = async (simulation) => {
     ...deviceViolations.flat(),
     ...listLostEdits(simulation, rows, errorIdsByDevice),
     ...(await listLostPhotos(simulation, rows, errorIdsByDevice)),
+    ...listLostPhotoEdits(simulation, rows, errorIdsByDevice),
+    ...listBrokenLinks(simulation, rows),
     ...listDuplicates(simulation, rows),
   ];
 };

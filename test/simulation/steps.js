@@ -16,6 +16,7 @@ const stepArbitrary = fc.record({
   // A small range makes devices choose the same record often.
   choice: fc.nat(3),
   photoCount: fc.constantFrom(0, 0, 0, 1, 2),
+  photoChangeChoice: fc.nat(2),
   faults: fc.array(fc.constantFrom(null, ...FAULT_NAMES), { minLength: 1, maxLength: 3 }),
   // Otherwise the next step runs while this one's requests are in flight.
   waitsUntilIdle: fc.boolean(),
