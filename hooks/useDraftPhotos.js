@@ -1,5 +1,5 @@
 import { searchBestFix } from '../services/capture/locationFix';
-import { createGallerySource, importPhoto } from '../services/capture/photoImport';
+import { convertRawPhoto, createGallerySource } from '../services/capture/photoImport';
 import {
   enqueuePhotoImport,
   listPhotoImports,
@@ -39,14 +39,32 @@ const useDraftPhotos = (draftId) => {
   const remainingCount =
     MAX_PHOTOS_PER_RECORD - photos.length - pendingCount - failedImports.length;
 
+  /** Stores `rawPhoto` at once, so that it survives the process, and queues its conversion. */
+  const importRawPhoto = (rawPhoto, onConverted) => {
+    const rawUriPromise = drafts.addRawPhoto(draftId, rawPhoto);
+    // The queued task receives the same rejection.
+    rawUriPromise.catch(() => {});
+
+    enqueuePhotoImport({ draftId, source: rawPhoto }, async () => {
+      try {
+        const rawUri = await rawUriPromise;
+        if (rawUri)
+          await convertRawPhoto({ images: adapters.images, drafts }, draftId, rawPhoto, rawUri);
+      } catch (error) {
+        reportError(error);
+        throw error;
+      }
+      onConverted?.();
+    });
+  };
+
   /** With `refinesFix`, the photo receives each better fix of a search that starts now. */
   const addPhoto = (source, { refinesFix = false } = {}) => {
-    let photoId = null;
+    const id = adapters.crypto.createUuid();
     let bestFix = source.fix;
+    // This changes nothing until the photo is converted, so it is repeated then.
     const storeBestFix = () => {
-      if (photoId && bestFix !== source.fix) {
-        drafts.updatePhoto(draftId, photoId, bestFix).catch(reportError);
-      }
+      if (bestFix !== source.fix) drafts.updatePhoto(draftId, id, bestFix).catch(reportError);
     };
 
     if (refinesFix) {
@@ -58,16 +76,15 @@ const useDraftPhotos = (draftId) => {
         },
       });
     }
+    importRawPhoto({ ...source, id }, storeBestFix);
+  };
 
-    enqueuePhotoImport({ draftId, source }, async () => {
-      try {
-        photoId = await importPhoto({ adapters, drafts, reportError }, draftId, source);
-      } catch (error) {
-        reportError(error);
-        throw error;
-      }
-      storeBestFix();
-    });
+  /** Imports those of `rawPhotos` that an earlier process left unconverted. */
+  const resumeImports = (rawPhotos) => {
+    const queuedIds = listPhotoImports(draftId).map(({ source }) => source.id);
+    rawPhotos
+      .filter(({ id }) => !queuedIds.includes(id))
+      .forEach((rawPhoto) => importRawPhoto(rawPhoto));
   };
 
   const selectGalleryPhotos = async () => {
@@ -88,21 +105,28 @@ const useDraftPhotos = (draftId) => {
     }
   };
 
-  const dismissFailedImports = () => failedImports.forEach(({ id }) => removePhotoImport(id));
+  const dismissFailedImports = () =>
+    failedImports.forEach(({ id, source }) => {
+      removePhotoImport(id);
+      drafts.removePhoto(draftId, source.id).catch(reportError);
+    });
 
-  const retryFailedImports = () => {
-    dismissFailedImports();
-    failedImports.forEach(({ source }) => addPhoto(source));
-  };
+  const retryFailedImports = () =>
+    failedImports.forEach(({ id, source }) => {
+      removePhotoImport(id);
+      importRawPhoto(source);
+    });
 
   return {
     photos,
     pendingCount,
     failedImports,
+    remainingCount,
     isFull: remainingCount <= 0,
     hasDraftContent: Boolean(draft?.hasContent) || pendingCount + failedImports.length > 0,
     galleryPermission,
     addPhoto,
+    resumeImports,
     importFromGallery,
     retryFailedImports,
     dismissFailedImports,

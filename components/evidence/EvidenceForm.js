@@ -82,6 +82,7 @@ const EvidenceForm = ({
   };
 
   const handleMount = useEffectEvent(() => {
+    draftPhotos.resumeImports(draft.rawPhotos);
     if (startsWithCamera) navigation.navigate('Camera', cameraParams);
   });
   useEffect(() => handleMount(), []);

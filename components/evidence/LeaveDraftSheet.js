@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useWorkspace from '../../hooks/useWorkspace';
-import { waitForPhotoImports } from '../../stores/photoImportStore';
+import {
+  listPhotoImports,
+  removePhotoImport,
+  waitForPhotoImports,
+} from '../../stores/photoImportStore';
 import { colors } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -20,6 +24,8 @@ const LeaveDraftSheet = ({ draftId, getFields, guard, onBeforeLeave }) => {
     if (discardsDraft) {
       await waitForPhotoImports(draftId);
       await drafts.discardDraft(draftId);
+      // The next draft of the same record has the same id, and must not list these failures.
+      listPhotoImports(draftId).forEach(({ id }) => removePhotoImport(id));
     } else {
       // An earlier write may have failed; the sheet stays open unless the draft is stored.
       await drafts.updateDraft(draftId, getFields());

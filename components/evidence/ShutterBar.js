@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, pressedStyle, radii, sizes, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -8,7 +8,15 @@ import PhotoThumbnail from '../PhotoThumbnail';
 
 const SHUTTER_SIZE = 80;
 
-const ShutterBar = ({ lastPhoto, photoCount, isShutterDisabled, onShutter, onDone }) => {
+/** The shutter stays enabled during a shot, and counts the presses that wait for the camera. */
+const ShutterBar = ({
+  lastPhoto,
+  photoCount,
+  queuedShotCount,
+  isShutterDisabled,
+  onShutter,
+  onDone,
+}) => {
   const { t } = useTranslation('evidence');
 
   return (
@@ -38,7 +46,14 @@ const ShutterBar = ({ lastPhoto, photoCount, isShutterDisabled, onShutter, onDon
         onPress={onShutter}
         style={({ pressed }) => [styles.shutter, (pressed || isShutterDisabled) && pressedStyle]}
       >
-        <View style={styles.shutterDisc} />
+        <View aria-hidden style={styles.shutterDisc}>
+          {queuedShotCount > 0 && <ActivityIndicator size="large" color={colors.primary} />}
+          {queuedShotCount > 1 && (
+            <AppText variant="label" maxFontSizeMultiplier={1.2} style={styles.queuedShotCount}>
+              {queuedShotCount}
+            </AppText>
+          )}
+        </View>
       </Pressable>
       <View style={styles.side}>
         <Button
@@ -75,7 +90,14 @@ const styles = StyleSheet.create({
     borderColor: colors.onDark,
     borderRadius: radii.pill,
   },
-  shutterDisc: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.onDark },
+  shutterDisc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.onDark,
+  },
+  queuedShotCount: { position: 'absolute' },
   doneButton: { alignSelf: 'flex-end', minWidth: 88, maxWidth: '100%' },
 });
 

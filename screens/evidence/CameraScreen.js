@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,19 +13,18 @@ import FailedImportsNotice from '../../components/evidence/FailedImportsNotice';
 import PermissionSheet from '../../components/evidence/PermissionSheet';
 import ShutterBar from '../../components/evidence/ShutterBar';
 import useAdapters from '../../hooks/useAdapters';
-import useAsyncAction from '../../hooks/useAsyncAction';
 import useCameraSettings from '../../hooks/useCameraSettings';
 import useDevicePermission from '../../hooks/useDevicePermission';
 import useDraftPhotos from '../../hooks/useDraftPhotos';
 import useLiveFix from '../../hooks/useLiveFix';
+import useShutter from '../../hooks/useShutter';
 import { colors, spacing } from '../../theme';
 import { MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
-import { showToast } from '../../utils/toast';
 
 const CameraScreen = ({ navigation, route }) => {
   const { t } = useTranslation('evidence');
   const insets = useSafeAreaInsets();
-  const { camera, haptics } = useAdapters();
+  const { camera } = useAdapters();
   const permission = useDevicePermission(camera, { onMount: 'request' });
   const draftPhotos = useDraftPhotos(route.params.draftId);
   const photoCount = draftPhotos.photos.length + draftPhotos.pendingCount;
@@ -37,31 +35,7 @@ const CameraScreen = ({ navigation, route }) => {
   const settings = useCameraSettings();
   const [status, setStatus] = useState('starting');
   const cameraRef = useRef(null);
-  const lastCaptureRef = useRef(Promise.resolve());
-
-  const capture = useAsyncAction(
-    async () => {
-      haptics.playImpact();
-      const takenAt = new Date().toISOString();
-      const { uri } = await cameraRef.current.takePictureAsync();
-      draftPhotos.addPhoto(
-        { uri, captureSource: 'camera', takenAt, fix: liveFix.fix },
-        { refinesFix: liveFix.isGranted },
-      );
-    },
-    { onError: () => showToast(t('camera.captureFailed'), 'error') },
-  );
-
-  // The camera takes one shot at a time, so a press during a shot is queued and not dropped.
-  const handleShutter = () => {
-    lastCaptureRef.current = lastCaptureRef.current.then(() => capture.run());
-  };
-
-  // Unmounting the preview would abort a shot in progress. This also covers Android's back button.
-  usePreventRemove(capture.isRunning, async ({ data }) => {
-    await lastCaptureRef.current;
-    if (navigation.isFocused()) navigation.dispatch(data.action);
-  });
+  const shutter = useShutter({ cameraRef, liveFix, onShot: draftPhotos.addPhoto });
 
   const handleDone = () => {
     if (navigation.isFocused()) navigation.goBack();
@@ -133,8 +107,11 @@ const CameraScreen = ({ navigation, route }) => {
       <ShutterBar
         lastPhoto={draftPhotos.photos.at(-1) ?? null}
         photoCount={photoCount}
-        isShutterDisabled={status !== 'ready' || draftPhotos.isFull}
-        onShutter={handleShutter}
+        queuedShotCount={shutter.queuedShotCount}
+        isShutterDisabled={
+          status !== 'ready' || shutter.queuedShotCount >= draftPhotos.remainingCount
+        }
+        onShutter={shutter.queueShot}
         onDone={handleDone}
       />
       {gallerySheet}

@@ -9,6 +9,8 @@ const NO_FIX = { lat: null, lng: null, accuracyM: null };
  * @property {'camera' | 'gallery'} captureSource
  * @property {string} takenAt
  * @property {import('./locationFix').Fix | null} fix
+ *
+ * @typedef {PhotoSource & { id: string }} RawPhoto A source with the id that its photo will have.
  */
 
 /**
@@ -24,22 +26,20 @@ export const createGallerySource = ({ uri, exif }) => ({
 });
 
 /**
- * Converts `source` to the stored JPEG format and adds it to the draft. The source file is deleted
- * only on success, so that a failed import can be retried.
+ * Converts `rawPhoto`, whose file is at `rawUri`, to the stored JPEG format and adds it to the
+ * draft. The raw photo is kept on failure, so that the conversion can be retried.
  *
- * @param {PhotoSource} source
- * @returns {Promise<string>} The photo id.
+ * @param {RawPhoto} rawPhoto
  */
-export const importPhoto = async ({ adapters, drafts, reportError }, draftId, source) => {
-  const { uri, width, height } = await adapters.images.convertToJpeg(source.uri, MAX_PHOTO_EDGE_PX);
-  const photoId = await drafts.addPhoto(draftId, {
+export const convertRawPhoto = async ({ images, drafts }, draftId, rawPhoto, rawUri) => {
+  const { uri, width, height } = await images.convertToJpeg(rawUri, MAX_PHOTO_EDGE_PX);
+  await drafts.addPhoto(draftId, {
+    id: rawPhoto.id,
     sourceUri: uri,
     width,
     height,
-    takenAt: source.takenAt,
-    captureSource: source.captureSource,
-    ...(source.fix ?? NO_FIX),
+    takenAt: rawPhoto.takenAt,
+    captureSource: rawPhoto.captureSource,
+    ...(rawPhoto.fix ?? NO_FIX),
   });
-  adapters.files.deleteCachedFile(source.uri).catch(reportError);
-  return photoId;
 };

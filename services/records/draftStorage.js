@@ -18,6 +18,7 @@ import {
  * @property {number} baseVersion The record's version when editing began.
  * @property {object} fields As typed; cleaned and validated when the draft is saved.
  * @property {object[]} photos Those added in this draft have `isNew`.
+ * @property {import('../capture/photoImport').RawPhoto[]} rawPhotos Not yet converted to `photos`.
  * @property {object} initialFields `fields` when editing began.
  * @property {object[]} initialPhotos `photos` when editing began.
  * @property {boolean} hasContent The user has entered something that is not saved.
@@ -78,15 +79,18 @@ const listPhotoEdits = ({ photos, initialPhotos }) =>
 /** @param {Draft} draft */
 const listNewPhotos = (draft) => draft.photos.filter((photo) => photo.isNew);
 
+const listAddedPhotos = (draft) => [...listNewPhotos(draft), ...draft.rawPhotos];
+
 /** @returns {Promise<Draft | null>} */
 export const queryDraft = async (connection, id) => {
   const stored = await connection.getFirst('SELECT draft FROM drafts WHERE id = $id', { id });
-  return stored && JSON.parse(stored.draft);
+  // `rawPhotos` is absent in a draft that an earlier version of the app stored.
+  return stored && { rawPhotos: [], ...JSON.parse(stored.draft) };
 };
 
 /** Stores a draft and resolves with it, with `hasContent` recomputed. */
 export const writeDraft = async (connection, draft) => {
-  const hasContent = [listEditedFields, listPhotoEdits, listNewPhotos].some(
+  const hasContent = [listEditedFields, listPhotoEdits, listAddedPhotos].some(
     (listChanges) => listChanges(draft).length > 0,
   );
   const stored = { ...draft, hasContent };
@@ -101,7 +105,7 @@ export const writeDraft = async (connection, draft) => {
 export const deleteDraft = async (connection, id) => {
   const draft = await queryDraft(connection, id);
   await connection.run('DELETE FROM drafts WHERE id = $id', { id });
-  return draft ? listNewPhotos(draft).map((photo) => photo.id) : [];
+  return draft ? listAddedPhotos(draft).map((photo) => photo.id) : [];
 };
 
 const createPhotoRow = async (connection, draft, projectId, photo) => {

@@ -37,6 +37,8 @@ const mergeFields = (draft, changes) => {
   return { ...draft, fields };
 };
 
+const omitPhoto = (photos, photoId) => photos.filter((photo) => photo.id !== photoId);
+
 /** @param {import('../workspace').Context} context */
 export const createDrafts = ({ database, save, userId, createUuid, getTime, photoFiles }) => {
   // Importing a photo spans file and database writes; a later save must wait for both.
@@ -49,6 +51,7 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
     ...properties,
     fields,
     photos,
+    rawPhotos: [],
     initialFields: fields,
     initialPhotos: photos,
     updatedAt: getTime(),
@@ -98,7 +101,11 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
       uploadState: 'pending',
       isNew: true,
     };
-    await transformDraft(id, (current) => ({ ...current, photos: [...current.photos, photo] }));
+    await transformDraft(id, (current) => ({
+      ...current,
+      photos: [...current.photos, photo],
+      rawPhotos: omitPhoto(current.rawPhotos, photoId),
+    }));
   };
 
   return {
@@ -162,23 +169,45 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
       enqueueTask(() => transformDraft(id, (draft) => mergeFields(draft, changes))),
 
     /**
-     * Moves a JPEG into the documents directory and adds it to a draft.
+     * Keeps an image with a draft until `addPhoto` receives its converted copy under the same id.
+     * Repeating the call is harmless.
      *
      * @param {string} id
-     * @param {{ sourceUri: string, width: number, height: number, takenAt?: string,
+     * @param {import('../capture/photoImport').RawPhoto} rawPhoto
+     * @returns {Promise<string | null>} The URI to convert, or null if the draft has the photo.
+     */
+    addRawPhoto: (id, rawPhoto) =>
+      enqueueTask(async () => {
+        const { photos } = await database.read((connection) => requireDraft(connection, id));
+        if (photos.some((photo) => photo.id === rawPhoto.id)) return null;
+        // The entry comes first: if the process ends before the move, it still names the cached file.
+        await transformDraft(id, (draft) => ({
+          ...draft,
+          rawPhotos: [...omitPhoto(draft.rawPhotos, rawPhoto.id), rawPhoto],
+        }));
+        return photoFiles.importRaw(rawPhoto.id, rawPhoto.uri);
+      }),
+
+    /**
+     * Moves a JPEG into the documents directory and adds it to a draft. It replaces the raw photo
+     * with the id `photo.id`, if any.
+     *
+     * @param {string} id
+     * @param {{ id?: string, sourceUri: string, width: number, height: number, takenAt?: string,
      *   captureSource: 'camera' | 'gallery', lat?: number, lng?: number, accuracyM?: number,
      *   isLocationMocked?: boolean }} photo
      * @returns {Promise<string>} The photo's id.
      */
     addPhoto: (id, photo) =>
       enqueueTask(async () => {
-        const photoId = createUuid();
+        const photoId = photo.id ?? createUuid();
         try {
           await importPhoto(id, photoId, photo);
         } catch (error) {
-          await photoFiles.deletePhotoFiles([photoId]);
+          await photoFiles.deletePhotoFiles([photoId], ['original']);
           throw error;
         }
+        await photoFiles.deletePhotoFiles([photoId], ['raw']);
         return photoId;
       }),
 
@@ -193,12 +222,13 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
         })),
       ),
 
-    /** Removes a photo from a draft. A saved photo is soft-deleted when the draft is saved. */
+    /** Removes a photo or raw photo. A saved photo is soft-deleted when the draft is saved. */
     removePhoto: (id, photoId) =>
       enqueueTask(async () => {
         const draft = await transformDraft(id, (current) => ({
           ...current,
-          photos: current.photos.filter((photo) => photo.id !== photoId),
+          photos: omitPhoto(current.photos, photoId),
+          rawPhotos: omitPhoto(current.rawPhotos, photoId),
         }));
         if (draft && !draft.initialPhotos.some((photo) => photo.id === photoId)) {
           await photoFiles.deletePhotoFiles([photoId]);

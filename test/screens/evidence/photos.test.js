@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { usePhotoImportStore } from '../../../stores/photoImportStore';
 import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../support/fakeCaptureAdapters';
 import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
 
@@ -9,10 +10,10 @@ const scenario = setUpCaptureScenario();
 
 const renderCamera = (params) => scenario.renderEditor({ startsWithCamera: true, ...params });
 
-const renderDraftWithPhoto = async () => {
+const renderDraftWithPhotos = async (photoCount) => {
   const { workspace, addPhoto } = scenario.device;
   const { id: draftId } = await workspace.drafts.openDraft({ eventId: scenario.eventId });
-  await addPhoto(draftId);
+  await Promise.all(Array.from({ length: photoCount }, () => addPhoto(draftId)));
   scenario.renderEditor({ draftId });
 };
 
@@ -34,7 +35,9 @@ describe('camera', () => {
 
     await pressButton('Take photo');
 
-    expect(scenario.adapters.images.convertToJpeg).toHaveBeenCalledWith(expect.any(String), 2560);
+    await waitFor(() =>
+      expect(scenario.adapters.images.convertToJpeg).toHaveBeenCalledWith(expect.any(String), 2560),
+    );
   });
 
   it('includes a shot that is still being converted when Save is pressed', async () => {
@@ -80,6 +83,17 @@ describe('camera', () => {
     expect((await scenario.saveRecord()).photos).toHaveLength(2);
   });
 
+  it('queues no shot past the limit of 50 photos', async () => {
+    scenario.adapters.camera.takePictureAsync.mockReturnValue(new Promise(() => {}));
+    await renderDraftWithPhotos(49);
+    await pressButton('Add photo');
+    await screen.findByLabelText('49 photos');
+
+    await pressButton('Take photo');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  });
+
   it('tags a shot with a fix that arrives after the shutter', async () => {
     renderCamera();
     await pressButton('Take photo');
@@ -118,6 +132,12 @@ describe('camera', () => {
 });
 
 describe('durability', () => {
+  const restartProcess = async () => {
+    screen.unmount();
+    usePhotoImportStore.setState({ imports: [] });
+    await scenario.device.restart();
+  };
+
   it('restores text and two photos after the process is killed in the camera', async () => {
     scenario.renderEditor();
     await typeText('Title', 'Blocked gully');
@@ -126,13 +146,30 @@ describe('durability', () => {
     await pressButton('Take photo');
     await screen.findByLabelText('2 photos');
 
-    screen.unmount();
-    await scenario.device.restart();
+    await restartProcess();
     const [{ id: draftId }] = await scenario.listDrafts();
     scenario.renderEditor({ draftId });
 
     expect(await screen.findByRole('button', { name: 'Photo 2 of 2' })).toBeVisible();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blocked gully');
+  });
+
+  it('adds a shot to its draft after the process is killed before the conversion', async () => {
+    scenario.adapters.images.convertToJpeg.mockRejectedValueOnce(new Error('process killed'));
+    renderCamera();
+    await scenario.emitFix(FIX, { watchCount: 2 });
+    await pressButton('Take photo');
+    await screen.findByText('1 photo couldn’t be stored');
+    scenario.takeReportedErrors();
+
+    await restartProcess();
+    scenario.adapters.files.purgeCache();
+    const [{ id: draftId }] = await scenario.listDrafts();
+    scenario.renderEditor({ draftId });
+
+    expect((await scenario.saveRecord()).photos).toMatchObject([
+      { captureSource: 'camera', ...FIX },
+    ]);
   });
 
   it('uploads a shot after the cache is purged and the documents directory moves', async () => {
@@ -148,9 +185,9 @@ describe('durability', () => {
     expect((await scenario.device.getEvidence(id)).photos).toMatchObject([{ uploadState: 'done' }]);
   });
 
-  const captureOnFullDisk = async () => {
+  const captureOnFullDisk = async (params) => {
     scenario.adapters.files.setDiskFull(true);
-    scenario.renderEditor();
+    scenario.renderEditor(params);
     await typeText('Title', 'Blocked gully');
     await pressButton('Add photo');
     await pressButton('Take photo');
@@ -167,6 +204,29 @@ describe('durability', () => {
     expect(await screen.findByText('Not saved')).toBeVisible();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blocked gully');
     expect(await scenario.listRecords()).toEqual([]);
+  });
+
+  it('removes that photo from the draft when it is left out', async () => {
+    await captureOnFullDisk();
+
+    await pressButton('Leave out');
+
+    await waitFor(async () =>
+      expect(await scenario.listDrafts()).toMatchObject([{ rawPhotos: [] }]),
+    );
+  });
+
+  it('saves a later edit after the draft with that photo is discarded', async () => {
+    const evidenceId = await scenario.device.captureEvidence(scenario.eventId);
+    await captureOnFullDisk({ evidenceId });
+    await pressButton('Close');
+    await pressButton('Discard');
+    await screen.findByText('Origin screen');
+
+    scenario.renderEditor({ evidenceId });
+    await typeText('Title', 'Loose cover');
+
+    expect((await scenario.saveRecord()).title).toBe('Loose cover');
   });
 
   it('stores that photo on retry once there is space', async () => {
@@ -228,7 +288,7 @@ describe('gallery', () => {
 
 describe('photo strip', () => {
   it('saves a caption', async () => {
-    await renderDraftWithPhoto();
+    await renderDraftWithPhotos(1);
 
     await pressButton('Photo 1 of 1');
     await typeText('Caption', 'From the north');
@@ -238,7 +298,7 @@ describe('photo strip', () => {
   });
 
   it('removes a photo after confirmation', async () => {
-    await renderDraftWithPhoto();
+    await renderDraftWithPhotos(1);
     await typeText('Title', 'Blocked gully');
 
     await pressButton('Photo 1 of 1');
