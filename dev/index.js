@@ -5,15 +5,15 @@ import App from '../App';
 import { applyDeviceLocales } from '../locales';
 import { crypto } from '../services/device/crypto';
 import { deviceInfo } from '../services/device/deviceInfo';
-import { gallery } from '../services/device/gallery';
 import { haptics } from '../services/device/haptics';
 import { images } from '../services/device/images';
 import { network } from '../services/device/network';
 import { sqlite } from '../services/device/sqlite';
-import { camera } from './adapters/camera';
+import { camera, cameraControls } from './adapters/camera';
 import { crashReporter } from './adapters/crashReporter';
 import DatePicker from './adapters/DatePicker';
 import { files } from './adapters/files';
+import { gallery, galleryControls } from './adapters/gallery';
 import { location } from './adapters/location';
 import { map } from './adapters/map';
 import PdfViewer from './adapters/PdfViewer';
@@ -22,8 +22,9 @@ import { sharing } from './adapters/sharing';
 import { speech, speechControls } from './adapters/speech';
 import { systemSettings } from './adapters/systemSettings';
 import { emulateFontScale } from './emulateFontScale';
+import { suppressEmulatedClicks } from './suppressEmulatedClicks';
 
-const nativeAdapters = { crypto, deviceInfo, gallery, haptics, images, network, sqlite };
+const nativeAdapters = { crypto, deviceInfo, haptics, images, network, sqlite };
 
 // These replace the adapters whose libraries do not run in a browser.
 const fakeAdapters = {
@@ -31,6 +32,7 @@ const fakeAdapters = {
   crashReporter,
   DatePicker,
   files,
+  gallery,
   location,
   map,
   PdfViewer,
@@ -48,8 +50,9 @@ const apiUrl = searchParams.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
 if (searchParams.has('fontScale')) emulateFontScale(Number(searchParams.get('fontScale')));
 
 // For the browser console and end-to-end tests.
-window.pinproof = { speech: speechControls };
+window.pinproof = { camera: cameraControls, gallery: galleryControls, speech: speechControls };
 
+suppressEmulatedClicks();
 applyDeviceLocales(deviceInfo.listLocales());
 
 const Root = () => <App adapters={adapters} apiUrl={apiUrl} />;

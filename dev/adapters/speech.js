@@ -1,5 +1,4 @@
-const GRANTED_PERMISSION = { status: 'granted', granted: true, canAskAgain: true };
-const DENIED_PERMISSION = { status: 'denied', granted: false, canAskAgain: false };
+import { createFakePermission } from './createFakePermission';
 
 let recognition = null;
 
@@ -23,13 +22,9 @@ export const speechControls = {
   emitError: failRecognition,
 };
 
-const getPermission = async () =>
-  speechControls.isPermissionGranted ? GRANTED_PERMISSION : DENIED_PERMISSION;
-
 /** The speech adapter without audio: transcripts come from `speechControls`. */
 export const speech = {
-  getPermission,
-  requestPermission: getPermission,
+  ...createFakePermission(speechControls),
 
   startRecognition: (options) => {
     recognition = options;
