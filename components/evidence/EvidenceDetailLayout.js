@@ -16,7 +16,8 @@ const PAGER_HEIGHT_RATIO = 0.4;
 
 /**
  * Photos above a scrolling card. The buttons that float on the photos give way to a standard header
- * once the card reaches them. `menuActions` are those of an ActionSheet, and `pagerProps` go to the PhotoPager.
+ * once the card reaches them. `menuActions` are those of an ActionSheet, and `pagerProps` go
+ * to the PhotoPager.
  */
 const EvidenceDetailLayout = ({ title, photos, onBack, menuActions, pagerProps, children }) => {
   const { t } = useTranslation('common');

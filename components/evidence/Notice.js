@@ -19,7 +19,7 @@ const Notice = ({ tone, icon, title, detail, message, actions = [], children }) 
         <Icon name={icon} size={18} color={foreground} style={styles.icon} />
         <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.texts}>
           {title ? (
-            <View style={styles.titleRow}>
+            <View style={styles.heading}>
               <AppText variant="bodyMedium" color={foreground} style={styles.title}>
                 {title}
               </AppText>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm + 2 },
   icon: { marginTop: 1 },
   texts: { flex: 1, gap: 2 },
-  titleRow: {
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -8,6 +8,7 @@ import useAsyncAction from '../../hooks/useAsyncAction';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useMarkupEditor from '../../hooks/useMarkupEditor';
 import usePhotoUri from '../../hooks/usePhotoUri';
+import { RecordError } from '../../services/records/RecordError';
 import { colors, sizes, spacing } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -45,6 +46,8 @@ const MarkupEditor = ({ photo, onSave, onClose }) => {
     guard.allowRemoval();
     onClose();
   });
+
+  const errorText = saving.error instanceof RecordError ? saving.errorText : t('saveFailed');
 
   const selectionActions = selectedShape && (
     <>
@@ -87,7 +90,7 @@ const MarkupEditor = ({ photo, onSave, onClose }) => {
           />
         </View>
       </View>
-      {saving.error ? <Banner isFullWidth tone="danger" message={t('saveFailed')} /> : null}
+      {saving.error ? <Banner isFullWidth tone="danger" message={errorText} /> : null}
       {uri ? (
         <>
           <MarkupCanvas uri={uri} editor={editor} hint={hint} />
@@ -115,7 +118,7 @@ const MarkupEditor = ({ photo, onSave, onClose }) => {
                 label={t('common:actions.save')}
                 isLoading={saving.isRunning}
                 onPress={saving.run}
-                style={styles.saveButton}
+                style={styles.mainAction}
               />
             </View>
           </View>
@@ -154,7 +157,7 @@ const styles = StyleSheet.create({
   },
   hint: { flex: 1 },
   bottomRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  saveButton: { flexGrow: 2, minWidth: 96 },
+  mainAction: { flexGrow: 2, minWidth: 96 },
 });
 
 export default MarkupEditor;

@@ -8,6 +8,7 @@ import AppText from '../../components/AppText';
 import PhotoFacts from '../../components/evidence/PhotoFacts';
 import ZoomablePhoto from '../../components/evidence/ZoomablePhoto';
 import IconButton from '../../components/IconButton';
+import PendingScreen from '../../components/PendingScreen';
 import useLocalQuery from '../../hooks/useLocalQuery';
 import { colors, spacing } from '../../theme';
 
@@ -16,16 +17,26 @@ const PhotoViewerScreen = ({ navigation, route }) => {
   const { t } = useTranslation('evidence');
   const insets = useSafeAreaInsets();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
-  const { data: evidence } = useLocalQuery(
+  const query = useLocalQuery(
     (workspace) => workspace.evidence.getEvidence(evidenceId),
     [evidenceId],
   );
 
-  const photos = evidence?.photos ?? [];
+  const photos = query.data?.photos ?? [];
   // A sync can remove photos while the viewer is open.
   const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
   const positionLabel = t('photos.position', { position: index + 1, total: photos.length });
+
+  if (!photo && !query.isLoading) {
+    return (
+      <PendingScreen
+        query={query}
+        title={t('detail.title')}
+        missingTitle={t('markup:missingTitle')}
+      />
+    );
+  }
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

@@ -102,6 +102,18 @@ describe('evidence detail', () => {
 
     expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
   });
+
+  it('says in the viewer that the last photo has been removed', async () => {
+    const evidenceId = await createSyncedRecord({ photoCount: 1 });
+    scenario.renderScreen('PhotoViewer', { evidenceId, initialIndex: 0 });
+    await screen.findByRole('heading', { name: 'Photo 1 of 1' });
+    const [{ id: photoId }] = scenario.listServerRows('photo');
+
+    scenario.updateServerRow('photo', photoId, { deleted: true });
+    await scenario.device.syncOnce();
+
+    expect(await screen.findByText('This photo isn’t available')).toBeVisible();
+  });
 });
 
 describe('a conflict', () => {

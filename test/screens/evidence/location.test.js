@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
 import { StackActions } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   DENIED_PERMISSION,

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import { getErrorText } from '../../../utils/errorText';
 import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
 
 const POINTS = [
@@ -109,6 +110,18 @@ describe('the markup editor', () => {
     expect(await screen.findByText(/couldn’t store your marks/)).toBeVisible();
     expect(screen.getByLabelText('Photo with 1 mark')).toBeVisible();
     expect(scenario.takeReportedErrors()).toHaveLength(1);
+  });
+
+  it('does not blame storage when the draft no longer exists', async () => {
+    const { drafts } = scenario.device.workspace;
+    const { photos } = await drafts.openDraft({ evidenceId });
+    scenario.renderScreen('Markup', { draftId: evidenceId, photoId: photos[0].id });
+    await tapPhoto();
+    await drafts.discardDraft(evidenceId);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(getErrorText('not_found'))).toBeVisible();
   });
 
   it('stores markup from the evidence editor in its draft', async () => {
