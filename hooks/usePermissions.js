@@ -23,7 +23,7 @@ const usePermissions = () => {
     const actor = { userId, permissions };
     return {
       permissions,
-      hasPermission: (name) => permissions.includes(name),
+      holdsPermission: (name) => permissions.includes(name),
       getDenialCode: (action, target) => getDenialCode(actor, action, target),
       isAllowed: (action, target) => getDenialCode(actor, action, target) === null,
     };

@@ -37,8 +37,8 @@ const ADMINISTRATION_ROWS = [
 const AdministrationGroup = () => {
   const { t } = useTranslation('menu');
   const navigation = useNavigation();
-  const { hasPermission } = usePermissions();
-  const permittedRows = ADMINISTRATION_ROWS.filter(({ permission }) => hasPermission(permission));
+  const { holdsPermission } = usePermissions();
+  const permittedRows = ADMINISTRATION_ROWS.filter(({ permission }) => holdsPermission(permission));
 
   if (permittedRows.length === 0) return null;
 

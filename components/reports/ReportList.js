@@ -11,7 +11,7 @@ import ServerCardList from './ServerCardList';
 const ReportList = ({ eventId, ...listProps }) => {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
-  const canExport = usePermissions().hasPermission('report.export');
+  const canExport = usePermissions().holdsPermission('report.export');
   const resource = useReports(eventId);
 
   const exporterMessageKey = eventId ? 'list.emptyEventMessage' : 'list.emptyMessage';

@@ -8,9 +8,9 @@ import Screen from '../Screen';
 /** Replaces a screen while the user lacks `member.manage`, which they can lose while it is open. */
 const AdministrationGuard = ({ children }) => {
   const navigation = useNavigation();
-  const { hasPermission } = usePermissions();
+  const { holdsPermission } = usePermissions();
 
-  if (hasPermission('member.manage')) return children;
+  if (holdsPermission('member.manage')) return children;
 
   return (
     <Screen header={<Header onBack={navigation.goBack} />}>

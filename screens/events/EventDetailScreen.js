@@ -25,7 +25,7 @@ const EventDetailScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
   const { t } = useTranslation('events');
   const insets = useSafeAreaInsets();
-  const { getDenialCode, hasPermission } = usePermissions();
+  const { getDenialCode, holdsPermission } = usePermissions();
   const [selectedTabName, setSelectedTabName] = useState(null);
   const query = useEventOverview(eventId);
 
@@ -37,7 +37,7 @@ const EventDetailScreen = ({ navigation, route }) => {
   const denialCode = getDenialCode('evidence.create', { event });
   const hasAddButton =
     ['checklist', 'evidence'].includes(tabName) && denialCode !== 'permission_denied';
-  const hasExportButton = tabName !== 'map' && hasPermission('report.export');
+  const hasExportButton = tabName !== 'map' && holdsPermission('report.export');
   const hasActions = hasAddButton || hasExportButton;
   const bottomInset = hasActions ? 0 : insets.bottom;
 

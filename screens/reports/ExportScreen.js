@@ -11,7 +11,7 @@ import usePermissions from '../../hooks/usePermissions';
 
 const ExportScreen = ({ navigation, route }) => {
   const { t } = useTranslation('reports');
-  const { hasPermission } = usePermissions();
+  const { holdsPermission } = usePermissions();
   const query = useEventOverview(route.params.eventId);
 
   if (!query.data) return <PendingScreen query={query} title={t('export.title')} />;
@@ -19,7 +19,7 @@ const ExportScreen = ({ navigation, route }) => {
   const { event, counts } = query.data;
   const header = <Header title={t('export.title')} onBack={navigation.goBack} />;
 
-  if (!hasPermission('report.export')) {
+  if (!holdsPermission('report.export')) {
     return (
       <Screen header={header}>
         <NotPermittedState />

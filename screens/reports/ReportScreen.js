@@ -19,7 +19,7 @@ const REQUEST_ERROR_CODES = ['template_deleted', 'empty_report', 'limit_exceeded
 /** `route.params.report` is the report as the previous screen knew it, so it opens offline. */
 const ReportScreen = ({ navigation, route }) => {
   const { t } = useTranslation('reports');
-  const canExport = usePermissions().hasPermission('report.export');
+  const canExport = usePermissions().holdsPermission('report.export');
   const { report, error, isUnavailable, retry } = useReport(route.params.report);
 
   const header = <Header title={t('report.title')} onBack={navigation.goBack} />;

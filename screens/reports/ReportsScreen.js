@@ -11,9 +11,9 @@ import { colors } from '../../theme';
 const ReportsScreen = ({ navigation }) => {
   const { t } = useTranslation('reports');
   const { organization } = useSession();
-  const { hasPermission } = usePermissions();
+  const { holdsPermission } = usePermissions();
 
-  const templatesButton = hasPermission('template.manage') && (
+  const templatesButton = holdsPermission('template.manage') && (
     <IconButton
       variant="floating"
       icon="color-palette-outline"

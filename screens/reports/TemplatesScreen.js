@@ -12,7 +12,7 @@ import useTemplates from '../../hooks/useTemplates';
 
 const TemplatesScreen = ({ navigation }) => {
   const { t } = useTranslation('reports');
-  const canManage = usePermissions().hasPermission('template.manage');
+  const canManage = usePermissions().holdsPermission('template.manage');
   const resource = useTemplates();
   const { duplicateTemplate, deleteTemplate } = useTemplateActions(resource.reload);
   const templates = resource.data;
