@@ -23,7 +23,7 @@ const LOGO_PIXEL_LIMIT: Limit = Limit {
     value: MAX_LOGO_PIXELS,
 };
 
-/// A file of a few kilobytes can decode to 300 MB, so concurrent uploads take turns.
+/// A file of a few kilobytes can decode to 300 MB, so only one is decoded at a time.
 static DECODING_PERMITS: Semaphore = Semaphore::const_new(1);
 
 /// Returns the logo as a PNG of at most 1024 pixels on its long edge.

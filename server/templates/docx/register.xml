@@ -6,7 +6,7 @@
     {%- for field in register_fields %}
     <w:tc>
       {{ word::write_cell_properties(register_widths[loop.index0]) }}
-      {{ word::write_paragraphs("Label", self.format_register_heading(field)) }}
+      {{ word::write_paragraphs("Label", report.format_register_heading(field.clone())) }}
     </w:tc>
     {%- endfor %}
   </w:tr>

@@ -1,5 +1,5 @@
 {{ word::write_paragraphs("Heading1", report.labels.get_text("summary")) }}
-{%- let tiles = self::list_count_tiles(report) %}
+{%- let tiles = report.list_count_tiles() %}
 {%- let tile_widths = page.split_equally(tiles.len()) %}
 <w:tbl>
   {{ word::write_table_properties("Counts", tile_widths) }}
@@ -53,7 +53,7 @@
     </w:drawing>
   </w:r>
 </w:p>
-{%- if let Some(note) = self::format_unlocated_note(report) %}
+{%- if let Some(note) = report.format_unlocated_note() %}
 {{ word::write_paragraphs("Caption", note) }}
 {%- endif %}
 {%- endif %}

@@ -87,6 +87,17 @@ fn dates_a_photo_that_was_taken_on_another_day() {
 }
 
 #[test]
+fn heads_the_title_column_with_the_capture_time_when_the_template_omits_titles() {
+    let mut report = create_report(1, 0);
+    report.template.fields = vec![TemplateField::CapturedAt];
+
+    assert_eq!(
+        report.format_register_heading(TemplateField::Title),
+        "Captured"
+    );
+}
+
+#[test]
 fn darkens_a_pale_color_for_text() {
     let text_color = Color::from_rgb(0xFFEB3B).darken_for_text();
 

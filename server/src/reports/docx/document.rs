@@ -6,9 +6,9 @@ use askama::Template;
 
 use crate::reports::model::{Entry, Fact, Report, TemplateField};
 use crate::reports::ooxml::geometry::{Frame, Length};
+use crate::reports::ooxml::location_plot::draw_location_plot;
 use crate::reports::ooxml::picture::Picture;
 use crate::reports::ooxml::shape::{Alignment, Geometry, Shape};
-use crate::reports::ooxml::summary::{draw_location_plot, format_unlocated_note, list_count_tiles};
 use crate::reports::ooxml::text::{split_paragraphs, split_runs};
 use crate::reports::ooxml::text_metrics::Font;
 
@@ -76,16 +76,6 @@ impl<'a> DocumentPart<'a> {
     fn create_severity_tag(&self, entry: &Entry) -> Option<Tag> {
         Some(Tag::from_severity(self.report, entry.severity?))
     }
-
-    fn format_register_heading(&self, field: &TemplateField) -> String {
-        let is_time = *field == TemplateField::Title && !self.report.has_field(*field);
-        let field = if is_time {
-            TemplateField::CapturedAt
-        } else {
-            *field
-        };
-        self.report.labels.get_field_name(field)
-    }
 }
 
 /// The photo takes the height that the text leaves, so that the cover stays on one page.
@@ -103,13 +93,8 @@ fn compute_cover_photo_bounds(report: &Report, facts: &[Fact], page: Page) -> Fr
     Frame::from_size(width, height.max(60.0))
 }
 
-/// The title column, which links to the entry, is always present and takes the remaining width.
+/// The title column takes the width that the others leave.
 fn list_register_columns(report: &Report, page: Page) -> (Vec<TemplateField>, Vec<f64>) {
-    let is_shown = |field| match field {
-        TemplateField::Title => true,
-        TemplateField::Photos => report.count_photos() > 0,
-        _ => report.has_field(field),
-    };
     let mut columns = vec![
         (TemplateField::RecordNumber, Some(40.0)),
         (TemplateField::Photos, Some(62.0)),
@@ -117,7 +102,7 @@ fn list_register_columns(report: &Report, page: Page) -> (Vec<TemplateField>, Ve
         (TemplateField::Category, Some(110.0)),
         (TemplateField::Severity, Some(80.0)),
     ];
-    columns.retain(|&(field, _)| is_shown(field));
+    columns.retain(|&(field, _)| report.has_register_column(field));
     let fixed_width: f64 = columns.iter().filter_map(|&(_, width)| width).sum();
     (columns.into_iter())
         .map(|(field, width)| (field, width.unwrap_or(page.content_width - fixed_width)))

@@ -6,6 +6,7 @@ mod follow_up;
 mod labels;
 mod location_plot;
 mod render;
+mod summary;
 mod text;
 mod verification;
 
@@ -23,6 +24,7 @@ pub use follow_up::{FindingState, FollowUpProgress, PhotoStage};
 pub use labels::Labels;
 pub use location_plot::{LocationPlot, PlotMarker, PlotPoint};
 pub use render::{PhotoSize, PhotoSource, RenderContext, RenderError, ReportWarning};
+pub use summary::CountTile;
 pub use text::Fact;
 pub use verification::{PhotoHash, VerificationLink};
 
@@ -155,21 +157,6 @@ impl Report {
 
     pub fn count_photos(&self) -> usize {
         self.entries.iter().map(|entry| entry.photos.len()).sum()
-    }
-
-    /// Record counts from high to low severity. Empty if the template omits severity.
-    pub fn count_severities(&self) -> Vec<(Severity, usize)> {
-        if !self.has_field(TemplateField::Severity) {
-            return Vec::new();
-        }
-        [Severity::High, Severity::Medium, Severity::Low]
-            .into_iter()
-            .map(|severity| {
-                let entries = self.entries.iter();
-                let matches = entries.filter(|entry| entry.severity == Some(severity));
-                (severity, matches.count())
-            })
-            .collect()
     }
 
     /// The first landscape photo, which suits the cover's frame, or else the first photo.

@@ -1,11 +1,11 @@
 //! What the Word, PowerPoint and Excel renderers share. Lengths are in points.
 
 pub mod geometry;
+pub mod location_plot;
 pub mod package;
 pub mod picture;
 mod seekable_buffer;
 pub mod shape;
-pub mod summary;
 pub mod text;
 pub mod text_metrics;
 

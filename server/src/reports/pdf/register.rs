@@ -72,11 +72,7 @@ impl<'a> ReportLayout<'a> {
             (TemplateField::Severity, 72.0),
         ]
         .into_iter()
-        .filter(|&(field, _)| match field {
-            TemplateField::Title => true,
-            TemplateField::Photos => report.count_photos() > 0,
-            _ => report.has_field(field),
-        })
+        .filter(|&(field, _)| report.has_register_column(field))
         .map(|(field, width)| Column { field, width })
         .collect();
 
@@ -84,9 +80,6 @@ impl<'a> ReportLayout<'a> {
         for column in &mut columns {
             if column.field == TemplateField::Title {
                 column.width = self.width - PAGE_COLUMN_WIDTH - fixed_width;
-                if !report.has_field(TemplateField::Title) {
-                    column.field = TemplateField::CapturedAt;
-                }
             }
         }
         columns
@@ -96,7 +89,8 @@ impl<'a> ReportLayout<'a> {
         let labels = &self.report.labels;
         let (style, color) = (TextStyle::STRONG_LABEL, Color::SECONDARY_TEXT);
         let mut row = self.create_row(columns, |layout, field, width| {
-            let name = (field != TemplateField::Photos).then(|| labels.get_field_name(field))?;
+            let name = (field != TemplateField::Photos)
+                .then(|| layout.report.format_register_heading(field))?;
             Some(layout.create_text(&name, style, color, width))
         });
         let page = self.create_text(&labels.get_text("page"), style, color, self.width);
@@ -113,7 +107,7 @@ impl<'a> ReportLayout<'a> {
                 Some(cell)
             }
             TemplateField::Severity => Some(layout.create_severity_chip(entry.severity?)),
-            TemplateField::Title | TemplateField::CapturedAt => {
+            TemplateField::Title => {
                 let title = layout.report.format_entry_title(entry);
                 Some(layout.create_text(&title, TextStyle::STRONG, Color::TEXT, width))
             }

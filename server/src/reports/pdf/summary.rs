@@ -4,9 +4,7 @@ use super::block::{Block, Content, PagePosition, Rect};
 use super::components::ReportLayout;
 use super::pagination::Paginator;
 use super::styles::TextStyle;
-use crate::reports::model::{
-    Color, LocationPlot, PlotMarker, PlotPoint, SeverityColors, TemplateField,
-};
+use crate::reports::model::{Color, LocationPlot, PlotMarker, PlotPoint, TemplateField};
 
 const SECTION_GAP: f32 = 18.0;
 const TILE_HEIGHT: f32 = 60.0;
@@ -49,10 +47,7 @@ impl<'a> ReportLayout<'a> {
         let mut block = self.create_plot_background(&plot, height);
         self.add_markers(&mut block, &plot);
 
-        let unlocated_count = entries.len() - plot.markers.len();
-        if unlocated_count > 0 {
-            let arguments = [("count", unlocated_count.into())];
-            let note = (self.report.labels).format_message("unlocated-records", arguments);
+        if let Some(note) = self.report.format_unlocated_note() {
             block.add_block(0.0, height + 4.0, self.create_note(&note, self.width));
         }
         let position = paginator.add_section(self.create_section_heading("locations"), vec![block]);
@@ -61,23 +56,22 @@ impl<'a> ReportLayout<'a> {
     }
 
     fn create_count_tiles(&mut self) -> Block<'a> {
-        let (report, labels) = (self.report, &self.report.labels);
-        let mut tiles = vec![(labels.get_text("records"), report.entries.len(), None)];
-        for (severity, count) in report.count_severities() {
-            tiles.push((labels.get_severity_name(severity), count, Some(severity)));
-        }
-
         let width = (self.width - 3.0 * TILE_GAP) / 4.0;
         let mut row = Block::default();
-        for (index, (name, count, severity)) in tiles.into_iter().enumerate() {
-            let colors = SeverityColors::from(severity);
-            let tile = Rect::new(index as f32 * (width + TILE_GAP), 0.0, width, TILE_HEIGHT);
+        for (index, tile) in self.report.list_count_tiles().into_iter().enumerate() {
+            let colors = tile.colors;
+            let bounds = Rect::new(index as f32 * (width + TILE_GAP), 0.0, width, TILE_HEIGHT);
             let text = Block::stack_blocks([
-                self.create_text(&count.to_string(), TextStyle::COUNT, colors.text, width),
-                self.create_text(&name, TextStyle::BODY, colors.text, width),
+                self.create_text(
+                    &tile.count.to_string(),
+                    TextStyle::COUNT,
+                    colors.text,
+                    width,
+                ),
+                self.create_text(&tile.label, TextStyle::BODY, colors.text, width),
             ]);
-            row.add_item(tile, Content::Fill(colors.tint, CORNER_RADIUS));
-            row.add_block(tile.x + 12.0, (TILE_HEIGHT - text.height) / 2.0, text);
+            row.add_item(bounds, Content::Fill(colors.tint, CORNER_RADIUS));
+            row.add_block(bounds.x + 12.0, (TILE_HEIGHT - text.height) / 2.0, text);
         }
         row
     }

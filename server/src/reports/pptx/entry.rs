@@ -1,4 +1,4 @@
-//! An entry's slides: photos on the left and fields on the right, continued until both are spent.
+//! An entry's slides: photos on the left and fields on the right, continued on further slides.
 
 use crate::reports::model::{Color, Entry, FindingState, Report, SeverityColors, TemplateField};
 use crate::reports::ooxml::format_severity;

@@ -1,7 +1,7 @@
 use crate::reports::model::{Color, Report};
 use crate::reports::ooxml::geometry::Frame;
+use crate::reports::ooxml::location_plot::draw_location_plot;
 use crate::reports::ooxml::shape::{Geometry, Shape, Text};
-use crate::reports::ooxml::summary::{draw_location_plot, format_unlocated_note, list_count_tiles};
 use crate::reports::ooxml::text_metrics::Font;
 
 use super::master::{BODY_FONT, CONTENT_FRAME, Layout, Placeholder};
@@ -51,7 +51,7 @@ fn split_summary(summary: &str, frame: Frame) -> (Text, &str) {
 }
 
 fn draw_tiles(report: &Report) -> Vec<Shape> {
-    let tiles = list_count_tiles(report);
+    let tiles = report.list_count_tiles();
     let column_width = (CONTENT_FRAME.width + GAP) / tiles.len() as f64;
     let shapes = tiles.into_iter().enumerate().map(|(index, tile)| {
         let x = CONTENT_FRAME.x + column_width * index as f64;
@@ -71,7 +71,7 @@ fn draw_tiles(report: &Report) -> Vec<Shape> {
 }
 
 fn add_plot(slide: &mut Slide, report: &Report, bounds: Frame) {
-    let note = format_unlocated_note(report);
+    let note = report.format_unlocated_note();
     let note_frame = bounds.trim_top(bounds.height - BODY_FONT.get_line_height());
     let mut frame = bounds;
     if note.is_some() {

@@ -2,9 +2,8 @@
 
 use rust_xlsxwriter::{Worksheet, XlsxError};
 
-use crate::reports::model::{Color, Fact};
+use crate::reports::model::{Color, CountTile, Fact};
 use crate::reports::ooxml::picture::Picture;
-use crate::reports::ooxml::summary::CountTile;
 use crate::reports::ooxml::text::replace_unprintable;
 use crate::reports::ooxml::text_metrics::Font;
 

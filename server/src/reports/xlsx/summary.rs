@@ -5,7 +5,6 @@ use rust_xlsxwriter::{Worksheet, XlsxError};
 use crate::reports::model::{Color, Report};
 use crate::reports::ooxml::geometry::Frame;
 use crate::reports::ooxml::picture::Picture;
-use crate::reports::ooxml::summary::list_count_tiles;
 use crate::reports::ooxml::text_metrics::Font;
 
 use super::page_writer::PageWriter;
@@ -26,7 +25,7 @@ pub fn write_summary(sheet: &mut Worksheet, report: &Report) -> Result<(), XlsxE
     writer.finish_row(CELL_PADDING)?;
     let heading = report.labels.get_text("summary");
     writer.write_text(&heading, Font::bold(14.0), heading_color)?;
-    for tile in list_count_tiles(report) {
+    for tile in report.list_count_tiles() {
         writer.write_count(&tile)?;
     }
     writer.finish_row(0.0)?;

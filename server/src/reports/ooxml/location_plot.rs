@@ -1,44 +1,12 @@
-//! The summary's counts and location plot.
+//! Draws the summary's location plot as shapes.
 
-use crate::reports::model::{
-    Color, LocationPlot, PlotMarker, PlotPoint, Report, SeverityColors, TemplateField,
-};
+use crate::reports::model::{Color, LocationPlot, PlotMarker, PlotPoint, Report, TemplateField};
 
 use super::geometry::Frame;
 use super::shape::{Alignment, Geometry, Outline, Shape, Text};
 use super::text_metrics::Font;
 
 const GRID_SPACING: f64 = 44.0;
-
-pub struct CountTile {
-    pub label: String,
-    pub count: usize,
-    pub colors: SeverityColors,
-}
-
-/// The number of records, then the number of each severity.
-pub fn list_count_tiles(report: &Report) -> Vec<CountTile> {
-    let total = CountTile {
-        label: report.labels.get_text("records"),
-        count: report.entries.len(),
-        colors: None.into(),
-    };
-    let severities = report.count_severities().into_iter();
-    let severity_tiles = severities.map(|(severity, count)| CountTile {
-        label: report.labels.get_severity_name(severity),
-        count,
-        colors: Some(severity).into(),
-    });
-    [total].into_iter().chain(severity_tiles).collect()
-}
-
-/// Says how many records the plot lacks, if any.
-pub fn format_unlocated_note(report: &Report) -> Option<String> {
-    let entries = report.entries.iter();
-    let count = entries.filter(|entry| entry.location.is_none()).count();
-    let arguments = [("count", count.into())];
-    (count > 0).then(|| report.labels.format_message("unlocated-records", arguments))
-}
 
 /// The plot's shapes from back to front, or `None` if no record has a location.
 pub fn draw_location_plot(report: &Report, frame: Frame, font_size: f64) -> Option<Vec<Shape>> {
