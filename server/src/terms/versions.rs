@@ -5,6 +5,7 @@ use axum::extract::{Path, State};
 use axum::http::{HeaderMap, header};
 use axum::response::IntoResponse;
 use chrono::{DateTime, Utc};
+use chrono_tz::Tz;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
@@ -16,6 +17,9 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::ValidatedJson;
 use crate::http::openapi::BinaryFile;
 use crate::http::text::deserialize_trimmed;
+use crate::language::Language;
+use crate::organizations::load_organization;
+use crate::reports::model::Labels;
 use crate::reports::pdf::render_terms_pdf;
 use crate::state::AppState;
 
@@ -62,10 +66,12 @@ pub async fn get_terms_pdf(
     let mut transaction = user.begin_transaction().await?;
     let terms = load_terms(&mut transaction, id).await?;
     transaction.commit().await?;
+    let labels = load_labels(&user, &terms).await?;
 
     let pdf = tokio::task::spawn_blocking(move || {
         render_terms_pdf(
             &state.fonts,
+            &labels,
             &terms.version,
             terms.published_at,
             &terms.body,
@@ -74,6 +80,17 @@ pub async fn get_terms_pdf(
     .await?
     .map_err(ApiError::internal)?;
     Ok(([(header::CONTENT_TYPE, "application/pdf")], pdf))
+}
+
+/// The default terms are in English. An organization's follow its report language and time zone.
+async fn load_labels(user: &CurrentUser, terms: &Terms) -> ApiResult<Labels> {
+    let Some(org_id) = terms.org_id else {
+        return Ok(Labels::new(Language::English, Tz::UTC));
+    };
+    let mut transaction = user.select_tenant(org_id).begin_read().await?;
+    let organization = load_organization(&mut transaction).await?;
+    let time_zone = organization.time_zone.parse().map_err(ApiError::internal)?;
+    Ok(Labels::new(organization.report_language, time_zone))
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

@@ -4,6 +4,9 @@ use sqlx::PgPool;
 
 use crate::support::*;
 
+const ACCEPTED_AT: &str = "2026-03-02T09:30:00Z";
+const BACKDATE_TERMS: &str = "UPDATE terms_versions SET published_at = '2026-01-01'";
+
 async fn publish_terms(app: &TestApp, user: &TestUser, version: &str) -> TestResponse {
     let body = json!({ "version": version, "body": "# Site rules\n\nWear a helmet." });
     app.post("/terms").with_user(user).with_json(body).await
@@ -35,8 +38,10 @@ async fn download_pdf(app: &TestApp, user: &TestUser, terms: &Value) -> TestResp
         .await
 }
 
-const ACCEPTED_AT: &str = "2026-03-02T09:30:00Z";
-const BACKDATE_TERMS: &str = "UPDATE terms_versions SET published_at = '2026-01-01'";
+fn read_first_page(response: &TestResponse) -> String {
+    let document = lopdf::Document::load_mem(&response.body).unwrap();
+    document.extract_text(&[1]).unwrap()
+}
 
 #[sqlx::test(migrations = false)]
 async fn returns_default_terms_to_user_without_organization(pool: PgPool) {
@@ -220,7 +225,41 @@ async fn serves_terms_as_pdf(pool: PgPool) {
     let response = download_pdf(&app, &organization.administrator, &terms).await;
 
     assert_eq!(response.headers["content-type"], "application/pdf");
-    let document = lopdf::Document::load_mem(&response.body).unwrap();
-    let text = document.extract_text(&[1]).unwrap();
+    let text = read_first_page(&response);
     assert!(text.contains("helmet"), "text: {text}");
+}
+
+#[sqlx::test(migrations = false)]
+async fn titles_and_dates_pdf_in_language_and_time_zone_of_organization(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let administrator = app.create_organization().await.administrator;
+    let terms = publish_terms(&app, &administrator, "2.0")
+        .await
+        .expect_json(200);
+    app.execute_sql(
+        "UPDATE organizations SET report_language = 'es', time_zone = 'America/Lima';
+         UPDATE terms_versions SET published_at = '2026-03-02T01:00:00Z'",
+    )
+    .await;
+
+    let text = read_first_page(&download_pdf(&app, &administrator, &terms).await);
+
+    assert!(text.contains("Términos de uso"), "text: {text}");
+    assert!(
+        text.contains("publicada el 1 de marzo de 2026"),
+        "text: {text}"
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn titles_pdf_of_default_terms_in_english(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let administrator = app.create_organization().await.administrator;
+    app.execute_sql("UPDATE organizations SET report_language = 'es'")
+        .await;
+    let terms = app.read_json(&administrator, "/terms/current").await;
+
+    let text = read_first_page(&download_pdf(&app, &administrator, &terms).await);
+
+    assert!(text.contains("Terms of use"), "text: {text}");
 }

@@ -11,7 +11,6 @@ use super::pagination::Paginator;
 use super::photo_embedding::PhotoPlaceholders;
 use super::shaping::TextShaper;
 use super::styles::TextStyle;
-use crate::language::Language;
 use crate::reports::model::{Color, Labels, PaperSize, RenderError};
 
 const PARAGRAPH_GAP: f32 = 8.0;
@@ -20,13 +19,13 @@ const PARAGRAPH_GAP: f32 = 8.0;
 /// This blocks, so call it through `spawn_blocking`.
 pub fn render_terms_pdf(
     fonts: &FontLibrary,
+    labels: &Labels,
     version: &str,
     published_at: DateTime<Utc>,
     body: &str,
 ) -> Result<Vec<u8>, RenderError> {
-    let labels = Labels::new(Language::English, chrono_tz::UTC);
     let title = labels.get_text("terms-title");
-    let date = labels.format_date(published_at.date_naive());
+    let date = labels.format_date(labels.convert_to_local_time(published_at).date());
     let arguments = [("version", version.into()), ("date", date.into())];
     let edition = labels.format_message("terms-edition", arguments);
 
@@ -63,7 +62,7 @@ pub fn render_terms_pdf(
     }
     paginator.add_section(heading, Vec::new());
     let mut pages = paginator.into_pages();
-    frame.decorate_pages(&mut shaper, &labels, &mut pages, 0);
+    frame.decorate_pages(&mut shaper, labels, &mut pages, 0);
 
     let mut canvas = PdfCanvas::new(page_size, None);
     for page in pages {

@@ -1,3 +1,4 @@
+use pinproof_server::language::Language;
 use pinproof_server::reports::pdf::render_terms_pdf;
 
 use super::*;
@@ -132,10 +133,11 @@ fn fills_with_the_template_color() {
 #[test]
 fn renders_terms_with_headings_and_version() {
     let fonts = FontLibrary::load(None).unwrap();
+    let labels = Labels::new(Language::English, chrono_tz::UTC);
     let published_at = parse_time("2027-01-05T09:00:00Z");
     let body = "Welcome.\n\n# Your account\n\nKeep it safe.\n\n# Last heading";
 
-    let bytes = render_terms_pdf(&fonts, "2.1", published_at, body).unwrap();
+    let bytes = render_terms_pdf(&fonts, &labels, "2.1", published_at, body).unwrap();
 
     let expected_lines = [
         "Terms of use",
