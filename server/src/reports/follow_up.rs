@@ -1,4 +1,4 @@
-//! Follow-up queries of the loader. docs/follow-up.md defines a finding and its latest record.
+//! Follow-up queries of a report. docs/follow-up.md defines a finding and its latest record.
 
 use std::collections::HashMap;
 
@@ -29,6 +29,29 @@ pub async fn load_earlier_record_ids(
     .fetch_all(transaction)
     .await?;
     Ok(rows.iter().map(|row| (row.id, row.earlier_id)).collect())
+}
+
+/// Counts the "before" photos that `Entry::pair_photos` adds to the entries of `evidence_ids`.
+pub async fn count_earlier_photos(
+    transaction: &mut PgConnection,
+    evidence_ids: &[Uuid],
+) -> sqlx::Result<i32> {
+    let pairs = load_earlier_record_ids(transaction, evidence_ids).await?;
+    let (record_ids, earlier_ids): (Vec<_>, Vec<_>) = pairs.into_iter().unzip();
+    sqlx::query_scalar!(
+        r#"SELECT coalesce(sum(least(earlier_count, greatest(own_count, 1))), 0)::int AS "count!"
+           FROM unnest($1::uuid[], $2::uuid[]) AS pairs (record_id, earlier_id), LATERAL (
+               SELECT count(*) FILTER (WHERE evidence_id = record_id) AS own_count,
+                      count(*) FILTER (WHERE evidence_id = earlier_id) AS earlier_count
+               FROM photos
+               WHERE evidence_id IN (record_id, earlier_id) AND NOT deleted
+                   AND uploaded_at IS NOT NULL
+           ) AS counts"#,
+        &record_ids,
+        &earlier_ids
+    )
+    .fetch_one(transaction)
+    .await
 }
 
 /// Returns `None` unless the event follows up another.

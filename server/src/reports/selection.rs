@@ -5,6 +5,7 @@ use chrono_tz::{GapInfo, Tz};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::follow_up::count_earlier_photos;
 use super::model::{Entry, FindingState, FindingStatus, Location, ReportFilters, Severity};
 use crate::error::{ApiError, ApiResult, Limit};
 
@@ -27,6 +28,7 @@ pub struct Selection<'a> {
 
 pub struct SelectionCounts {
     pub record_count: i32,
+    /// Includes the "before" photos of re-inspections.
     pub photo_count: i32,
     pub outstanding_photo_count: i32,
 }
@@ -43,11 +45,11 @@ impl<'a> Selection<'a> {
     }
 
     pub async fn count_rows(&self, transaction: &mut PgConnection) -> ApiResult<SelectionCounts> {
-        let counts = sqlx::query_as!(
-            SelectionCounts,
+        let row = sqlx::query!(
             r#"SELECT count(*)::int AS "record_count!",
                       coalesce(sum(uploaded_count), 0)::int AS "photo_count!",
-                      coalesce(sum(total_count - uploaded_count), 0)::int AS "outstanding_photo_count!"
+                      coalesce(sum(total_count - uploaded_count), 0)::int AS "outstanding_photo_count!",
+                      array_agg(id) FILTER (WHERE finding_id <> id) AS reinspection_ids
                FROM select_report_evidence($1, $2, $3, $4, $5) AS evidence,
                LATERAL (SELECT count(*) AS total_count, count(uploaded_at) AS uploaded_count
                         FROM photos WHERE evidence_id = evidence.id AND NOT deleted) AS counts"#,
@@ -57,9 +59,17 @@ impl<'a> Selection<'a> {
             &self.filters.categories,
             &self.filters.severities as &[Severity],
         )
-        .fetch_one(transaction)
+        .fetch_one(&mut *transaction)
         .await?;
-        Ok(counts)
+        let earlier_photo_count = match &row.reinspection_ids {
+            Some(ids) => count_earlier_photos(transaction, ids).await?,
+            None => 0,
+        };
+        Ok(SelectionCounts {
+            record_count: row.record_count,
+            photo_count: row.photo_count + earlier_photo_count,
+            outstanding_photo_count: row.outstanding_photo_count,
+        })
     }
 
     /// Returns the counts of a report with or without photos, or refuses an empty or oversized one.

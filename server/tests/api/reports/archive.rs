@@ -10,7 +10,7 @@ use zip::ZipArchive;
 use super::ReportScenario;
 use crate::support::{TestResponse, TestUser, collect_field, create_jpeg};
 
-struct ExtractedArchive {
+pub(super) struct ExtractedArchive {
     directory: TempDir,
     photo_paths: Vec<String>,
 }
@@ -20,7 +20,7 @@ impl ExtractedArchive {
         std::fs::read(self.directory.path().join(path)).unwrap()
     }
 
-    fn read_json(&self, path: &str) -> Value {
+    pub(super) fn read_json(&self, path: &str) -> Value {
         serde_json::from_slice(&self.read_file(path)).unwrap()
     }
 
@@ -40,12 +40,12 @@ impl ExtractedArchive {
 }
 
 impl ReportScenario {
-    async fn request_archive(&self, user: &TestUser) -> TestResponse {
+    pub(super) async fn request_archive(&self, user: &TestUser) -> TestResponse {
         let path = format!("/events/{}/archive", self.fixture.event.id);
         self.app.get(path).with_user(user).await
     }
 
-    async fn extract_archive(&self) -> ExtractedArchive {
+    pub(super) async fn extract_archive(&self) -> ExtractedArchive {
         let response = self.request_archive(&self.manager).await;
         let mut zip = ZipArchive::new(Cursor::new(&response.assert_status(200).body)).unwrap();
         let directory = TempDir::new().unwrap();

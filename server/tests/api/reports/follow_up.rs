@@ -1,4 +1,4 @@
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 
 use super::{FIRST_ENTRY_PAGE, ReportScenario};
@@ -22,15 +22,19 @@ impl ReportScenario {
     }
 
     async fn add_dated_photo(&self, record: &TestMutation, date: &str) {
-        let fields: Value = json!({ "takenAt": format!("{date}T12:00:00Z") });
+        let fields = json!({ "takenAt": format!("{date}T12:00:00Z") });
         self.add_photo(record, &create_jpeg(64, 48), fields).await;
+    }
+
+    async fn add_photos(&self, record: &TestMutation, photo_count: usize) {
+        for _ in 0..photo_count {
+            self.add_photo(record, &create_jpeg(64, 48), json!({}))
+                .await;
+        }
     }
 
     /// The lines of the PDF that contain `text`.
     async fn find_lines(&self, text: &str) -> Vec<String> {
-        self.app
-            .execute_sql("UPDATE organizations SET time_zone = 'UTC'")
-            .await;
         let mut lines = self.export_pdf(json!({})).await.list_all_lines();
         lines.retain(|line| line.contains(text));
         lines
@@ -71,6 +75,27 @@ async fn takes_earlier_photos_from_the_latest_inspection_that_has_any(pool: PgPo
     let captions = scenario.find_lines("Before").await;
 
     assert_eq!(captions, ["1.1 · Before · 7 Apr 2026, 12:00"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn previews_the_photo_count_of_the_finished_report(pool: PgPool) {
+    let mut scenario = ReportScenario::new(pool).await;
+    let original = scenario.add_record(json!({})).await;
+    scenario.add_photos(&original, 2).await;
+    scenario.start_follow_up().await;
+    // These entries show 1 + 0, 1 + 1 and 2 + 3 earlier and own photos.
+    for own_count in [0, 1, 3] {
+        let reinspection = scenario.add_reinspection(&original, "open").await;
+        scenario.add_photos(&reinspection, own_count).await;
+    }
+
+    let preview = scenario.preview_report(&scenario.manager, json!({})).await;
+    let report = scenario
+        .run_job(scenario.queue_report(json!({})).await)
+        .await;
+
+    assert_eq!(preview.expect_json(200)["photoCount"], 8);
+    assert_eq!(report["photoCount"], 8);
 }
 
 #[sqlx::test(migrations = false)]

@@ -2,6 +2,7 @@ mod access;
 mod archive;
 mod follow_up;
 mod job;
+mod limits;
 mod markup;
 mod photos;
 mod requests;
