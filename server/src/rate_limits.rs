@@ -1,7 +1,7 @@
 //! Fixed-window rate limits. The counts are in PostgreSQL, so all instances share them, and are
 //! written outside the request's transaction, so a failed attempt's count commits.
 
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 
 use crate::error::{ApiError, ApiResult, Limit};
 
@@ -16,7 +16,10 @@ pub const PASSWORD_FAILURES: RateLimit =
 pub const CODE_FAILURES: RateLimit = RateLimit::new("max_code_failures", 10, QUARTER_HOUR_MINUTES);
 pub const JOIN_FAILURES: RateLimit = RateLimit::new("max_join_failures", 10, QUARTER_HOUR_MINUTES);
 pub const MAGIC_LINKS: RateLimit = RateLimit::new("max_magic_links", 5, QUARTER_HOUR_MINUTES);
-pub const INVITES: RateLimit = RateLimit::new("max_invites_per_day", 500, DAY_MINUTES);
+pub const INVITES_PER_SENDER: RateLimit = RateLimit::new("max_invites_per_day", 500, DAY_MINUTES);
+/// The window is short because any user can exhaust this limit, which blocks other senders too.
+pub const INVITES_PER_RECIPIENT: RateLimit =
+    RateLimit::new("max_invites_per_recipient", 5, QUARTER_HOUR_MINUTES);
 
 #[derive(Clone, Copy)]
 pub struct RateLimit {
@@ -50,7 +53,11 @@ pub struct AttemptCounter {
 
 impl AttemptCounter {
     /// Counts the attempts, or fails with `RateLimited` and counts none of them.
-    pub async fn add_attempts(&self, pool: &PgPool, attempt_count: i32) -> ApiResult<()> {
+    pub async fn add_attempts(
+        &self,
+        executor: impl PgExecutor<'_>,
+        attempt_count: i32,
+    ) -> ApiResult<()> {
         let result = sqlx::query!(
             "INSERT INTO rate_limits AS stored (name, subject, attempt_count, expires_at)
              VALUES ($1, $2, $3, now() + make_interval(mins => $4))
@@ -66,7 +73,7 @@ impl AttemptCounter {
             self.limit.window_minutes,
             self.limit.max_attempts,
         )
-        .execute(pool)
+        .execute(executor)
         .await?;
 
         if result.rows_affected() == 0 {

@@ -1,6 +1,6 @@
 //! Invites. Each is single-use, and bound to an email address, a profile and projects.
 
-use std::collections::HashSet;
+use std::collections::{BTreeSet, HashSet};
 
 use axum::Json;
 use axum::extract::{Path, State};
@@ -8,7 +8,7 @@ use axum::http::StatusCode;
 use futures_util::future::join_all;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -20,7 +20,7 @@ use crate::database::Transaction;
 use crate::error::{ApiError, ApiResult, FieldCode};
 use crate::http::ValidatedJson;
 use crate::mail::{EmailAddress, InviteEmail};
-use crate::rate_limits::INVITES;
+use crate::rate_limits::{INVITES_PER_RECIPIENT, INVITES_PER_SENDER};
 use crate::state::AppState;
 
 const INVITE_LIFETIME_DAYS: i32 = 14;
@@ -67,7 +67,10 @@ pub async fn send_invites(
         .emails
         .retain(|email| distinct_emails.insert(email.clone()));
 
-    let transaction = begin_inviting(&state, &tenant, request.emails.len()).await?;
+    // The policies check this too, but a refused request must not use up a recipient's limit.
+    require_permission(&mut *tenant.begin_read().await?, Permission::MemberManage).await?;
+    count_invites(&state.pool, tenant.user_id, &request.emails).await?;
+    let transaction = tenant.begin_write().await?;
     issue_invites(&state, transaction, &request).await.map(Json)
 }
 
@@ -81,35 +84,47 @@ pub async fn resend_invite(
     tenant: Tenant,
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = begin_inviting(&state, &tenant, 1).await?;
-    let invite = load_member(&mut transaction, id).await?;
+    let request = load_invite(&mut *tenant.begin_read().await?, id).await?;
+    count_invites(&state.pool, tenant.user_id, &request.emails).await?;
+    // Read again under the lock, since the invite may have been changed or revoked meanwhile.
+    let mut transaction = tenant.begin_write().await?;
+    let request = load_invite(&mut transaction, id).await?;
+    issue_invites(&state, transaction, &request).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// Returns the request that sends the stored invite again.
+async fn load_invite(transaction: &mut PgConnection, invite_id: Uuid) -> ApiResult<InviteRequest> {
+    require_permission(transaction, Permission::MemberManage).await?;
+    let invite = load_member(transaction, invite_id).await?;
     let (MemberStatus::Invited, Some(email), Some(profile_id)) =
         (invite.status, invite.email, invite.profile_id)
     else {
         return Err(ApiError::NotFound);
     };
-
-    let request = InviteRequest {
+    Ok(InviteRequest {
         emails: vec![email.try_into().map_err(ApiError::internal)?],
         profile_id,
         project_ids: invite.project_ids,
-    };
-    issue_invites(&state, transaction, &request).await?;
-    Ok(StatusCode::NO_CONTENT)
+    })
 }
 
-async fn begin_inviting(
-    state: &AppState,
-    tenant: &Tenant,
-    invite_count: usize,
-) -> ApiResult<Transaction> {
-    INVITES
-        .select_counter(tenant.user_id)
-        .add_attempts(&state.pool, invite_count as i32)
+/// Counts the invites against their sender and each recipient, or fails and counts none. It takes
+/// a connection from `pool`, so the caller must not hold the organization's lock.
+async fn count_invites(pool: &PgPool, sender_id: Uuid, emails: &[EmailAddress]) -> ApiResult<()> {
+    let mut transaction = pool.begin().await?;
+    INVITES_PER_SENDER
+        .select_counter(sender_id)
+        .add_attempts(&mut *transaction, emails.len() as i32)
         .await?;
-    let mut transaction = tenant.begin_write().await?;
-    require_permission(&mut transaction, Permission::MemberManage).await?;
-    Ok(transaction)
+    // A fixed lock order prevents deadlocks between requests that share recipients.
+    for email in BTreeSet::from_iter(emails.iter().map(EmailAddress::as_str)) {
+        INVITES_PER_RECIPIENT
+            .select_counter(email)
+            .add_attempts(&mut *transaction, 1)
+            .await?;
+    }
+    Ok(transaction.commit().await?)
 }
 
 async fn issue_invites(

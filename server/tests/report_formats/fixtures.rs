@@ -136,6 +136,14 @@ impl PhotoSource for FakePhotoSource {
     }
 }
 
+pub struct FailingPhotoSource;
+
+impl PhotoSource for FailingPhotoSource {
+    fn read_jpeg(&self, _photo: &Photo, _size: PhotoSize) -> io::Result<Bytes> {
+        Err(io::ErrorKind::NotFound.into())
+    }
+}
+
 pub struct RenderedFile {
     pub bytes: Vec<u8>,
     pub warnings: Vec<ReportWarning>,

@@ -68,10 +68,7 @@ async fn sends_new_display_name_to_other_members(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let organization = app.create_organization().await;
     let agent = app.create_member(&organization, FIELD_AGENT).await;
-    let cursor = app
-        .pull_page(&organization.administrator, &json!(null))
-        .await["cursor"]
-        .take();
+    let cursor = app.pull_cursor(&organization.administrator).await;
 
     rename_user(&app, &agent, " Zoë Lima ")
         .await

@@ -28,15 +28,6 @@ async fn exhaust_counters(app: &TestApp) {
         .await;
 }
 
-#[track_caller]
-fn assert_rate_limited(response: &TestResponse, expected_name: &str, expected_value: u64) {
-    response.assert_error(429, "rate_limited");
-    assert_eq!(
-        response.parse_json()["limit"],
-        json!({ "name": expected_name, "value": expected_value })
-    );
-}
-
 #[sqlx::test(migrations = false)]
 async fn refuses_correct_password_after_ten_failures(pool: PgPool) {
     let app = TestApp::new(pool).await;
@@ -49,7 +40,7 @@ async fn refuses_correct_password_after_ten_failures(pool: PgPool) {
 
     let response = app.sign_in(&user.email, PASSWORD).await;
 
-    assert_rate_limited(&response, "max_password_failures", 10);
+    response.assert_rate_limited("max_password_failures", 10);
 }
 
 #[sqlx::test(migrations = false)]
@@ -80,7 +71,7 @@ async fn limits_guesses_of_current_password(pool: PgPool) {
         .with_json(&body)
         .await;
 
-    assert_rate_limited(&response, "max_password_failures", 10);
+    response.assert_rate_limited("max_password_failures", 10);
 }
 
 #[sqlx::test(migrations = false)]
@@ -89,13 +80,8 @@ async fn allows_only_ten_of_concurrent_code_guesses(pool: PgPool) {
 
     let responses = join_all((0..20).map(|_| app.redeem_code(EMAIL, WRONG_CODE))).await;
 
-    let count_status = |status: u16| {
-        responses
-            .iter()
-            .filter(|response| response.status == status)
-            .count()
-    };
-    assert_eq!((count_status(401), count_status(429)), (10, 10));
+    assert_eq!(count_responses(&responses, 401), 10);
+    assert_eq!(count_responses(&responses, 429), 10);
 }
 
 #[sqlx::test(migrations = false)]
@@ -118,11 +104,9 @@ async fn restarts_count_after_15_minutes(pool: PgPool) {
 
     fail_code_attempts(&app, 10).await;
 
-    assert_rate_limited(
-        &app.redeem_code(EMAIL, WRONG_CODE).await,
-        "max_code_failures",
-        10,
-    );
+    app.redeem_code(EMAIL, WRONG_CODE)
+        .await
+        .assert_rate_limited("max_code_failures", 10);
 }
 
 #[sqlx::test(migrations = false)]
@@ -134,7 +118,7 @@ async fn limits_emails_to_one_address(pool: PgPool) {
 
     let response = app.request_magic_link("ANA@example.test").await;
 
-    assert_rate_limited(&response, "max_magic_links", 5);
+    response.assert_rate_limited("max_magic_links", 5);
     assert_eq!(app.mailbox.count_emails(), 5);
 }
 
@@ -160,7 +144,7 @@ async fn limits_unredeemed_links_of_one_client(pool: PgPool) {
 
     let response = app.request_magic_link("bo@example.test").await;
 
-    assert_rate_limited(&response, "max_failures_per_client", 100);
+    response.assert_rate_limited("max_failures_per_client", 100);
 }
 
 #[sqlx::test(migrations = false)]
@@ -187,7 +171,7 @@ async fn ignores_forwarded_address_by_default(pool: PgPool) {
 
     let response = redeem_wrong_token(&app, "192.0.2.2").await;
 
-    assert_rate_limited(&response, "max_failures_per_client", 100);
+    response.assert_rate_limited("max_failures_per_client", 100);
 }
 
 #[sqlx::test(migrations = false)]
@@ -218,28 +202,5 @@ async fn limits_guesses_of_invite_codes(pool: PgPool) {
 
     let response = app.join_organization(&user, WRONG_CODE).await;
 
-    assert_rate_limited(&response, "max_join_failures", 10);
-}
-
-#[sqlx::test(migrations = false)]
-async fn counts_each_invited_address(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
-    app.invite_viewer(&organization, &organization.administrator, EMAIL)
-        .await;
-    app.execute_sql("UPDATE rate_limits SET attempt_count = 499")
-        .await;
-    let body = json!({
-        "emails": ["bo@example.test", "cy@example.test"],
-        "profileId": app.get_profile_id(&organization, VIEWER).await,
-        "projectIds": [],
-    });
-
-    let response = app
-        .post("/invites")
-        .with_user(&organization.administrator)
-        .with_json(body)
-        .await;
-
-    assert_rate_limited(&response, "max_invites_per_day", 500);
+    response.assert_rate_limited("max_join_failures", 10);
 }

@@ -1,171 +1,154 @@
 use serde_json::json;
 use sqlx::PgPool;
 
+use super::TeamScenario;
 use crate::support::*;
-
-/// An organization, and a user who holds the code of an invite to it as a viewer.
-struct InviteFixture {
-    organization: TestOrganization,
-    user: TestUser,
-    code: String,
-}
-
-async fn create_invite_fixture(app: &TestApp) -> InviteFixture {
-    let organization = app.create_organization().await;
-    let user = app.create_user("Ana").await;
-    let code = app
-        .invite_viewer(&organization, &organization.administrator, &user.email)
-        .await;
-    InviteFixture {
-        organization,
-        user,
-        code,
-    }
-}
 
 #[sqlx::test(migrations = false)]
 async fn rejects_invite_of_another_address(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let InviteFixture { code, .. } = create_invite_fixture(&app).await;
-    let other_user = app.create_user("Bo").await;
+    let team = TeamScenario::new(pool).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team.invite_viewer(&user.email).await;
+    let other_user = team.app.create_user("Bo").await;
 
-    let response = app.join_organization(&other_user, &code).await;
+    let response = team.app.join_organization(&other_user, &code).await;
 
     response.assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_invite_after_14_days(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let InviteFixture { user, code, .. } = create_invite_fixture(&app).await;
-    app.execute_sql(
-        "UPDATE memberships SET invite_expires_at = invite_expires_at - interval '14 days'",
-    )
-    .await;
+    let team = TeamScenario::new(pool).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team.invite_viewer(&user.email).await;
+    team.app
+        .execute_sql(
+            "UPDATE memberships SET invite_expires_at = invite_expires_at - interval '14 days'",
+        )
+        .await;
 
-    let response = app.join_organization(&user, &code).await;
+    let response = team.app.join_organization(&user, &code).await;
 
     response.assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_revoked_invite(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let InviteFixture {
-        organization,
-        user,
-        code,
-    } = create_invite_fixture(&app).await;
-    let invite = app
-        .read_member(&organization.administrator, &user.email)
-        .await;
+    let team = TeamScenario::new(pool).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team.invite_viewer(&user.email).await;
+    let invite = team.read_member(&user.email).await;
     let path = format!("/members/{}", get_text(&invite, "id"));
-    app.delete(path)
-        .with_user(&organization.administrator)
+    team.app
+        .delete(path)
+        .with_user(&team.administrator)
         .await
         .assert_status(204);
 
-    let response = app.join_organization(&user, &code).await;
+    let response = team.app.join_organization(&user, &code).await;
 
     response.assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_invite_of_removed_sender(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
-    let sender = app.create_member(&organization, ADMINISTRATOR).await;
-    let user = app.create_user("Ana").await;
-    let code = app.invite_viewer(&organization, &sender, &user.email).await;
-    app.remove_member(&sender).await;
+    let team = TeamScenario::new(pool).await;
+    let sender = team.add_member(ADMINISTRATOR).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team
+        .app
+        .invite_viewer(&team.organization, &sender, &user.email)
+        .await;
+    team.app.remove_member(&sender).await;
 
-    let response = app.join_organization(&user, &code).await;
+    let response = team.app.join_organization(&user, &code).await;
 
     response.assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_invite_of_sender_who_was_given_a_lesser_profile(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
-    let sender = app.create_member(&organization, ADMINISTRATOR).await;
-    let user = app.create_user("Ana").await;
-    let code = app.invite_viewer(&organization, &sender, &user.email).await;
-    app.patch(format!("/members/{}", app.get_member_id(&sender).await))
-        .with_user(&organization.administrator)
-        .with_json(json!({ "profileId": app.get_profile_id(&organization, MANAGER).await }))
+    let team = TeamScenario::new(pool).await;
+    let sender = team.add_member(ADMINISTRATOR).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team
+        .app
+        .invite_viewer(&team.organization, &sender, &user.email)
+        .await;
+    let profile_id = team.get_profile_id(MANAGER).await;
+    team.assign_profile(&team.administrator, &sender, profile_id)
         .await
         .assert_status(200);
 
-    let response = app.join_organization(&user, &code).await;
+    let response = team.app.join_organization(&user, &code).await;
 
     response.assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn ends_only_invites_that_exceed_the_reduced_profile_of_their_sender(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
+    let team = TeamScenario::new(pool).await;
     let permissions = ["member.manage", "evidence.create", "evidence.editOwn"];
-    let sender = app
-        .create_member_with_permissions(&organization, &permissions)
+    let sender = team.add_member_with_permissions(&permissions).await;
+    let (viewer, agent) = (
+        team.app.create_user("Ana").await,
+        team.app.create_user("Bo").await,
+    );
+    let viewer_code = team
+        .app
+        .invite_viewer(&team.organization, &sender, &viewer.email)
         .await;
-    let (viewer, agent) = (app.create_user("Ana").await, app.create_user("Bo").await);
-    let viewer_code = app
-        .invite_viewer(&organization, &sender, &viewer.email)
-        .await;
-    let profile_id = app.get_profile_id(&organization, FIELD_AGENT).await;
-    app.post("/invites")
-        .with_user(&sender)
-        .with_json(json!({ "emails": [agent.email], "profileId": profile_id, "projectIds": [] }))
+    let profile_id = team.get_profile_id(FIELD_AGENT).await;
+    team.send_invites(&sender, &[&agent.email], profile_id)
         .await
         .assert_status(200);
-    let agent_code = app.mailbox.get_last_code(&agent.email);
+    let agent_code = team.app.mailbox.get_last_code(&agent.email);
 
-    app.execute_sql(
-        "UPDATE profiles SET permissions = '{member.manage}'
-         WHERE 'member.manage' = ANY (permissions) AND name <> 'Administrator'",
-    )
-    .await;
+    team.app
+        .execute_sql(
+            "UPDATE profiles SET permissions = '{member.manage}'
+             WHERE 'member.manage' = ANY (permissions) AND name <> 'Administrator'",
+        )
+        .await;
 
-    app.join_organization(&viewer, &viewer_code)
+    team.app
+        .join_organization(&viewer, &viewer_code)
         .await
         .assert_status(200);
-    app.join_organization(&agent, &agent_code)
+    team.app
+        .join_organization(&agent, &agent_code)
         .await
         .assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_used_invite(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let InviteFixture {
-        organization,
-        user,
-        code,
-    } = create_invite_fixture(&app).await;
-    app.join_organization(&user, &code).await.assert_status(200);
-    app.remove_member(&user.select_organization(organization.id))
+    let team = TeamScenario::new(pool).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team.invite_viewer(&user.email).await;
+    team.app
+        .join_organization(&user, &code)
+        .await
+        .assert_status(200);
+    team.app
+        .remove_member(&user.select_organization(team.organization.id))
         .await;
 
-    let response = app.join_organization(&user, &code).await;
+    let response = team.app.join_organization(&user, &code).await;
 
     response.assert_error(422, "invalid_invite");
 }
 
 #[sqlx::test(migrations = false)]
 async fn joins_with_profile_of_invite(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let InviteFixture {
-        organization,
-        user,
-        code,
-    } = create_invite_fixture(&app).await;
+    let team = TeamScenario::new(pool).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team.invite_viewer(&user.email).await;
 
-    let response = app.join_organization(&user, &code).await;
+    let response = team.app.join_organization(&user, &code).await;
 
     let expected_organization = json!({
-        "id": organization.id,
+        "id": team.organization.id,
         "name": "Acme Inspections",
         "profileName": "Viewer",
         "permissions": [],
@@ -175,10 +158,12 @@ async fn joins_with_profile_of_invite(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn accepts_code_in_lower_case_without_dash(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let InviteFixture { user, code, .. } = create_invite_fixture(&app).await;
+    let team = TeamScenario::new(pool).await;
+    let user = team.app.create_user("Ana").await;
+    let code = team.invite_viewer(&user.email).await;
 
-    let response = app
+    let response = team
+        .app
         .join_organization(&user, &code.to_lowercase().replace('-', ""))
         .await;
 
@@ -187,50 +172,40 @@ async fn accepts_code_in_lower_case_without_dash(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn adds_member_to_projects_of_invite(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let EventFixture {
-        organization,
-        project,
-        ..
-    } = app.create_event_fixture().await;
-    let user = app.create_user("Ana").await;
-    let profile_id = app.get_profile_id(&organization, VIEWER).await;
-    let body =
-        json!({ "emails": [user.email], "profileId": profile_id, "projectIds": [project.id] });
-    app.post("/invites")
-        .with_user(&organization.administrator)
-        .with_json(body)
+    let team = TeamScenario::new(pool).await;
+    let project_id = team.add_project().await;
+    let user = team.app.create_user("Ana").await;
+    team.invite_to_project(&team.administrator, &user.email, project_id)
         .await
         .assert_status(200);
 
-    app.join_organization(&user, &app.mailbox.get_last_code(&user.email))
+    team.app
+        .join_organization(&user, &team.app.mailbox.get_last_code(&user.email))
         .await
         .assert_status(200);
 
-    let changes = app
-        .pull_changes(&user.select_organization(organization.id))
+    let changes = team
+        .app
+        .pull_changes(&user.select_organization(team.organization.id))
         .await;
     assert_eq!(
         collect_field(&changes["projects"], "id"),
-        json!([project.id])
+        json!([project_id])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn restores_removed_member_with_profile_of_new_invite(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
-    let member = app.create_member(&organization, MANAGER).await;
-    app.remove_member(&member).await;
-    let code = app
-        .invite_viewer(&organization, &organization.administrator, &member.email)
-        .await;
+    let team = TeamScenario::new(pool).await;
+    let member = team.add_member(MANAGER).await;
+    team.app.remove_member(&member).await;
+    let code = team.invite_viewer(&member.email).await;
 
-    let response = app.join_organization(&member, &code).await;
+    let response = team.app.join_organization(&member, &code).await;
 
     assert_eq!(response.expect_json(200)["profileName"], "Viewer");
     assert_eq!(
-        collect_field(&app.read_json(&member, "/members").await, "status"),
+        collect_field(&team.app.read_json(&member, "/members").await, "status"),
         json!(["active", "active"])
     );
 }

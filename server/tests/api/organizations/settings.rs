@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
+use super::TeamScenario;
 use crate::support::*;
 
 fn create_settings() -> Value {
@@ -104,35 +105,32 @@ async fn requires_organization_header(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn refuses_settings_change_without_permission(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
-    let manager = app.create_member(&organization, MANAGER).await;
+    let team = TeamScenario::new(pool).await;
+    let manager = team.add_member(MANAGER).await;
 
-    let response = save_settings(&app, &manager, &create_settings()).await;
+    let response = save_settings(&team.app, &manager, &create_settings()).await;
 
     response.assert_error(403, "permission_denied");
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_long_category(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
+    let team = TeamScenario::new(pool).await;
     let mut settings = create_settings();
     settings["categories"] = json!(["Roof", "x".repeat(61)]);
 
-    let response = save_settings(&app, &organization.administrator, &settings).await;
+    let response = save_settings(&team.app, &team.administrator, &settings).await;
 
     response.assert_field_error("categories[1]", "too_long");
 }
 
 #[sqlx::test(migrations = false)]
 async fn drops_blank_and_repeated_categories(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
+    let team = TeamScenario::new(pool).await;
     let mut settings = create_settings();
     settings["categories"] = json!([" Roof ", "", "roof", "Drainage"]);
 
-    let response = save_settings(&app, &organization.administrator, &settings).await;
+    let response = save_settings(&team.app, &team.administrator, &settings).await;
 
     assert_eq!(
         response.expect_json(200)["categories"],
@@ -142,15 +140,14 @@ async fn drops_blank_and_repeated_categories(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn shows_saved_settings_to_every_member(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let organization = app.create_organization().await;
-    let viewer = app.create_member(&organization, VIEWER).await;
+    let team = TeamScenario::new(pool).await;
+    let viewer = team.add_member(VIEWER).await;
     let mut settings = create_settings();
 
-    save_settings(&app, &organization.administrator, &settings)
+    save_settings(&team.app, &team.administrator, &settings)
         .await
         .assert_status(200);
 
-    settings["id"] = json!(organization.id);
-    assert_eq!(app.read_json(&viewer, "/orgs/current").await, settings);
+    settings["id"] = json!(team.organization.id);
+    assert_eq!(team.app.read_json(&viewer, "/orgs/current").await, settings);
 }

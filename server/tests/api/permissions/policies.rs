@@ -11,17 +11,7 @@ use crate::support::*;
 const FOREIGN_KEY_VIOLATION: &str = "23503";
 const INSUFFICIENT_PRIVILEGE: &str = "42501";
 
-/// Creates a row in every table, and returns the record.
-async fn populate_tables(app: &TestApp, fixture: &EventFixture) -> TestMutation {
-    let evidence = app.create_evidence(fixture).await;
-    app.save_row(
-        &fixture.agent,
-        TestMutation::new_photo(evidence.id, b"file"),
-    )
-    .await;
-    evidence
-}
-
+/// `create_photo` leaves a row in each of these tables.
 async fn count_readable_rows(tenant: &Tenant) -> i64 {
     let mut transaction = tenant.begin_read().await.unwrap();
     sqlx::query_scalar(
@@ -59,7 +49,7 @@ fn get_sqlstate(error: sqlx::Error) -> String {
 async fn hides_rows_from_another_organization(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    populate_tables(&app, &fixture).await;
+    app.create_photo(&fixture, b"file").await;
     let outsider = app.create_organization().await.administrator;
 
     let row_count = count_readable_rows(&app.create_tenant(&outsider)).await;
@@ -74,7 +64,7 @@ async fn hides_rows_from_another_organization_with_superuser(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
     let url = std::env::var("TEST_SUPERUSER_DATABASE_URL").unwrap();
-    populate_tables(&app, &fixture).await;
+    app.create_photo(&fixture, b"file").await;
     let outsider = app.create_organization().await;
     let options = url
         .parse::<PgConnectOptions>()
@@ -131,13 +121,7 @@ async fn refuses_create_with_the_id_of_another_organizations_row(pool: PgPool) {
 async fn refuses_confirming_an_upload_in_another_organization(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let evidence = app.create_evidence(&fixture).await;
-    let photo = app
-        .save_row(
-            &fixture.agent,
-            TestMutation::new_photo(evidence.id, b"file"),
-        )
-        .await;
+    let photo = app.create_photo(&fixture, b"file").await;
     let outsider = app.create_organization().await.administrator;
     let statement = format!("SELECT WHERE confirm_photo_upload('{}', 1, 1, 1)", photo.id);
 
@@ -206,7 +190,7 @@ async fn refuses_audit_entry_whose_project_differs_from_its_record(pool: PgPool)
 async fn refuses_child_row_of_a_parent_in_another_organization(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    populate_tables(&app, &fixture).await;
+    app.create_photo(&fixture, b"file").await;
     let other_organization = app.create_organization().await;
 
     let result = sqlx::query("UPDATE photos SET org_id = $1")
@@ -239,7 +223,7 @@ async fn refuses_edit_that_accompanies_a_permitted_delete(pool: PgPool) {
 async fn refuses_writes_that_only_the_database_may_make(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    populate_tables(&app, &fixture).await;
+    app.create_photo(&fixture, b"file").await;
     let statements = [
         "UPDATE evidence SET author_id = get_current_user_id()",
         "UPDATE evidence SET event_id = event_id",

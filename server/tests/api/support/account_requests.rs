@@ -88,17 +88,6 @@ impl TestApp {
     pub async fn read_json(&self, user: &TestUser, path: &str) -> Value {
         self.get(path).with_user(user).await.expect_json(200)
     }
-
-    /// Returns the entry of `GET /members` that has `email`.
-    pub async fn read_member(&self, user: &TestUser, email: &str) -> Value {
-        let members = self.read_json(user, "/members").await;
-        let member = members
-            .as_array()
-            .unwrap()
-            .iter()
-            .find(|member| member["email"] == email);
-        member.expect("a member has the email address").clone()
-    }
 }
 
 #[track_caller]

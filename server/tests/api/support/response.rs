@@ -42,6 +42,15 @@ impl TestResponse {
         assert_eq!(self.expect_json(expected_status)["code"], expected_code);
     }
 
+    #[track_caller]
+    pub fn assert_rate_limited(&self, expected_name: &str, expected_value: u64) {
+        self.assert_error(429, "rate_limited");
+        assert_eq!(
+            self.parse_json()["limit"],
+            json!({ "name": expected_name, "value": expected_value })
+        );
+    }
+
     /// Asserts that `field_name` is the only invalid field.
     #[track_caller]
     pub fn assert_field_error(&self, field_name: &str, expected_code: &str) {
@@ -51,4 +60,12 @@ impl TestResponse {
             json!({ field_name: expected_code })
         );
     }
+}
+
+/// For responses to concurrent requests, whose order is arbitrary.
+pub fn count_responses(responses: &[TestResponse], status: u16) -> usize {
+    let matches = responses
+        .iter()
+        .filter(|response| response.status == status);
+    matches.count()
 }

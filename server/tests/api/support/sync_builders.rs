@@ -117,6 +117,13 @@ impl TestApp {
             .await
     }
 
+    /// Creates a record by the fixture's agent, and the metadata of `file` as its photo.
+    pub async fn create_photo(&self, fixture: &EventFixture, file: &[u8]) -> TestMutation {
+        let evidence = self.create_evidence(fixture).await;
+        self.save_row(&fixture.agent, TestMutation::new_photo(evidence.id, file))
+            .await
+    }
+
     pub async fn close_event(&self, fixture: &EventFixture) {
         let edit = fixture.event.create_edit(1, json!({ "status": "closed" }));
         self.save_row(&fixture.administrator, edit).await;
@@ -152,6 +159,11 @@ impl TestApp {
     /// Returns the response body of a sync without mutations.
     pub async fn pull_page(&self, user: &TestUser, cursor: &Value) -> Value {
         self.send_sync(user, cursor, &[]).await.expect_json(200)
+    }
+
+    /// Returns the `cursor` of a device's first page.
+    pub async fn pull_cursor(&self, user: &TestUser) -> Value {
+        self.pull_page(user, &Value::Null).await["cursor"].take()
     }
 
     /// Returns the `changes` of a device's first page.

@@ -126,13 +126,7 @@ async fn adds_photo_without_changing_the_record_version(pool: PgPool) {
 async fn accepts_same_photo_under_new_mutation_id(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let evidence = app.create_evidence(&fixture).await;
-    let photo = app
-        .save_row(
-            &fixture.agent,
-            TestMutation::new_photo(evidence.id, b"file"),
-        )
-        .await;
+    let photo = app.create_photo(&fixture, b"file").await;
 
     let result = app
         .send_mutation(&fixture.agent, &photo.create_edit(0, json!({})))
@@ -145,13 +139,7 @@ async fn accepts_same_photo_under_new_mutation_id(pool: PgPool) {
 async fn stores_losing_caption_in_the_audit_trail(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let evidence = app.create_evidence(&fixture).await;
-    let photo = app
-        .save_row(
-            &fixture.agent,
-            TestMutation::new_photo(evidence.id, b"file"),
-        )
-        .await;
+    let photo = app.create_photo(&fixture, b"file").await;
     app.save_row(
         &fixture.administrator,
         photo.create_edit(1, json!({ "caption": "Theirs" })),

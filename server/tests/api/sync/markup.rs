@@ -15,17 +15,11 @@ fn build_pen_stroke(point_count: usize) -> Value {
     build_shape("pen", json!(vec![[0.5, 0.5]; point_count]))
 }
 
-async fn create_photo(app: &TestApp, fixture: &EventFixture) -> TestMutation {
-    let evidence = app.create_evidence(fixture).await;
-    let photo = TestMutation::new_photo(evidence.id, b"file");
-    app.save_row(&fixture.agent, photo).await
-}
-
 #[sqlx::test(migrations = false)]
 async fn versions_and_audits_a_markup_edit(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo = create_photo(&app, &fixture).await;
+    let photo = app.create_photo(&fixture, b"file").await;
     let edit = photo.create_edit(1, json!({ "markup": [build_arrow()] }));
 
     app.save_row(&fixture.agent, edit).await;
@@ -43,7 +37,7 @@ async fn versions_and_audits_a_markup_edit(pool: PgPool) {
 async fn refuses_a_markup_edit_in_a_closed_event(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo = create_photo(&app, &fixture).await;
+    let photo = app.create_photo(&fixture, b"file").await;
     app.close_event(&fixture).await;
     let edit = photo.create_edit(1, json!({ "markup": [build_arrow()] }));
 
@@ -56,7 +50,7 @@ async fn refuses_a_markup_edit_in_a_closed_event(pool: PgPool) {
 async fn refuses_malformed_or_oversized_markup(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo = create_photo(&app, &fixture).await;
+    let photo = app.create_photo(&fixture, b"file").await;
     let long_text =
         json!({ "type": "text", "color": "red", "points": [[0, 0]], "text": "a".repeat(81) });
     let cases = [

@@ -33,7 +33,7 @@ async fn records_last_sync_at_most_once_a_minute(pool: PgPool) {
 async fn does_not_report_last_sync_as_a_directory_change(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let cursor = app.pull_page(&fixture.administrator, &Value::Null).await["cursor"].take();
+    let cursor = app.pull_cursor(&fixture.administrator).await;
     app.pull_changes(&fixture.agent).await;
 
     let page = app.pull_page(&fixture.administrator, &cursor).await;

@@ -1,7 +1,9 @@
 mod audit;
 mod changes;
 mod conflicts;
+mod epochs;
 mod follow_up;
+mod idempotence;
 mod markup;
 mod membership;
 mod mutations;

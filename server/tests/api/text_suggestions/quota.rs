@@ -35,13 +35,8 @@ async fn grants_exactly_fifty_concurrent_requests(pool: PgPool) {
 
     let responses = join_all((0..60).map(|_| request_suggestion(&app, &user, TEXT))).await;
 
-    let count_status = |status: u16| {
-        responses
-            .iter()
-            .filter(|response| response.status == status)
-            .count()
-    };
-    assert_eq!((count_status(200), count_status(429)), (50, 10));
+    assert_eq!(count_responses(&responses, 200), 50);
+    assert_eq!(count_responses(&responses, 429), 10);
 }
 
 #[sqlx::test(migrations = false)]

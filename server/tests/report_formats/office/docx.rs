@@ -205,6 +205,6 @@ fn numbers_the_drawings_uniquely_across_parts() {
 
     let list_ids = |part: &Document| list_attributes(part.root(), "docPr", "id");
     let ids: HashSet<_> = file.parse_all_parts().iter().flat_map(list_ids).collect();
-    // Two logos, the cover photo, the plot, two thumbnails and four photos.
+    // Two logos, the cover photo, the plot, two thumbnails, four photos and the QR code.
     assert_eq!(ids.len(), 11);
 }

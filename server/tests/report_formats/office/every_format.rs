@@ -1,13 +1,10 @@
-use std::io;
-
-use bytes::Bytes;
 use pinproof_server::language::Language;
 use pinproof_server::reports::model::*;
 use pinproof_server::reports::{docx::render_docx, pptx::render_pptx, xlsx::render_xlsx};
 
 use super::reader::{Format, find_all, list_attributes, list_numbers};
 use super::set_user_text;
-use crate::fixtures::{FakePhotoSource, create_logo, create_report};
+use crate::fixtures::{FailingPhotoSource, FakePhotoSource, create_logo, create_report};
 
 #[track_caller]
 pub fn assert_texts(report: &Report, expected_texts: &[&str]) {
@@ -190,14 +187,6 @@ fn gives_each_photo_alt_text() {
 
         let alt_texts = list_attributes(file.parse_part(path).root(), element_name, "descr");
         assert!(alt_texts.contains(&expected_text.into()), "{format:?}");
-    }
-}
-
-struct FailingPhotoSource;
-
-impl PhotoSource for FailingPhotoSource {
-    fn read_jpeg(&self, _photo: &Photo, _size: PhotoSize) -> io::Result<Bytes> {
-        Err(io::ErrorKind::NotFound.into())
     }
 }
 

@@ -1,7 +1,4 @@
-use std::io;
 use std::sync::Mutex;
-
-use bytes::Bytes;
 
 use super::*;
 
@@ -52,12 +49,6 @@ fn reports_increasing_progress_up_to_one() {
 
 #[test]
 fn fails_when_a_photo_cannot_be_read() {
-    struct FailingPhotoSource;
-    impl PhotoSource for FailingPhotoSource {
-        fn read_jpeg(&self, _photo: &Photo, _size: PhotoSize) -> io::Result<Bytes> {
-            Err(io::ErrorKind::NotFound.into())
-        }
-    }
     let context = RenderContext {
         photos: &FailingPhotoSource,
         on_progress: &|_| {},

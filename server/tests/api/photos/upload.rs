@@ -2,46 +2,17 @@ use std::convert::Infallible;
 
 use axum::body::{Body, Bytes};
 use futures_util::{StreamExt, stream};
-use pinproof_imaging::{Dimensions, read_jpeg_dimensions};
-use pinproof_server::jobs::run_workers;
-use pinproof_server::photos::{PhotoVariant, get_variant_key};
 use pinproof_server::storage::TEMPORARY_PREFIX;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::create_uploaded_photo;
 use crate::support::*;
 
 const MULTIPART_TYPE: &str = "multipart/form-data; boundary=b";
 const UNFINISHED_MULTIPART_BODY: &str =
     "--b\r\nContent-Disposition: form-data; name=\"file\"\r\n\r\nfirst half";
-
-/// Syncs the metadata of `file` as the fixture's agent, and returns the photo's id.
-async fn create_photo(app: &TestApp, fixture: &EventFixture, file: &[u8]) -> Uuid {
-    let evidence = app.create_evidence(fixture).await;
-    app.save_row(&fixture.agent, TestMutation::new_photo(evidence.id, file))
-        .await
-        .id
-}
-
-async fn create_uploaded_photo(app: &TestApp, fixture: &EventFixture, file: &[u8]) -> Uuid {
-    let photo_id = create_photo(app, fixture, file).await;
-    app.upload_photo(&fixture.agent, photo_id, file)
-        .await
-        .assert_status(200);
-    photo_id
-}
-
-async fn download_photo(
-    app: &TestApp,
-    user: &TestUser,
-    photo_id: Uuid,
-    variant: &str,
-) -> TestResponse {
-    app.get(format!("/photos/{photo_id}/{variant}"))
-        .with_user(user)
-        .await
-}
 
 async fn count_files(app: &TestApp, prefix: &str) -> usize {
     app.state.storage.list(prefix).await.unwrap().len()
@@ -62,7 +33,7 @@ async fn refuses_upload_of_unknown_photo(pool: PgPool) {
 async fn refuses_upload_by_viewer(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, b"file").await;
+    let photo_id = app.create_photo(&fixture, b"file").await.id;
     let viewer = app.create_member(&fixture.organization, VIEWER).await;
     let edit = fixture
         .project
@@ -78,7 +49,7 @@ async fn refuses_upload_by_viewer(pool: PgPool) {
 async fn refuses_file_with_another_hash(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, &create_jpeg(64, 48)).await;
+    let photo_id = app.create_photo(&fixture, &create_jpeg(64, 48)).await.id;
 
     let response = app
         .upload_photo(&fixture.agent, photo_id, &create_jpeg(48, 64))
@@ -92,7 +63,7 @@ async fn refuses_file_with_another_hash(pool: PgPool) {
 async fn refuses_file_that_is_not_a_jpeg(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, b"<html>").await;
+    let photo_id = app.create_photo(&fixture, b"<html>").await.id;
 
     let response = app.upload_photo(&fixture.agent, photo_id, b"<html>").await;
 
@@ -100,60 +71,13 @@ async fn refuses_file_that_is_not_a_jpeg(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn refuses_file_over_20_megabytes(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, b"file").await;
-
-    let response = app
-        .upload_photo(&fixture.agent, photo_id, &vec![0; 20 * 1024 * 1024 + 1])
-        .await;
-
-    assert_eq!(
-        response.expect_json(413)["limit"]["name"],
-        "max_photo_bytes"
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn accepts_file_of_20_megabytes(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let mut jpeg = create_jpeg(64, 48);
-    jpeg.resize(20 * 1024 * 1024, 0);
-    let photo_id = create_photo(&app, &fixture, &jpeg).await;
-
-    let response = app.upload_photo(&fixture.agent, photo_id, &jpeg).await;
-
-    response.assert_status(200);
-}
-
-#[sqlx::test(migrations = false)]
-async fn refuses_header_that_claims_over_50_megapixels(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let mut jpeg = create_jpeg(64, 48);
-    let frame_offset = jpeg
-        .windows(2)
-        .position(|marker| marker == [0xff, 0xc0])
-        .unwrap();
-    let dimensions = [10_000_u16.to_be_bytes(); 2].concat();
-    jpeg[frame_offset + 5..frame_offset + 9].copy_from_slice(&dimensions);
-    let photo_id = create_photo(&app, &fixture, &jpeg).await;
-
-    let response = app.upload_photo(&fixture.agent, photo_id, &jpeg).await;
-
-    assert_eq!(
-        response.expect_json(422)["limit"]["name"],
-        "max_photo_pixels"
-    );
-}
-
-#[sqlx::test(migrations = false)]
 async fn stores_nothing_of_an_interrupted_upload(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, b"first half, second half").await;
+    let photo_id = app
+        .create_photo(&fixture, b"first half, second half")
+        .await
+        .id;
 
     let response = app
         .put(format!("/photos/{photo_id}"))
@@ -170,7 +94,7 @@ async fn stores_nothing_of_an_interrupted_upload(pool: PgPool) {
 async fn holds_no_connection_during_an_upload(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, b"file").await;
+    let photo_id = app.create_photo(&fixture, b"file").await.id;
     let stalled_body = stream::iter([Ok::<_, Infallible>(Bytes::from(UNFINISHED_MULTIPART_BODY))])
         .chain(stream::pending());
     let request = app
@@ -189,7 +113,7 @@ async fn does_not_confirm_upload_when_the_store_fails(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
     let jpeg = create_jpeg(64, 48);
-    let photo_id = create_photo(&app, &fixture, &jpeg).await;
+    let photo_id = app.create_photo(&fixture, &jpeg).await.id;
     std::fs::write(
         app.storage_directory.path().join("photos"),
         "not a directory",
@@ -210,8 +134,8 @@ async fn delivers_confirmed_upload_without_changing_any_version(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
     let jpeg = create_jpeg(30, 20);
-    let photo_id = create_photo(&app, &fixture, &jpeg).await;
-    let cursor = app.pull_page(&fixture.agent, &Value::Null).await["cursor"].take();
+    let photo_id = app.create_photo(&fixture, &jpeg).await.id;
+    let cursor = app.pull_cursor(&fixture.agent).await;
 
     let photo = app
         .upload_photo(&fixture.agent, photo_id, &jpeg)
@@ -242,7 +166,7 @@ async fn changes_nothing_on_a_repeated_upload(pool: PgPool) {
     let fixture = app.create_event_fixture().await;
     let jpeg = create_jpeg(64, 48);
     let photo_id = create_uploaded_photo(&app, &fixture, &jpeg).await;
-    let cursor = app.pull_page(&fixture.agent, &Value::Null).await["cursor"].take();
+    let cursor = app.pull_cursor(&fixture.agent).await;
 
     app.upload_photo(&fixture.agent, photo_id, &jpeg)
         .await
@@ -260,7 +184,7 @@ async fn accepts_upload_after_the_event_closes(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;
     let jpeg = create_jpeg(64, 48);
-    let photo_id = create_photo(&app, &fixture, &jpeg).await;
+    let photo_id = app.create_photo(&fixture, &jpeg).await.id;
     app.close_event(&fixture).await;
 
     let response = app.upload_photo(&fixture.agent, photo_id, &jpeg).await;
@@ -292,76 +216,4 @@ async fn accepts_deletion_of_only_an_outstanding_photo_after_the_event_closes(po
         collect_field(&response.parse_json()["results"], "code"),
         json!([null, "event_closed"])
     );
-}
-
-#[sqlx::test(migrations = false)]
-async fn returns_not_found_for_photo_that_is_not_uploaded(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let photo_id = create_photo(&app, &fixture, b"file").await;
-
-    let response = download_photo(&app, &fixture.agent, photo_id, "original").await;
-
-    response.assert_error(404, "not_found");
-}
-
-#[sqlx::test(migrations = false)]
-async fn hides_file_from_users_outside_the_project(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let photo_id = create_uploaded_photo(&app, &fixture, &create_jpeg(64, 48)).await;
-    let colleague = app.create_member(&fixture.organization, FIELD_AGENT).await;
-    let outsider = app.create_organization().await.administrator;
-
-    for user in [colleague, outsider] {
-        let response = download_photo(&app, &user, photo_id, "original").await;
-
-        response.assert_error(404, "not_found");
-    }
-}
-
-#[sqlx::test(migrations = false)]
-async fn serves_the_original_unmodified(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let jpeg = create_jpeg(64, 48);
-    let photo_id = create_uploaded_photo(&app, &fixture, &jpeg).await;
-
-    let response = download_photo(&app, &fixture.administrator, photo_id, "original").await;
-
-    assert_eq!(response.headers["content-type"], "image/jpeg");
-    assert_eq!(response.body, jpeg);
-}
-
-#[sqlx::test(migrations = false)]
-async fn derives_variants_in_the_background(pool: PgPool) {
-    let app = TestApp::new(pool).await;
-    let fixture = app.create_event_fixture().await;
-    let photo_id = create_uploaded_photo(&app, &fixture, &create_jpeg(960, 480)).await;
-
-    let workers = tokio::spawn(run_workers(app.state.clone()));
-    wait_until(async || app.pull_changes(&fixture.agent).await["photos"][0]["hasVariants"] == true)
-        .await;
-
-    let thumbnail = download_photo(&app, &fixture.agent, photo_id, "thumbnail")
-        .await
-        .body;
-    let email_key = get_variant_key(fixture.organization.id, photo_id, PhotoVariant::Email);
-    let email_variant = app.state.storage.get_bytes(&email_key).await.unwrap();
-    assert_eq!(
-        read_jpeg_dimensions(&thumbnail).unwrap(),
-        Dimensions {
-            width: 240,
-            height: 120
-        }
-    );
-    assert_eq!(
-        read_jpeg_dimensions(&email_variant).unwrap(),
-        Dimensions {
-            width: 640,
-            height: 320
-        }
-    );
-    app.state.shutdown.cancel();
-    workers.await.unwrap().unwrap();
 }
