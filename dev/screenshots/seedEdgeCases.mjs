@@ -23,7 +23,7 @@ const LONG_RECORD = {
   capturedAt: new Date().toISOString(),
 };
 
-async function registerAccount(addresses, email, displayName) {
+export async function registerAccount(addresses, email, displayName) {
   const client = new ApiClient(addresses);
   await client.createAccount({ email, displayName, password: DEMO_PASSWORD });
   await client.acceptCurrentTerms();
