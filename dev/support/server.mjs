@@ -2,6 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import { findFreePort, startProcess, stopProcess, waitForUrl } from './processes.mjs';
 
+/** Unsets a developer's own settings, which would direct a test at a real bucket or model. */
+export const ISOLATED_ENV = { S3_BUCKET: undefined, AI_BASE_URL: undefined };
+
 /**
  * Starts `pinproof-server serve` and waits until it answers.
  *
@@ -11,11 +14,11 @@ import { findFreePort, startProcess, stopProcess, waitForUrl } from './processes
  * @param {string} [options.host]
  * @param {number} [options.port] A free port when omitted.
  */
-export async function startServer({ binaryPath, env, host = '127.0.0.1', port, stdio }) {
+export async function startServer({ binaryPath, env, host = '127.0.0.1', port }) {
   const serverPort = await findFreePort(port);
   const url = `http://127.0.0.1:${serverPort}`;
   const child = startProcess(binaryPath, ['serve'], {
-    stdio: stdio ?? ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       LISTEN_ADDRESS: `${host}:${serverPort}`,
       PUBLIC_URL: url,

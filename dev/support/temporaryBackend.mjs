@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { buildServer } from './cargo.mjs';
 import { createTemporaryDatabase } from './database.mjs';
-import { createTokenSecret, startServer } from './server.mjs';
+import { createTokenSecret, ISOLATED_ENV, startServer } from './server.mjs';
 import { startSmtpSink } from './smtpSink.mjs';
 
 /**
@@ -22,6 +22,7 @@ export async function startTemporaryBackend({ isRelease = false, env: extraEnv }
     SMTP_URL: smtpSink.smtpUrl,
     STORAGE_DIRECTORY: storageDirectory,
     TOKEN_SECRET: createTokenSecret(),
+    ...ISOLATED_ENV,
     ...extraEnv,
   };
   const server = await startServer({ binaryPath, env });

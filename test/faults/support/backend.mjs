@@ -7,7 +7,7 @@ import pg from 'pg';
 import { buildServer } from '../../../dev/support/cargo.mjs';
 import { createTemporaryDatabase, queryDatabase } from '../../../dev/support/database.mjs';
 import { runCommand, waitUntil } from '../../../dev/support/processes.mjs';
-import { createTokenSecret } from '../../../dev/support/server.mjs';
+import { createTokenSecret, ISOLATED_ENV } from '../../../dev/support/server.mjs';
 import { startSmtpSink } from '../../../dev/support/smtpSink.mjs';
 import { startInstance } from './instance.mjs';
 
@@ -70,9 +70,7 @@ export class Backend {
       SMTP_URL: smtpSink.smtpUrl,
       STORAGE_DIRECTORY: path.join(await this.createTemporaryDirectory(), 'media'),
       TOKEN_SECRET: createTokenSecret(),
-      // A developer's own settings must not direct a test at a real bucket or model.
-      S3_BUCKET: undefined,
-      AI_BASE_URL: undefined,
+      ...ISOLATED_ENV,
       ...env,
     };
   }
