@@ -20,7 +20,15 @@ const IMPORT_ZONES = [
     target: ['./services', './utils'],
     from: ['./components', './hooks', './navigation', './screens', './stores'],
   },
+  { target: './utils', from: './services' },
+  { target: './stores', from: './hooks' },
+  { target: ['./hooks', './stores'], from: ['./components', './navigation'] },
   { target: ['./components', './hooks', './stores'], from: './screens' },
+  {
+    target: ['./components', './navigation', './screens'],
+    from: ['./services/database', './services/sync'],
+    message: 'Read and write records through the workspace.',
+  },
   {
     target: ['./components', './hooks', './navigation', './screens', './stores', './App.js'],
     from: './services/device',
