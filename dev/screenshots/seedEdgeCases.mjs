@@ -46,7 +46,7 @@ async function seedLongTextOrganization(addresses) {
     LONG_TEXT_EMAIL,
     'Maria Aparecida dos Santos Vasconcelos-Albuquerque',
   );
-  await administrator.createOrganization({
+  await administrator.registerOrganization({
     name: 'Vasconcelos, Albuquerque & Partners Consulting Structural Engineers',
   });
   const createRow = (entity, data) => administrator.sendMutation(buildCreateMutation(entity, data));

@@ -29,7 +29,7 @@ async function seedTeam(addresses) {
   for (const [index, client] of clients.entries()) {
     await client.createAccount({ ...DEMO_USERS[index], password: DEMO_PASSWORD });
     await client.acceptCurrentTerms();
-    if (client === administrator) await client.createOrganization({ name: 'Demo Inspections' });
+    if (client === administrator) await client.registerOrganization({ name: 'Demo Inspections' });
     else await administrator.addMember(client, DEMO_USERS[index]);
   }
   const settings = await administrator.sendRequest('GET', '/orgs/current');

@@ -1,9 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import sharp from 'sharp';
 
 import { captureEmailedCode } from './inbox.mjs';
-import { buildCreateMutation } from './mutations.mjs';
+import { buildPhotoMutation } from './mutations.mjs';
 import { waitUntil } from './processes.mjs';
 
 const MAX_MUTATIONS_PER_REQUEST = 200;
@@ -41,8 +39,9 @@ export class ApiClient {
         ...(this.orgId && { 'X-Org-Id': this.orgId }),
       },
     });
-    if (!response.ok)
+    if (!response.ok) {
       throw new HttpError(`${method} ${path}`, response.status, await response.text());
+    }
     return response.headers.get('Content-Type')?.includes('json')
       ? response.json()
       : Buffer.from(await response.arrayBuffer());
@@ -77,7 +76,7 @@ export class ApiClient {
     await this.sendRequest('POST', `/terms/${terms.id}/accept`, { acceptedAt });
   }
 
-  async createOrganization({ name, timeZone = 'Europe/London' }) {
+  async registerOrganization({ name, timeZone = 'Europe/London' }) {
     this.orgId = (await this.sendRequest('POST', '/orgs', { name, timeZone })).id;
   }
 
@@ -135,18 +134,7 @@ export class ApiClient {
   async addPhoto(evidence, jpegBytes, data) {
     const { width, height } = await sharp(jpegBytes).metadata();
     const photo = await this.sendMutation(
-      buildCreateMutation('photo', {
-        evidenceId: evidence.id,
-        width,
-        height,
-        sha256: createHash('sha256').update(jpegBytes).digest('hex'),
-        byteSize: jpegBytes.length,
-        lat: evidence.lat,
-        lng: evidence.lng,
-        accuracyM: evidence.accuracyM,
-        takenAt: evidence.capturedAt,
-        ...data,
-      }),
+      buildPhotoMutation(evidence, jpegBytes, { width, height, ...data }),
     );
     return this.uploadFile(`/photos/${photo.id}`, jpegBytes, 'image/jpeg');
   }

@@ -15,8 +15,9 @@ function findChromium() {
   );
   const executablePath =
     process.env.CHROMIUM_PATH ?? [...commandPaths, ...MACOS_PATHS].find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new SetupError('Chromium was not found: install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 

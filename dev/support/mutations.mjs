@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 /** Every writable field of each entity, with the value that it takes when the caller omits it. */
 const DEFAULT_DATA = {
@@ -40,8 +40,8 @@ const DEFAULT_DATA = {
   },
   photo: {
     evidenceId: null,
-    width: null,
-    height: null,
+    width: 640,
+    height: 480,
     sha256: null,
     byteSize: null,
     lat: null,
@@ -66,9 +66,23 @@ export function buildCreateMutation(entity, data) {
   };
 }
 
+/** Builds the mutation that adds a photo, taken at the time and position of the record `evidence`. */
+export function buildPhotoMutation(evidence, jpegBytes, data) {
+  return buildCreateMutation('photo', {
+    evidenceId: evidence.id,
+    sha256: hash('sha256', jpegBytes),
+    byteSize: jpegBytes.length,
+    lat: evidence.lat,
+    lng: evidence.lng,
+    accuracyM: evidence.accuracyM,
+    takenAt: evidence.capturedAt,
+    ...data,
+  });
+}
+
 /** Builds the mutation that applies `changes` to the server's copy `row`. */
 export function buildUpdateMutation(entity, row, changes) {
-  const currentData = Object.fromEntries(
+  const writableFields = Object.fromEntries(
     Object.keys(DEFAULT_DATA[entity]).map((field) => [field, row[field]]),
   );
   return {
@@ -76,6 +90,6 @@ export function buildUpdateMutation(entity, row, changes) {
     entity,
     id: row.id,
     baseVersion: row.version,
-    data: { ...currentData, ...changes },
+    data: { ...writableFields, ...changes },
   };
 }

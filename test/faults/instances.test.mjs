@@ -32,7 +32,7 @@ async function startTwoInstances(backend, env) {
 }
 
 /** `clients` holds the administrator's API client for each instance. */
-async function createOrganization(backend) {
+async function setUpOrganization(backend) {
   const organization = await createTestOrganization(backend);
   const clients = backend.instances.map((instance) =>
     connectToInstance(organization.administrator, instance),
@@ -50,7 +50,7 @@ describe('several instances', { concurrency: true }, () => {
     after(() => backend.stop());
 
     it('number concurrent records without a gap or a duplicate', async () => {
-      const { administrator, event, distributeRequests } = await createOrganization(backend);
+      const { administrator, event, distributeRequests } = await setUpOrganization(backend);
 
       await Promise.all(distributeRequests(40, (client) => createTestEvidence(client, event)));
 
@@ -62,7 +62,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('deliver each concurrent record once to a cursor that alternates between them', async () => {
-      const { clients, event, distributeRequests } = await createOrganization(backend);
+      const { clients, event, distributeRequests } = await setUpOrganization(backend);
       const writes = distributeRequests(40, (client) => createTestEvidence(client, event));
       const deliveredRows = [];
       let cursor = null;
@@ -82,7 +82,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('apply a mutation once when both receive it', async () => {
-      const { administrator, event, distributeRequests } = await createOrganization(backend);
+      const { administrator, event, distributeRequests } = await setUpOrganization(backend);
       const mutations = buildEvidenceMutations(event, 1);
 
       await Promise.all(distributeRequests(8, (client) => client.sendMutations(mutations)));
@@ -91,7 +91,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('accept one of several edits of the same version', async () => {
-      const { administrator, event, distributeRequests } = await createOrganization(backend);
+      const { administrator, event, distributeRequests } = await setUpOrganization(backend);
       const row = await createTestEvidence(administrator, event);
 
       const edits = distributeRequests(4, (client) =>
@@ -102,7 +102,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it("announce each other's changes", async () => {
-      const { clients, event } = await createOrganization(backend);
+      const { clients, event } = await setUpOrganization(backend);
       const subscription = await subscribeToChanges(clients[0]);
 
       const [message] = await Promise.all([
@@ -114,7 +114,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('close the socket of a session that the other revoked', async () => {
-      const { clients } = await createOrganization(backend);
+      const { clients } = await setUpOrganization(backend);
       const subscription = await subscribeToChanges(clients[0]);
 
       const [closeCode] = await Promise.all([
@@ -126,7 +126,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it("serve each other's photos", async () => {
-      const { organization, clients } = await createOrganization(backend);
+      const { organization, clients } = await setUpOrganization(backend);
       const photo = await createPendingPhoto(organization);
 
       await photo.upload(clients[0]);
@@ -135,7 +135,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('run each queued job once', async () => {
-      const { organization, event, distributeRequests } = await createOrganization(backend);
+      const { organization, event, distributeRequests } = await setUpOrganization(backend);
       await (await createPendingPhoto(organization)).upload();
 
       await Promise.all(
@@ -148,7 +148,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('share a rate limit', async () => {
-      const { distributeRequests } = await createOrganization(backend);
+      const { distributeRequests } = await setUpOrganization(backend);
       const email = createTestEmail();
 
       const requests = distributeRequests(8, (client) =>
@@ -162,7 +162,7 @@ describe('several instances', { concurrency: true }, () => {
     });
 
     it('share the daily quota of suggestions', async () => {
-      const { distributeRequests } = await createOrganization(backend);
+      const { distributeRequests } = await setUpOrganization(backend);
       const request = { text: 'a parede norte tem uma fissura vertical', language: 'pt-BR' };
 
       const requests = distributeRequests(54, (client) =>
@@ -177,7 +177,7 @@ describe('several instances', { concurrency: true }, () => {
   describe('when one fails', { concurrency: true }, () => {
     it('another completes its export', async (context) => {
       const backend = await Backend.startForTest(context);
-      const { organization, administrator } = await createOrganization(backend);
+      const { organization, administrator } = await setUpOrganization(backend);
       const { report } = await startBlockedExport(backend, organization);
       await backend.startReplacement(administrator);
 
@@ -185,12 +185,13 @@ describe('several instances', { concurrency: true }, () => {
 
       assert.equal((await waitForFinishedReport(administrator, report)).status, 'done');
       await assertWholeReport(administrator, report);
+      await waitForEmptyJobQueue(backend);
     });
 
     it("another writes although it froze with the organization's lock", async (context) => {
       const backend = Backend.createForTest(context);
       await startTwoInstances(backend);
-      const { clients, event } = await createOrganization(backend);
+      const { clients, event } = await setUpOrganization(backend);
       const lock = await backend.holdLock('LOCK mutation_results IN EXCLUSIVE MODE');
       const frozenWrite = createTestEvidence(clients[0], event).catch((error) => error);
       await lock.waitUntilBlocking();
@@ -209,7 +210,7 @@ describe('several instances', { concurrency: true }, () => {
 it('instances that clean up at the same time delete only expired data', async (context) => {
   const backend = Backend.createForTest(context);
   await startTwoInstances(backend, { CLEANUP_SCHEDULE: '* * * * * *' });
-  const { organization, administrator } = await createOrganization(backend);
+  const { organization, administrator } = await setUpOrganization(backend);
   await (await createPendingPhoto(organization)).upload();
   const report = await waitForFinishedReport(administrator, await requestReport(organization));
   const [{ file_key: reportKey }] = await backend.query('SELECT file_key FROM report_jobs');

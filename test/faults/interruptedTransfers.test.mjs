@@ -41,8 +41,9 @@ describe('interrupted transfers', () => {
   });
   after(() => backend.stop());
 
-  it('stalled downloads do not block sync', async () => {
-    await startTransfers(() => startStalledDownload(administrator, reportPath));
+  it('stalled downloads do not block sync', async (context) => {
+    const requests = await startTransfers(() => startStalledDownload(administrator, reportPath));
+    context.after(() => requests.forEach((request) => request.destroy()));
 
     const row = await createTestEvidence(administrator, organization.event);
 

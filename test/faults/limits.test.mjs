@@ -5,6 +5,7 @@ import { crc32 } from 'node:zlib';
 
 import sharp from 'sharp';
 
+import { buildPhotoMutation } from '../../dev/support/mutations.mjs';
 import {
   createTestEvidence,
   createTestJpeg,
@@ -15,7 +16,6 @@ import { REQUIRES_PRLIMIT, setResourceLimit } from './support/optionalTools.mjs'
 import {
   assertRefusal,
   buildEvidenceMutations,
-  buildPhotoMutation,
   createArray,
   createPendingPhoto,
   listSortedStatuses,

@@ -5,7 +5,11 @@ import { createTestOrganization } from '../e2e/support/testData.mjs';
 import { Backend } from './support/backend.mjs';
 import { assertWholeReport, startBlockedExport } from './support/blockedExport.mjs';
 import { subscribeToChanges } from './support/liveUpdates.mjs';
-import { createPendingPhoto, waitForFinishedReport } from './support/requests.mjs';
+import {
+  createPendingPhoto,
+  waitForEmptyJobQueue,
+  waitForFinishedReport,
+} from './support/requests.mjs';
 import { startPartialUpload } from './support/transfers.mjs';
 
 async function setUpScenario(context) {
@@ -32,6 +36,8 @@ describe('after SIGTERM the server', { concurrency: 2 }, () => {
     await backend.startReplacement(administrator);
 
     assert.equal((await waitForFinishedReport(administrator, report)).status, 'done');
+    await assertWholeReport(administrator, report);
+    await waitForEmptyJobQueue(backend);
   });
 
   it('finishes an export in progress', async (context) => {

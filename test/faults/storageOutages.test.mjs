@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdir, rename } from 'node:fs/promises';
+import { readdir, rename, rm } from 'node:fs/promises';
 import { describe, it } from 'node:test';
 
 import { createTestEvidence, createTestOrganization } from '../e2e/support/testData.mjs';
 import { Backend } from './support/backend.mjs';
 import { assertWholeReport } from './support/blockedExport.mjs';
+import { openSyncedDevice } from './support/devices.mjs';
 import {
   getS3Env,
   REQUIRES_PRLIMIT,
@@ -17,6 +18,7 @@ import {
   createPendingPhoto,
   requestReport,
   SERVICE_UNAVAILABLE,
+  waitForEmptyJobQueue,
   waitForFinishedReport,
   waitForVariants,
 } from './support/requests.mjs';
@@ -64,7 +66,10 @@ async function setUpScenario(context, startBackend) {
 for (const [description, startBackend, options] of OUTAGES) {
   describe(`while ${description}`, { ...options, concurrency: 3 }, () => {
     it('an export fails, and succeeds when retried afterwards', async (context) => {
-      const { organization, administrator, store } = await setUpScenario(context, startBackend);
+      const { backend, organization, administrator, store } = await setUpScenario(
+        context,
+        startBackend,
+      );
       await (await createPendingPhoto(organization)).upload();
       await waitForVariants(administrator);
 
@@ -76,6 +81,7 @@ for (const [description, startBackend, options] of OUTAGES) {
       assert.equal(report.status, 'failed');
       assert.equal((await waitForFinishedReport(administrator, report)).status, 'done');
       await assertWholeReport(administrator, report);
+      await waitForEmptyJobQueue(backend);
     });
 
     it('an upload gets 503, is not confirmed, and succeeds afterwards', async (context) => {
@@ -110,4 +116,20 @@ it('a write to a full disk leaves no partial file', REQUIRES_PRLIMIT, async (con
   await assertRefusal(photo.upload(), SERVICE_UNAVAILABLE);
 
   assert.deepEqual(await readdir(backend.getStoragePath(''), { recursive: true }), ['temporary']);
+});
+
+it("a thumbnail that the store lacks does not block a device's other downloads", async (context) => {
+  const backend = await Backend.startForTest(context);
+  const organization = await createTestOrganization(backend);
+  const { administrator } = organization;
+  const device = await openSyncedDevice(backend, administrator, backend.apiUrl);
+  const olderPhoto = await createPendingPhoto(organization);
+  const newerPhoto = await createPendingPhoto(organization);
+  await Promise.all([olderPhoto.upload(), newerPhoto.upload()]);
+  await waitForVariants(administrator);
+  await rm(backend.getStoragePath(`photos/${administrator.orgId}/thumbnail/${newerPhoto.id}.jpg`));
+
+  await device.syncOnce();
+
+  assert.match(device.adapters.files.listPaths().join(), new RegExp(olderPhoto.id));
 });

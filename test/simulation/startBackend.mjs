@@ -36,7 +36,7 @@ export default async function startBackend() {
   globalThis.simulationBackend = backend;
 
   const administrator = await createAccount(backend, 'administrator');
-  await administrator.createOrganization({ name: 'Simulation' });
+  await administrator.registerOrganization({ name: 'Simulation' });
   await administrator.sendRequest('POST', '/profiles', LEAD_PROFILE);
   for (const [role, profileName] of Object.entries(MEMBER_PROFILES)) {
     await administrator.addMember(await createAccount(backend, role), { profileName });

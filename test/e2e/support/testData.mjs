@@ -28,7 +28,7 @@ export async function createTestUser(displayName = 'Ana Souza', backend = getDef
  */
 export async function createTestOrganization(backend = getDefaultBackend()) {
   const administrator = await createTestUser('Ana Souza', backend);
-  await administrator.createOrganization({ name: 'Harbour Inspections' });
+  await administrator.registerOrganization({ name: 'Harbour Inspections' });
   const project = await administrator.sendMutation(buildCreateMutation('project'));
   const event = await administrator.sendMutation(
     buildCreateMutation('event', { projectId: project.id }),

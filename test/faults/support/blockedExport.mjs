@@ -3,8 +3,8 @@ import { constants } from 'node:fs';
 import { open, readFile, rename, writeFile } from 'node:fs/promises';
 
 import { runCommand, waitUntil } from '../../../dev/support/processes.mjs';
-import { createTestJpeg } from '../../e2e/support/testData.mjs';
 import { readPdfPages } from '../../e2e/support/readPdf.mjs';
+import { createTestJpeg } from '../../e2e/support/testData.mjs';
 import { createPendingPhoto, requestReport, waitForVariants } from './requests.mjs';
 
 /**

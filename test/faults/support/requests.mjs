@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import sharp from 'sharp';
 
 import { ApiClient, HttpError } from '../../../dev/support/apiClient.mjs';
-import { buildCreateMutation } from '../../../dev/support/mutations.mjs';
+import { buildCreateMutation, buildPhotoMutation } from '../../../dev/support/mutations.mjs';
 import { waitUntil } from '../../../dev/support/processes.mjs';
 import { createTestEvidence } from '../../e2e/support/testData.mjs';
 
@@ -39,18 +39,6 @@ export async function listSortedStatuses(requests) {
 
 export function buildEvidenceMutations(event, count) {
   return createArray(count, () => buildCreateMutation('evidence', { eventId: event.id }));
-}
-
-export function buildPhotoMutation(evidence, jpeg, data) {
-  return buildCreateMutation('photo', {
-    evidenceId: evidence.id,
-    width: 640,
-    height: 480,
-    sha256: createHash('sha256').update(jpeg).digest('hex'),
-    byteSize: jpeg.length,
-    takenAt: '2026-01-08T10:42:00Z',
-    ...data,
-  });
 }
 
 /** Returns a JPEG of random pixels, which takes about 0.6 bytes per pixel. */
