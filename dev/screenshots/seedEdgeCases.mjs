@@ -33,7 +33,7 @@ export async function registerAccount(addresses, email, displayName) {
 /** Creates an organization with two administrators and no projects. */
 async function seedEmptyOrganization(addresses) {
   const founder = await registerAccount(addresses, FOUNDER_EMAIL, 'Ines Duarte');
-  await founder.createOrganization({ name: 'Harbour Surveys' });
+  await founder.registerOrganization({ name: 'Harbour Surveys' });
   const surveyor = await registerAccount(addresses, 'surveyor@example.com', 'Owen Price');
   await founder.addMember(surveyor, { profileName: 'Administrator' });
   return { founder, surveyor };
