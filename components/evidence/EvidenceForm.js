@@ -135,7 +135,7 @@ const EvidenceForm = ({
         label={t('common:actions.save')}
         isLoading={saving.isSaving}
         onPress={handleSaveAndClose}
-        style={styles.action}
+        style={[styles.action, styles.mainAction]}
       />
     </>
   );
@@ -159,7 +159,7 @@ const EvidenceForm = ({
         )}
         {earlierRecord && <EarlierRecordCard record={earlierRecord} />}
         <PhotoStrip draftId={draft.id} draftPhotos={draftPhotos} onOpenCamera={handleOpenCamera} />
-        <FailedImportsNotice draftPhotos={draftPhotos} />
+        <FailedImportsNotice draftPhotos={draftPhotos} onRemedy={saving.clearError} />
         {earlierRecord && statusField}
         <LocationChip
           fields={fields}
@@ -200,6 +200,8 @@ const EvidenceForm = ({
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.sm },
   action: { minWidth: '40%' },
+  // Its label is the shorter one, so it takes most of the free width.
+  mainAction: { flexGrow: 5 },
 });
 
 export default EvidenceForm;

@@ -16,14 +16,14 @@ const EvidenceSummary = ({ evidence }) => {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.badges}>
-        <SeverityBadge severity={evidence.severity} />
-        {!evidence.isSuperseded && <FindingStatusBadge status={evidence.status} />}
-        {evidence.isSuperseded && <Badge icon="repeat" label={t('findings:chain.superseded')} />}
-        {category ? <Badge label={category} /> : null}
-        <View style={styles.syncBadge}>
-          <SyncBadge {...evidence} hasConflict={false} />
+      <View style={[styles.badges, styles.statusRow]}>
+        <View style={styles.badges}>
+          <SeverityBadge severity={evidence.severity} />
+          {!evidence.isSuperseded && <FindingStatusBadge status={evidence.status} />}
+          {evidence.isSuperseded && <Badge icon="repeat" label={t('findings:chain.superseded')} />}
+          {category ? <Badge label={category} /> : null}
         </View>
+        <SyncBadge {...evidence} hasConflict={false} />
       </View>
       <AppText variant="displaySmall" role="heading" selectable>
         {findingNumber === null
@@ -44,8 +44,14 @@ const EvidenceSummary = ({ evidence }) => {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm + 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  syncBadge: { marginLeft: 'auto' },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+  },
+  statusRow: { justifyContent: 'space-between' },
 });
 
 export default EvidenceSummary;

@@ -2,12 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from './Notice';
 
-/** Shown while photos of `draftPhotos` (see useDraftPhotos) could not be stored. */
-const FailedImportsNotice = ({ draftPhotos }) => {
+/**
+ * Shown while photos of `draftPhotos` (see useDraftPhotos) could not be stored.
+ * `onRemedy` precedes either action.
+ */
+const FailedImportsNotice = ({ draftPhotos, onRemedy }) => {
   const { t } = useTranslation('evidence');
   const { failedImports, retryFailedImports, dismissFailedImports } = draftPhotos;
 
   if (failedImports.length === 0) return null;
+
+  const applyRemedy = (remedy) => {
+    onRemedy?.();
+    remedy();
+  };
 
   return (
     <Notice
@@ -16,8 +24,16 @@ const FailedImportsNotice = ({ draftPhotos }) => {
       title={t('photos.importFailed', { count: failedImports.length })}
       message={t('photos.importFailedMessage')}
       actions={[
-        { icon: 'close', label: t('photos.leaveOut'), onPress: dismissFailedImports },
-        { icon: 'refresh', label: t('common:actions.retry'), onPress: retryFailedImports },
+        {
+          icon: 'close',
+          label: t('photos.leaveOut'),
+          onPress: () => applyRemedy(dismissFailedImports),
+        },
+        {
+          icon: 'refresh',
+          label: t('common:actions.retry'),
+          onPress: () => applyRemedy(retryFailedImports),
+        },
       ]}
     />
   );

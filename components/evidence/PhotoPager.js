@@ -61,9 +61,11 @@ const PhotoPager = ({ photos, index, height, onIndexChange, onOpenPhoto }) => {
         {markup.length > 0 && (
           <OriginalToggle showsOriginal={showsOriginal} onChange={setShowsOriginal} />
         )}
-        <AppText aria-hidden variant="metaStrong" color={colors.onDark} style={styles.label}>
-          {t('photos.counter', { position: index + 1, total: photos.length })}
-        </AppText>
+        {photos.length > 1 && (
+          <AppText aria-hidden variant="metaStrong" color={colors.onDark} style={styles.label}>
+            {t('photos.counter', { position: index + 1, total: photos.length })}
+          </AppText>
+        )}
       </View>
     </View>
   );

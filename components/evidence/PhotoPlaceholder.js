@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import useSyncStatus from '../../hooks/useSyncStatus';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import AppText from '../AppText';
+import Icon from '../Icon';
 
 /** Fills in for a photo on a dark background: a spinner while it loads, or why it cannot. */
 const PhotoPlaceholder = ({ photo }) => {
@@ -14,10 +15,21 @@ const PhotoPlaceholder = ({ photo }) => {
     return <ActivityIndicator color={colors.onDark} aria-label={t('common:states.loading')} />;
   }
   return (
-    <AppText color={colors.onDark} align="center">
-      {t(photo.uploadedAt ? 'photos.needsConnection' : 'photos.notUploaded')}
-    </AppText>
+    <View style={styles.placeholder}>
+      <Icon
+        name={photo.uploadedAt ? 'cloud-offline-outline' : 'phone-portrait-outline'}
+        size={32}
+        color={colors.divider}
+      />
+      <AppText color={colors.onDark} align="center" maxFontSizeMultiplier={1.5}>
+        {t(photo.uploadedAt ? 'photos.needsConnection' : 'photos.notUploaded')}
+      </AppText>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  placeholder: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl },
+});
 
 export default PhotoPlaceholder;

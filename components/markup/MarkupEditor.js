@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
   topBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   title: { flex: 1 },
   disabled: { opacity: 0.5 },
-  placeholder: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
+  placeholder: { flex: 1, justifyContent: 'center' },
   controls: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
   // The height is the same for the hint and the buttons, so that selecting does not resize the photo.
   contextRow: {

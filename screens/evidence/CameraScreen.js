@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Banner from '../../components/Banner';
@@ -73,6 +73,13 @@ const CameraScreen = ({ navigation, route }) => {
             earlierPhoto={earlierPhoto}
             onCameraReady={() => setStatus('ready')}
             onMountError={() => setStatus('failed')}
+          />
+        )}
+        {status === 'starting' && (
+          <ActivityIndicator
+            size="large"
+            color={colors.onDark}
+            aria-label={t('common:states.loading')}
           />
         )}
         <View style={styles.notices}>

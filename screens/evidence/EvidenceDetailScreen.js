@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ConflictPanel from '../../components/evidence/ConflictPanel';
 import EvidenceDetailActions from '../../components/evidence/EvidenceDetailActions';
 import EvidenceDetailLayout from '../../components/evidence/EvidenceDetailLayout';
+import EvidenceDetailSkeleton from '../../components/evidence/EvidenceDetailSkeleton';
 import EvidenceFacts from '../../components/evidence/EvidenceFacts';
 import EvidenceHistory from '../../components/evidence/EvidenceHistory';
 import EvidenceNotices from '../../components/evidence/EvidenceNotices';
@@ -30,6 +31,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
   const actions = useEvidenceActions(evidence?.id);
   const [scrolledPage, setScrolledPage] = useState({ evidenceId, index: 0 });
 
+  if (query.isLoading) return <EvidenceDetailSkeleton onBack={() => navigation.goBack()} />;
   if (!evidence) {
     return (
       <PendingScreen

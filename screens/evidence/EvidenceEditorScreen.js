@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import ErrorState from '../../components/ErrorState';
 import EvidenceForm from '../../components/evidence/EvidenceForm';
+import EvidenceFormSkeleton from '../../components/evidence/EvidenceFormSkeleton';
 import Header from '../../components/Header';
 import NotPermittedState from '../../components/NotPermittedState';
 import Screen from '../../components/Screen';
-import SkeletonList from '../../components/SkeletonList';
 import useLocalQuery from '../../hooks/useLocalQuery';
 import useOpenedDraft from '../../hooks/useOpenedDraft';
 import usePermissions from '../../hooks/usePermissions';
@@ -59,7 +59,9 @@ const EvidenceEditorScreen = ({ navigation, route }) => {
     return renderState(<ErrorState message={message} onRetry={retry} />);
   }
   if (context.data?.evidence === undefined) {
-    return renderState(context.error ? <ErrorState onRetry={context.reload} /> : <SkeletonList />);
+    return renderState(
+      context.error ? <ErrorState onRetry={context.reload} /> : <EvidenceFormSkeleton />,
+    );
   }
 
   const { event, evidence, earlierRecord, organization } = context.data;

@@ -206,6 +206,16 @@ describe('durability', () => {
     expect(await scenario.listRecords()).toEqual([]);
   });
 
+  it('withdraws that refusal when the photo is left out', async () => {
+    await captureOnFullDisk();
+    await pressButton('Save');
+    await screen.findByText('Not saved');
+
+    await pressButton('Leave out');
+
+    expect(screen.queryByText('Not saved')).toBeNull();
+  });
+
   it('removes that photo from the draft when it is left out', async () => {
     await captureOnFullDisk();
 
