@@ -14,6 +14,13 @@ const scaleProps = (props, fontScale) => {
   return { ...props, style: [style, scaledStyle] };
 };
 
+// scrollWidth is rounded, and misses an overflow of less than a pixel.
+const isOverflowing = (element) => {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  return range.getBoundingClientRect().width > element.getBoundingClientRect().width;
+};
+
 /** A single line of text with `adjustsFontSizeToFit`. */
 const FittedText = (props) => {
   const elementRef = useRef(null);
@@ -26,7 +33,7 @@ const FittedText = (props) => {
       do {
         element.style.fontSize = `${fittedSize}px`;
         fittedSize -= 0.5;
-      } while (element.scrollWidth > element.clientWidth && fittedSize > 0);
+      } while (isOverflowing(element) && fittedSize > 0);
     });
     observer.observe(element.parentElement);
     return () => observer.disconnect();

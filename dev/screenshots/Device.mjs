@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { DEMO_PASSWORD } from '../seed/demoUsers.mjs';
 import { waitUntil } from '../support/processes.mjs';
-import { installQueryInterceptor, isContentLoaded, listControlProblems } from './pageScripts.mjs';
+import {
+  installQueryInterceptor,
+  isContentLoaded,
+  isDatabaseIdle,
+  listControlProblems,
+  stopSpinners,
+} from './pageScripts.mjs';
 
 const require = createRequire(import.meta.url);
 
@@ -16,6 +22,7 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 // Layout, list measurement and image fades have no common completion event.
 const RENDER_DELAY_MS = 400;
 const PHOTO_IDLE_TIME_MS = 2000;
+const QUERY_IDLE_TIME_MS = 400;
 const QUERY_FAULT_STORAGE_KEY = 'queryFault';
 
 const DEFAULT_OPTIONS = {
@@ -51,6 +58,7 @@ export class Device {
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     context.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
     await context.addInitScript(installQueryInterceptor, QUERY_FAULT_STORAGE_KEY);
+    await context.addInitScript(stopSpinners);
     device.page = await context.newPage();
     device.page.on('pageerror', (error) => device.#reportProblem(`uncaught ${error.message}`));
     device.page.on('request', (request) => {
@@ -159,10 +167,11 @@ export class Device {
     return this.#setQueryFault(null);
   }
 
-  /** Captures the state once `expectedText` is shown and no skeleton, spinner or download is left. */
+  /** Captures the state once `expectedText` is shown and nothing is left to load or download. */
   async captureState(stateName, expectedText) {
     if (expectedText) await this.waitForText(expectedText);
     await this.page.waitForFunction(isContentLoaded);
+    await this.page.waitForFunction(isDatabaseIdle, QUERY_IDLE_TIME_MS);
     await waitUntil(() => Date.now() - this.#lastPhotoRequestTime > PHOTO_IDLE_TIME_MS, {
       description: 'photo transfers to end',
     });

@@ -27,7 +27,8 @@ export function isContentLoaded() {
 
 /**
  * Stalls or fails the SQLite statements that the `{ kind, pattern }` in sessionStorage under
- * `storageKey` selects, by intercepting the messages to the SQLite worker.
+ * `storageKey` selects, by intercepting the messages to the SQLite worker. It also sets
+ * `window.lastQueryTime`.
  */
 export function installQueryInterceptor(storageKey) {
   const pollIntervalMs = 100;
@@ -37,6 +38,7 @@ export function installQueryInterceptor(storageKey) {
     const isAffected =
       fault && message.type === 'prepare' && new RegExp(fault.pattern).test(message.data.source);
     if (!isAffected) {
+      window.lastQueryTime = Date.now();
       postMessage.call(this, message, ...options);
     } else if (fault.kind === 'stall') {
       setTimeout(() => this.postMessage(message, ...options), pollIntervalMs);
@@ -45,4 +47,16 @@ export function installQueryInterceptor(storageKey) {
       this.dispatchEvent(new MessageEvent('message', { data }));
     }
   };
+}
+
+/** Returns whether the SQLite worker has received no message for `idleTimeMs`. */
+export function isDatabaseIdle(idleTimeMs) {
+  return Date.now() - (window.lastQueryTime ?? 0) > idleTimeMs;
+}
+
+/** Stops spinners from rotating. Without a GPU, drawing them starves the SQLite worker of CPU. */
+export function stopSpinners() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('[role=progressbar] * { animation: none !important; }');
+  document.adoptedStyleSheets.push(styleSheet);
 }
