@@ -110,6 +110,9 @@ export const typography = {
   metaStrong: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 };
 
+/** The limit of font scaling for text that is already large, or is pinned beside scrolling content. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
 
 export const radii = { input: 8, card: 12, sheet: 20, hero: 30, pill: 999 };

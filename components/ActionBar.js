@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 
@@ -17,7 +17,11 @@ const ActionBar = ({ note, followsKeyboard, children }) => {
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
     >
       {note ? (
-        <AppText color={colors.textOnTint} align="center">
+        <AppText
+          color={colors.textOnTint}
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {note}
         </AppText>
       ) : null}

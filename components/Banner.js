@@ -24,16 +24,12 @@ const Banner = ({
       style={[styles.banner, isFullWidth && styles.strip, { backgroundColor: background }, style]}
     >
       <Icon name={icon} color={foreground} />
-      <View style={styles.body}>
+      <View style={[styles.body, isFullWidth && styles.stripBody]}>
         <View
           accessible
           role={tone === 'danger' ? 'alert' : 'status'}
           aria-live="polite"
-          style={[
-            styles.texts,
-            isFullWidth && styles.stripTexts,
-            title && message && styles.longTexts,
-          ]}
+          style={[styles.texts, title && message && styles.longTexts]}
         >
           {title ? (
             <AppText variant="label" color={foreground}>
@@ -52,7 +48,7 @@ const Banner = ({
             onPress={onAction}
             style={({ pressed }) => [styles.action, pressed && pressedStyle]}
           >
-            <AppText variant="label" color={foreground} align="right" style={styles.actionText}>
+            <AppText variant="label" color={foreground} style={styles.actionText}>
               {actionLabel}
             </AppText>
           </Pressable>
@@ -78,15 +74,20 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
   },
-  texts: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.md },
+  stripBody: { paddingVertical: spacing.sm + 2 },
+  texts: { flexGrow: 1, flexBasis: '60%' },
   longTexts: { flexBasis: 200 },
-  stripTexts: { paddingVertical: spacing.sm + 2 },
+  // The target extends into the body's padding.
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    marginVertical: -(spacing.sm + 2),
+    paddingVertical: spacing.sm + 2,
   },
   actionText: { textDecorationLine: 'underline' },
 });

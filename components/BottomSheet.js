@@ -4,7 +4,7 @@ import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../theme';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 import Icon from './Icon';
@@ -47,7 +47,13 @@ const BottomSheet = ({ isVisible, title, icon, right, actions, onShow, onClose, 
         >
           <View style={styles.header}>
             {icon && <Icon name={icon} size={22} color={colors.primary} />}
-            <AppText variant="header" role="heading" numberOfLines={3} style={styles.title}>
+            <AppText
+              variant="header"
+              role="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </AppText>
             {right ?? (

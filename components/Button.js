@@ -60,7 +60,9 @@ const Button = ({
         {...pressableProps}
       >
         {isLoading && <ActivityIndicator color={color} aria-hidden />}
-        {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+        {!isLoading && icon && (
+          <Icon isInline name={icon} size={isCompact ? 18 : 20} color={color} />
+        )}
         <AppText
           variant={isCompact ? 'label' : 'title'}
           color={color}

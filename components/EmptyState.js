@@ -7,17 +7,17 @@ import IconCircle from './IconCircle';
 
 /** Fills its parent and scrolls when it does not fit. `children` are Buttons. */
 const EmptyState = ({ icon, tone = 'primary', title, message, children }) => {
-  // In a short window, the full illustration would push the message out of view.
+  // In a short window, the full layout would push the message and buttons out of view.
   const { isShort } = useLayoutSpace();
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isShort && styles.shortContent]}
     >
       {isShort ? (
-        <IconCircle icon={icon} tone={tone} size={48} />
+        <IconCircle icon={icon} tone={tone} size={40} />
       ) : (
         <View style={styles.illustration}>
           <View style={[styles.ring, { backgroundColor: tones[tone].background }]} />
@@ -28,11 +28,17 @@ const EmptyState = ({ icon, tone = 'primary', title, message, children }) => {
         {title}
       </AppText>
       {message ? (
-        <AppText variant="bodyLarge" color={colors.textSecondary} align="center">
+        <AppText
+          variant={isShort ? 'body' : 'bodyLarge'}
+          color={colors.textSecondary}
+          align="center"
+        >
           {message}
         </AppText>
       ) : null}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.actions, isShort && styles.shortActions]}>{children}</View>
+      ) : null}
     </ScrollView>
   );
 };
@@ -46,9 +52,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
     paddingHorizontal: spacing.xxl,
   },
+  shortContent: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: spacing.gutter },
   illustration: { marginBottom: spacing.sm, padding: spacing.lg },
   ring: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, opacity: 0.45 },
-  actions: { gap: spacing.md, minWidth: 200, marginTop: spacing.md },
+  actions: { gap: spacing.md, minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
+  shortActions: { marginTop: spacing.xs },
 });
 
 export default EmptyState;

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../theme';
 import AppText from './AppText';
 
 const CARD_OVERLAP = 44;
@@ -22,7 +22,12 @@ const Hero = ({ eyebrow, title, right, card, children }) => {
         <View style={styles.row}>
           <View style={styles.titles}>
             {eyebrow ? (
-              <AppText variant="bodyMedium" color={colors.onPrimary} numberOfLines={1}>
+              <AppText
+                variant="bodyMedium"
+                color={colors.onPrimary}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {eyebrow}
               </AppText>
             ) : null}

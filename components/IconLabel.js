@@ -7,7 +7,7 @@ import Icon from './Icon';
 /** A short text with an optional leading icon in the same colour. */
 const IconLabel = ({ icon, label, variant = 'body', color = colors.textSecondary, style }) => (
   <View style={[styles.row, style]}>
-    {icon && <Icon name={icon} size={typography[variant].fontSize + 2} color={color} />}
+    {icon && <Icon isInline name={icon} size={typography[variant].fontSize + 2} color={color} />}
     <AppText variant={variant} color={color} style={styles.label}>
       {label}
     </AppText>

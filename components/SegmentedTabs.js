@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, pressedStyle, sizes, spacing } from '../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, pressedStyle, sizes, spacing } from '../theme';
 import AppText from './AppText';
 
 /** `tabs` is `[{ value, label }]`. */
@@ -26,7 +26,7 @@ const SegmentedTabs = ({ tabs, value, onChange }) => (
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {tab.label}
           </AppText>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, sizes, spacing, typography } from '../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from '../theme';
 import { countCharacters } from '../utils/text';
 import AppText from './AppText';
 import Field from './Field';
@@ -74,7 +74,7 @@ const TextField = ({
           <AppText
             variant="metaStrong"
             color={highlightColor || colors.textSecondary}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             aria-hidden
             style={styles.outlineLabel}
           >

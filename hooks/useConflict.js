@@ -1,4 +1,3 @@
-import { showErrorToast } from '../utils/toast';
 import useAsyncAction from './useAsyncAction';
 import useLocalQuery from './useLocalQuery';
 import useWorkspace from './useWorkspace';
@@ -6,15 +5,15 @@ import useWorkspace from './useWorkspace';
 /** Loads the rejected local version of row `id`, with the two ways to resolve the conflict. */
 const useConflict = (id) => {
   const { conflicts } = useWorkspace();
-  const { data: conflict } = useLocalQuery(
-    (workspace) => workspace.conflicts.getConflict(id),
-    [id],
-  );
-  const options = { onError: showErrorToast };
-  const applyLocalVersion = useAsyncAction(() => conflicts.applyLocalVersion(id), options).run;
-  const dismissConflict = useAsyncAction(() => conflicts.dismissConflict(id), options).run;
+  const { data: conflict } = useLocalQuery(() => conflicts.getConflict(id), [id]);
+  const resolution = useAsyncAction((resolve) => resolve(id));
 
-  return { conflict, applyLocalVersion, dismissConflict };
+  return {
+    conflict,
+    errorText: resolution.errorText,
+    applyLocalVersion: () => resolution.run(conflicts.applyLocalVersion),
+    dismissConflict: () => resolution.run(conflicts.dismissConflict),
+  };
 };
 
 export default useConflict;

@@ -7,6 +7,7 @@ import { createDraftParams } from '../../utils/draftParams';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
+import CardTitle from '../CardTitle';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
 import SyncBadge from '../SyncBadge';
@@ -34,9 +35,7 @@ const DraftCard = ({ draft }) => {
       <AppText variant="meta" color={colors.textSecondary}>
         {joinDetails([category, formatShortDateTime(draft.updatedAt)])}
       </AppText>
-      <AppText variant="title" numberOfLines={2}>
-        {title || description || t('record.untitledDraft')}
-      </AppText>
+      <CardTitle>{title || description || t('record.untitledDraft')}</CardTitle>
     </PhotoCard>
   );
 };

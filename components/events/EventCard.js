@@ -4,6 +4,7 @@ import { colors } from '../../theme';
 import { formatDateRange } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
+import CardTitle from '../CardTitle';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
 import CountSummary from '../projects/CountSummary';
@@ -33,8 +34,10 @@ const EventCard = ({ event, onPress }) => {
         </>
       }
     >
-      <TitleRow title={event.title} status={event.status} numberOfLines={2} />
-      <AppText color={colors.textSecondary} numberOfLines={1}>
+      <TitleRow status={event.status}>
+        <CardTitle>{event.title}</CardTitle>
+      </TitleRow>
+      <AppText color={colors.textSecondary} numberOfLines={2}>
         {joinDetails([formatDateRange(event.startDate, event.endDate), event.siteName])}
       </AppText>
     </PhotoCard>

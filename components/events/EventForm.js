@@ -25,14 +25,13 @@ const createFollowUpTitle = (t, { event, followUpSummary: { earlierEvents } }) =
  * Edits `event`, or creates one in `project` when it is null. `previous` is the overview (see
  * useEventOverview) of the event that a new one follows up, or null.
  */
-const EventForm = ({ project, event, previous }) => {
+const EventForm = ({ title, project, event, previous }) => {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { events } = useWorkspace();
   const siteNameInputRef = useRef(null);
 
   const source = event ?? previous?.event;
-  const followUpLabel = previous && t('findings:followUp.start');
 
   const form = useRecordForm({
     record: event,
@@ -57,8 +56,8 @@ const EventForm = ({ project, event, previous }) => {
   return (
     <RecordForm
       form={form}
-      title={followUpLabel ?? t(event ? 'form.editTitle' : 'form.createTitle')}
-      submitLabel={followUpLabel ?? t(event ? 'common:actions.save' : 'form.create')}
+      title={title}
+      submitLabel={previous ? title : t(event ? 'common:actions.save' : 'form.create')}
     >
       {previous && (
         <Banner

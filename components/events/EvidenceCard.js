@@ -6,6 +6,7 @@ import { formatFindingNumber } from '../../utils/evidenceText';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
+import CardTitle from '../CardTitle';
 import FindingStatusBadge from '../findings/FindingStatusBadge';
 import PhotoCard from '../PhotoCard';
 import SeverityBadge from '../SeverityBadge';
@@ -42,9 +43,7 @@ const EvidenceCard = ({ evidence, trailing, style }) => {
           capturedAt && formatShortDateTime(capturedAt),
         ])}
       </AppText>
-      <AppText variant="title" numberOfLines={2}>
-        {evidence.title}
-      </AppText>
+      <CardTitle>{evidence.title}</CardTitle>
     </PhotoCard>
   );
 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import usePhotoUri from '../../hooks/usePhotoUri';
-import { colors, radii, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import AppText from '../AppText';
 import CameraPill from '../evidence/CameraPill';
 
@@ -40,7 +40,7 @@ const EarlierPhotoOverlay = ({ photo, width, height }) => {
             variant="meta"
             color={colors.onDark}
             align="center"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.hint}
           >
             {t('reinspection.turnSideways')}

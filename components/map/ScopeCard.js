@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -19,10 +19,15 @@ const ScopeCard = ({ project, event, onPress }) => {
       style={[styles.card, { marginTop: insets.top + spacing.md }]}
     >
       <View style={styles.texts}>
-        <AppText variant="title" numberOfLines={1}>
+        <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {project.name}
         </AppText>
-        <AppText variant="meta" color={colors.textSecondary} numberOfLines={1}>
+        <AppText
+          variant="meta"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {event?.title ?? t('allEvents')}
         </AppText>
       </View>

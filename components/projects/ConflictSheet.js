@@ -5,18 +5,19 @@ import useMembers from '../../hooks/useMembers';
 import { colors } from '../../theme';
 import { formatCalendarDate } from '../../utils/formatDate';
 import AppText from '../AppText';
+import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import Field from '../Field';
+import FieldChanges from '../evidence/FieldChanges';
 
 /** Compares the server's version of a project or event with the rejected local one. */
 const ConflictSheet = ({ record, onClose }) => {
   const { t } = useTranslation('common');
   const members = useMembers();
-  const { conflict, applyLocalVersion, dismissConflict } = useConflict(record.id);
+  const { conflict, errorText, applyLocalVersion, dismissConflict } = useConflict(record.id);
 
   const formatValue = (fieldName, value) => {
-    if (!value?.length) return t('notice.emptyValue');
+    if (!value?.length) return '';
     if (fieldName === 'status') return t(`status.${value}`);
     if (fieldName.endsWith('Date')) return formatCalendarDate(value);
     if (!Array.isArray(value)) return value;
@@ -25,6 +26,13 @@ const ConflictSheet = ({ record, onClose }) => {
       .map(({ name }) => name)
       .join(', ');
   };
+
+  const changes = (conflict?.changedFields ?? []).map((fieldName) => ({
+    fieldName,
+    label: t(`fields.${fieldName}`),
+    before: formatValue(fieldName, record[fieldName]),
+    after: formatValue(fieldName, conflict.localData[fieldName]),
+  }));
 
   const resolveConflict = async (resolve) => {
     if (await resolve()) onClose();
@@ -39,24 +47,24 @@ const ConflictSheet = ({ record, onClose }) => {
         <>
           <Button
             variant="secondary"
-            label={t('notice.keepTheirs')}
+            label={t('evidence:conflict.keepCurrent')}
             onPress={() => resolveConflict(dismissConflict)}
           />
-          <Button label={t('notice.useMine')} onPress={() => resolveConflict(applyLocalVersion)} />
+          <Button
+            label={t('evidence:conflict.useMine')}
+            onPress={() => resolveConflict(applyLocalVersion)}
+          />
         </>
       }
     >
       <AppText color={colors.textOnTint}>{t('notice.conflictQuestion')}</AppText>
-      {conflict?.changedFields.map((fieldName) => (
-        <Field key={fieldName} label={t(`fields.${fieldName}`)}>
-          <AppText>
-            {t('notice.theirs', { value: formatValue(fieldName, record[fieldName]) })}
-          </AppText>
-          <AppText variant="bodyMedium" color={colors.onPrimaryTint}>
-            {t('notice.mine', { value: formatValue(fieldName, conflict.localData[fieldName]) })}
-          </AppText>
-        </Field>
-      ))}
+      {errorText && <Banner tone="danger" message={errorText} />}
+      <FieldChanges
+        isConflict
+        changes={changes}
+        beforeLabel={t('evidence:conflict.current')}
+        afterLabel={t('evidence:conflict.mine')}
+      />
     </BottomSheet>
   );
 };

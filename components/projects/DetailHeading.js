@@ -7,7 +7,11 @@ import TitleRow from './TitleRow';
 /** The top of a project or event screen. `children` are its facts: IconLabels and DetailLinks. */
 const DetailHeading = ({ title, status, description, onDescriptionPress, children }) => (
   <View style={styles.heading}>
-    <TitleRow variant="displaySmall" role="heading" title={title} status={status} />
+    <TitleRow status={status} minTitleWidth={160}>
+      <AppText variant="displaySmall" role="heading">
+        {title}
+      </AppText>
+    </TitleRow>
     {description ? (
       <Pressable
         role="button"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useRelativeTime from '../../hooks/useRelativeTime';
 import { colors } from '../../theme';
 import AppText from '../AppText';
+import CardTitle from '../CardTitle';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
 import SyncBadge from '../SyncBadge';
@@ -34,9 +35,11 @@ const ProjectCard = ({ project, onPress }) => {
         </>
       }
     >
-      <TitleRow title={project.name} status={project.status} numberOfLines={2} />
+      <TitleRow status={project.status}>
+        <CardTitle>{project.name}</CardTitle>
+      </TitleRow>
       {project.client ? (
-        <AppText color={colors.textSecondary} numberOfLines={1}>
+        <AppText color={colors.textSecondary} numberOfLines={2}>
           {project.client}
         </AppText>
       ) : null}

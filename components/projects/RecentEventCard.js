@@ -7,6 +7,7 @@ import { colors, pressedStyle, shadows, sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
 import Card from '../Card';
+import CardTitle from '../CardTitle';
 import IconButton from '../IconButton';
 
 const RecentEventCard = ({ event }) => {
@@ -24,9 +25,7 @@ const RecentEventCard = ({ event }) => {
         <AppText variant="metaStrong" color={colors.primary}>
           {t('recent.title')}
         </AppText>
-        <AppText variant="title" numberOfLines={2}>
-          {event.title}
-        </AppText>
+        <CardTitle>{event.title}</CardTitle>
         <AppText variant="meta" color={colors.textSecondary} numberOfLines={2}>
           {joinDetails([
             event.project.name,

@@ -1,22 +1,26 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import AppText from '../AppText';
 import StatusBadge from '../StatusBadge';
 
-/** The name of a project or event beside its status. The badge wraps below a long name. */
-const TitleRow = ({ title, status, variant = 'title', ...textProps }) => (
-  <View style={styles.row}>
-    <AppText variant={variant} style={styles.title} {...textProps}>
-      {title}
-    </AppText>
-    <StatusBadge status={status} />
-  </View>
-);
+/**
+ * A title (`children`) beside the `status` of its project or event. The badge wraps below when it
+ * would leave less than `minTitleWidth`, multiplied by the font scale.
+ */
+const TitleRow = ({ status, minTitleWidth = 104, children }) => {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.title, { flexBasis: minTitleWidth * fontScale }]}>{children}</View>
+      <StatusBadge status={status} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexBasis: '55%' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default TitleRow;

@@ -29,7 +29,15 @@ const EventDetailScreen = ({ navigation, route }) => {
   const [selectedTabName, setSelectedTabName] = useState(null);
   const query = useEventOverview(eventId);
 
-  if (!query.data) return <PendingScreen query={query} missingTitle={t('detail.unavailable')} />;
+  if (!query.data) {
+    return (
+      <PendingScreen
+        query={query}
+        title={t('detail.title')}
+        missingTitle={t('detail.unavailable')}
+      />
+    );
+  }
 
   const { event, counts, drafts, followUpSummary } = query.data;
   const tabNames = event.previousEventId ? ['checklist', ...TAB_NAMES] : TAB_NAMES;

@@ -13,18 +13,22 @@ const EventFormScreen = ({ route }) => {
   const eventQuery = useEvent(eventId);
   const previousQuery = useEventOverview(previousEventId);
 
-  if (!projectQuery.data) {
-    return <PendingScreen query={projectQuery} missingTitle={t('projects:detail.unavailable')} />;
-  }
-  if (eventId && !eventQuery.data) {
-    return <PendingScreen query={eventQuery} missingTitle={t('detail.unavailable')} />;
-  }
+  const editorTitle = t(eventId ? 'form.editTitle' : 'form.createTitle');
+  const title = previousEventId ? t('findings:followUp.start') : editorTitle;
+
+  const renderPending = (query, missingTitle) => (
+    <PendingScreen isForm query={query} title={title} missingTitle={missingTitle} />
+  );
+
+  if (!projectQuery.data) return renderPending(projectQuery, t('projects:detail.unavailable'));
+  if (eventId && !eventQuery.data) return renderPending(eventQuery, t('detail.unavailable'));
   if (previousEventId && !previousQuery.data) {
-    return <PendingScreen query={previousQuery} missingTitle={t('detail.unavailable')} />;
+    return renderPending(previousQuery, t('detail.unavailable'));
   }
 
   return (
     <EventForm
+      title={title}
       project={projectQuery.data}
       event={eventQuery.data ?? null}
       previous={previousQuery.data ?? null}

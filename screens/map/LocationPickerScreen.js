@@ -36,7 +36,7 @@ const LocationPickerScreen = ({ navigation, route }) => {
       </Screen>
     );
   }
-  if (!region) return <PendingScreen query={query} title={t('picker.title')} />;
+  if (!region) return <PendingScreen isForm query={query} title={t('picker.title')} />;
 
   const pickedCoordinate = { lat: region.latitude, lng: region.longitude };
   const isPrecise = region.latitudeDelta <= MAX_LATITUDE_DELTA;

@@ -29,7 +29,15 @@ const ProjectDetailScreen = ({ navigation, route }) => {
   const findingCounts = useFindingCounts(projectId);
 
   const project = query.data;
-  if (!project) return <PendingScreen query={query} missingTitle={t('detail.unavailable')} />;
+  if (!project) {
+    return (
+      <PendingScreen
+        query={query}
+        title={t('detail.title')}
+        missingTitle={t('detail.unavailable')}
+      />
+    );
+  }
 
   const denialCode = getDenialCode('event.create', { project });
   const hasAddButton = tabName === 'events' && denialCode !== 'permission_denied';

@@ -12,6 +12,7 @@ const ProjectFormScreen = ({ route }) => {
   if (projectId && !query.data) {
     return (
       <PendingScreen
+        isForm
         query={query}
         title={t('form.editTitle')}
         missingTitle={t('detail.unavailable')}

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal, TextInput } from 'react-native';
 
+import { RecordError } from '../../../services/records/RecordError';
 import { enterText, navigateTo, pressButton } from '../../support/renderApp';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
@@ -98,20 +99,40 @@ describe('Event form', () => {
 
     expect(screen.queryByText('Choose a date on or after the start date.')).toBeNull();
   });
+});
 
-  it('lets the user restore an edit that lost to a change made while the form was open', async () => {
-    await scenario.openRoute('EventDetail', getLaunchOptions());
+describe('Event conflict', () => {
+  beforeEach(async () => {
+    await scenario.openRoute('EventDetail', { user: scenario.administrator });
     await pressButton('More actions');
     await pressButton('Edit event');
     await enterText('Event title', 'My title');
     scenario.updateRow('event', scenario.eventId, { title: 'Their title' });
     await scenario.sync();
     await pressButton('Save');
-
     await pressButton('Review');
-    await screen.findByText('Theirs: Their title');
+  });
+
+  it('compares the edit with a change made while the form was open', async () => {
+    expect(await screen.findByLabelText('Current version: Their title')).toBeVisible();
+    expect(screen.getByLabelText('Your version: My title')).toBeVisible();
+  });
+
+  it('sends the local version on request', async () => {
     await pressButton('Use my version');
 
     await expectServerRow('event', { title: 'My title' });
+  });
+
+  it('shows a failed resolution inside the sheet, which would cover a toast', async () => {
+    const { conflicts } = scenario.getState().workspace;
+    jest
+      .spyOn(conflicts, 'applyLocalVersion')
+      .mockRejectedValue(new RecordError('not_found', 'event does not exist'));
+
+    await pressButton('Use my version');
+
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(await sheet.findByRole('alert')).toHaveTextContent(/This no longer exists/);
   });
 });
