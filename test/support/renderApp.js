@@ -1,6 +1,6 @@
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -53,7 +53,7 @@ export const setUpAppScenario = () => {
    * @param {string} [options.initialUrl] The link that launched the app.
    */
   scenario.renderApp = async ({ user, adapters, initialUrl = null } = {}) => {
-    cleanup();
+    await cleanupAsync();
     Linking.getInitialURL.mockResolvedValue(initialUrl);
     Object.assign(scenario.adapters, adapters);
     await scenario.startProcess();
@@ -77,9 +77,9 @@ export const setUpAppScenario = () => {
     scenario.adapters.sharing = { shareFile: jest.fn(), saveFile: jest.fn(async () => true) };
   });
 
-  afterEach(() => {
+  afterEach(async () => {
     act(() => Toast.hide());
-    cleanup();
+    await cleanupAsync();
   });
 
   return scenario;
