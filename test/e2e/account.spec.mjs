@@ -1,5 +1,5 @@
-import { signUp } from './support/accountSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { pressButton, signUp } from './support/steps.mjs';
 
 test('a new user signs in, accepts the terms and administers an empty organization', async ({
   openDevice,
@@ -28,7 +28,7 @@ test('a new terms version gates the next launch, and declining signs out', async
 
   await expect(page.getByText('Version v2')).toBeVisible();
   await expect(page.getByText('Wear a harness.')).toBeVisible();
-  await page.getByRole('button', { name: 'Decline' }).click();
-  await page.getByRole('button', { name: 'Decline and sign out' }).click();
+  await pressButton(page, 'Decline');
+  await pressButton(page, 'Decline and sign out');
   await expect(page.getByRole('heading', { name: 'Sign in', exact: true })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { buildUpdateMutation } from '../../dev/support/mutations.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { openEvent } from './support/steps.mjs';
 import { createTestEvidence } from './support/testData.mjs';
 
 const createLocatedEvidence = ({ administrator, event }, data) =>
@@ -13,8 +14,7 @@ test('a field agent cannot add evidence to a closed event', async ({
   await administrator.sendMutation(buildUpdateMutation('event', event, { status: 'closed' }));
   const page = await openSignedInDevice(await organization.addMember('Field agent'));
 
-  await page.getByRole('button', { name: /^Riverside Depot/ }).click();
-  await page.getByRole('button', { name: /^Retaining wall survey/ }).click();
+  await openEvent(page, organization);
 
   await expect(page.getByRole('button', { name: 'Add evidence' })).toBeDisabled();
   await expect(page.getByText('This event is closed.')).toBeVisible();

@@ -1,5 +1,5 @@
-import { fillField, openEvent, openRecord, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { fillField, openEvent, openRecord, pressButton, takeTwoPhotos } from './support/steps.mjs';
 
 const DESCRIPTION = 'um crack runs the the full height of bay';
 
@@ -26,10 +26,7 @@ for (const [methodName, enterDescription] of Object.entries(ENTRY_METHODS)) {
     await page.context().setOffline(true);
 
     await pressButton(page, 'Add evidence');
-    await pressButton(page, 'Add photo');
-    await pressButton(page, 'Take photo');
-    await pressButton(page, 'Take photo');
-    await pressButton(page, 'Done');
+    await takeTwoPhotos(page);
     await enterDescription(page, 'Crack in bay 3');
     await pressButton(page, 'Save');
     await openRecord(page, 'Crack in bay 3');

@@ -1,11 +1,11 @@
 import { buildUpdateMutation } from '../../dev/support/mutations.mjs';
-import { openEvent, openRecord, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { fillField, openEvent, openRecord, pressButton } from './support/steps.mjs';
 import { createTestEvidence } from './support/testData.mjs';
 
 async function editTitle(page, title) {
   await pressButton(page, 'Edit');
-  await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);
+  await fillField(page, 'Title', title);
   await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 }

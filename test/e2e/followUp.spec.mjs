@@ -1,5 +1,5 @@
-import { openEvent, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { openEvent, pressButton } from './support/steps.mjs';
 import { createTestEvidence, createTestJpeg } from './support/testData.mjs';
 
 test('syncs a follow-up and a re-inspection captured offline', async ({

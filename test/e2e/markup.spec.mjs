@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
-import { openEvent, openRecord, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { openEvent, openRecord, pressButton } from './support/steps.mjs';
 import { createTestEvidence, createTestJpeg } from './support/testData.mjs';
 
 /** Names the colour at the fractions `x`, `y` of a grey image with red markup. */
@@ -48,5 +48,5 @@ test('shows markup drawn offline in a report and leaves the original unchanged',
   expect(await readColorName(reportImage, 0.35, 0.25)).toBe('red');
   expect(await readColorName(reportImage, 0.7, 0.25)).toBe('grey');
   const original = await administrator.sendRequest('GET', `/photos/${photo.id}/original`);
-  expect(createHash('sha256').update(original).digest('hex')).toBe(photo.sha256);
+  expect(hash('sha256', original)).toBe(photo.sha256);
 });

@@ -3,10 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { readSheet } from 'read-excel-file/node';
 import sharp from 'sharp';
 
-import { signUp } from './support/accountSteps.mjs';
-import { fillField, openEvent, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { readPdfPages } from './support/readPdf.mjs';
+import { fillField, openEvent, pressButton, signUp, takeTwoPhotos } from './support/steps.mjs';
 import { createTestEvidence } from './support/testData.mjs';
 
 const LOGO_SIZE = { width: 300, height: 100 };
@@ -121,10 +120,7 @@ test('a new user records evidence offline, reconnects and shares it as a PDF', a
 
   await page.context().setOffline(true);
   await pressButton(page, 'Add evidence');
-  await pressButton(page, 'Add photo');
-  await pressButton(page, 'Take photo');
-  await pressButton(page, 'Take photo');
-  await pressButton(page, 'Done');
+  await takeTwoPhotos(page);
   await fillField(page, 'Title', 'Vertical crack');
   await fillField(page, 'Description', 'It runs the full height of bay 3.');
   await pressButton(page, 'Save');

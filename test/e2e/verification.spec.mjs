@@ -5,9 +5,9 @@ import path from 'node:path';
 
 import { unzipSync } from 'fflate';
 
-import { openEvent, pressButton } from './support/evidenceSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { readPdfPages } from './support/readPdf.mjs';
+import { openEvent, pressButton } from './support/steps.mjs';
 import { createTestEvidence, createTestJpeg } from './support/testData.mjs';
 
 async function createRecordWithPhoto({ administrator, event }) {

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { fillField, pressButton } from './steps.mjs';
 import { createTestOrganization, TEST_PASSWORD } from './testData.mjs';
 
 const DEVICE_OPTIONS = {
@@ -39,9 +40,9 @@ export const test = baseTest.extend({
   openSignedInDevice: async ({ openDevice }, provide) => {
     await provide(async (client, contextOptions) => {
       const page = await openDevice(contextOptions);
-      await page.getByRole('textbox', { name: 'Email' }).fill(client.user.email);
+      await fillField(page, 'Email', client.user.email);
       await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+      await pressButton(page, 'Sign in');
       return page;
     });
   },
