@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { cp, mkdtemp, symlink, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -6,6 +7,7 @@ import { runExpo } from '../../dev/support/expo.mjs';
 import { ROOT_DIRECTORY } from '../../dev/support/paths.mjs';
 
 const CONFIGURATION_PATHS = ['app.config.js', 'assets', 'locales', 'package.json'];
+const AUTOLINKING_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/autolinking');
 const FIREBASE_FILES = {
   'google-services.json': '{}',
   'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>',
@@ -26,4 +28,14 @@ export async function generateNativeProjects(env) {
   }
   await runExpo(['prebuild', '--no-install', directory], { CI: '1', ...env });
   return directory;
+}
+
+/** Lists the React Native libraries that Gradle or CocoaPods would link for `platform`. */
+export function listLinkedLibraries(platform, env) {
+  const json = execFileSync(
+    process.execPath,
+    [AUTOLINKING_PATH, 'react-native-config', '--platform', platform, '--json'],
+    { cwd: ROOT_DIRECTORY, env: { ...process.env, ...env } },
+  );
+  return Object.keys(JSON.parse(json).dependencies);
 }

@@ -4,7 +4,7 @@ import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { after, describe, it } from 'node:test';
 
-import { generateNativeProjects } from './generateNativeProjects.mjs';
+import { generateNativeProjects, listLinkedLibraries } from './generateNativeProjects.mjs';
 
 const GOOGLE_SETTINGS = {
   GOOGLE_MAPS_ANDROID_KEY: 'android-maps-key',
@@ -165,5 +165,18 @@ for (const [settingName, file, pattern] of [
   it(`adds ${settingName} only with Maps keys and Firebase files`, () => {
     assert.match(readText(googleDirectory, file), pattern);
     assert.doesNotMatch(readText(defaultDirectory, file), pattern);
+  });
+}
+
+for (const platform of ['android', 'ios']) {
+  const listFirebaseLibraries = (env) =>
+    listLinkedLibraries(platform, env).filter((name) => name.startsWith('@react-native-firebase/'));
+
+  it(`links Firebase on ${platform} only with its files`, () => {
+    assert.deepEqual(listFirebaseLibraries(GOOGLE_SETTINGS), [
+      '@react-native-firebase/app',
+      '@react-native-firebase/crashlytics',
+    ]);
+    assert.deepEqual(listFirebaseLibraries(UNSET_GOOGLE_SETTINGS), []);
   });
 }
