@@ -68,8 +68,6 @@ export const files = {
 
   deleteFile: (path) => runTransaction('readwrite', (store) => store.delete(path)),
 
-  deleteCachedFile: async (uri) => URL.revokeObjectURL(uri),
-
   deleteDirectory: (path) =>
     runTransaction('readwrite', (store) =>
       store.delete(IDBKeyRange.bound(`${path}/`, `${path}/\uffff`)),

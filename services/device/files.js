@@ -60,8 +60,5 @@ export const files = {
 
   deleteFile: async (path) => deleteIfExists(resolveFile(path)),
 
-  /** Deletes a file that the camera or the gallery left in the cache directory. */
-  deleteCachedFile: async (uri) => deleteIfExists(new File(uri)),
-
   deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
 };

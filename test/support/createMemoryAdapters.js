@@ -49,9 +49,6 @@ const createMemoryFiles = () => {
     deleteFile: async (path) => {
       documents.delete(path);
     },
-    deleteCachedFile: async (uri) => {
-      cachedFiles.delete(uri);
-    },
     deleteDirectory: async (directoryPath) => {
       const paths = listPaths().filter((path) => path.startsWith(`${directoryPath}/`));
       paths.forEach((path) => documents.delete(path));
