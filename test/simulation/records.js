@@ -26,7 +26,7 @@ export const listRecords = async (simulation, device) => {
 };
 
 /** Lists the records that the user can edit when they have their full access. */
-export const listEditableRecords = async (simulation, device) => {
+const listEditableRecords = async (simulation, device) => {
   const isLead = DEVICE_ROLES[device.index] === 'lead';
   const records = await listRecords(simulation, device);
   return records.filter((record) => isLead || record.authorId === device.userId);
