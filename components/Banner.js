@@ -1,8 +1,10 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { pressedStyle, radii, sizes, spacing, tones } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+
+const MIN_LONG_TEXT_WIDTH = 200;
 
 const DEFAULT_ICONS = { danger: 'alert-circle', warning: 'warning', success: 'checkmark-circle' };
 
@@ -17,6 +19,7 @@ const Banner = ({
   isFullWidth = false,
   style,
 }) => {
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = tones[tone];
 
   return (
@@ -29,7 +32,7 @@ const Banner = ({
           accessible
           role={tone === 'danger' ? 'alert' : 'status'}
           aria-live="polite"
-          style={[styles.texts, title && message && styles.longTexts]}
+          style={[styles.texts, title && message && { flexBasis: MIN_LONG_TEXT_WIDTH * fontScale }]}
         >
           {title ? (
             <AppText variant="label" color={foreground}>
@@ -48,7 +51,7 @@ const Banner = ({
             onPress={onAction}
             style={({ pressed }) => [styles.action, pressed && pressedStyle]}
           >
-            <AppText variant="label" color={foreground} style={styles.actionText}>
+            <AppText variant="label" color={foreground} style={styles.underlinedLabel}>
               {actionLabel}
             </AppText>
           </Pressable>
@@ -78,8 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   stripBody: { paddingVertical: spacing.sm + 2 },
-  texts: { flexGrow: 1, flexBasis: '60%' },
-  longTexts: { flexBasis: 200 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
   // The target extends into the body's padding.
   action: {
     justifyContent: 'center',
@@ -89,7 +91,7 @@ const styles = StyleSheet.create({
     marginVertical: -(spacing.sm + 2),
     paddingVertical: spacing.sm + 2,
   },
-  actionText: { textDecorationLine: 'underline' },
+  underlinedLabel: { textDecorationLine: 'underline' },
 });
 
 export default Banner;

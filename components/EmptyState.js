@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   illustration: { marginBottom: spacing.sm, padding: spacing.lg },
   ring: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, opacity: 0.45 },
   actions: { gap: spacing.md, minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
-  shortActions: { marginTop: spacing.xs },
+  shortActions: { marginTop: spacing.sm },
 });
 
 export default EmptyState;

@@ -1,17 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../theme';
 import AppText from './AppText';
 
 const CARD_OVERLAP = 44;
+const MIN_TITLE_WIDTH = 130;
 
 /** The violet heading of a tab. `card` overlaps its lower edge. */
 const Hero = ({ eyebrow, title, right, card, children }) => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { fontScale } = useWindowDimensions();
+
+  // `right` wraps below the title when it would break the title's word.
+  const flexBasis = MIN_TITLE_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
 
   return (
     <View>
@@ -20,7 +25,7 @@ const Hero = ({ eyebrow, title, right, card, children }) => {
         style={[styles.hero, { paddingTop: insets.top + spacing.lg }, card && styles.heroWithCard]}
       >
         <View style={styles.row}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis }]}>
             {eyebrow ? (
               <AppText
                 variant="bodyMedium"
@@ -54,8 +59,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   heroWithCard: { paddingBottom: CARD_OVERLAP + spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1 },
   card: { marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.gutter },
 });
 

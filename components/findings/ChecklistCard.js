@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import { colors, sizes, spacing } from '../../theme';
 import { createReinspectionParams } from '../../utils/draftParams';
 import Icon from '../Icon';
@@ -10,10 +11,13 @@ import SyncBadge from '../SyncBadge';
 import FindingCard from './FindingCard';
 import FindingStatusBadge from './FindingStatusBadge';
 
+const CONTROL_INSET = sizes.touchTarget + spacing.md + spacing.xs;
+
 /** A finding on the checklist of `eventId`. A `record` of that event is a finished re-inspection. */
 const ChecklistCard = ({ record, eventId, canReinspect, hasDraft }) => {
   const { t } = useTranslation('findings');
   const navigation = useNavigation();
+  const { isVeryNarrow } = useLayoutSpace();
 
   const isDone = record.eventId === eventId;
 
@@ -43,9 +47,11 @@ const ChecklistCard = ({ record, eventId, canReinspect, hasDraft }) => {
       <FindingCard
         record={record}
         footer={isDone ? doneFooter : hasDraft && <SyncBadge syncState="local" />}
-        style={styles.card}
+        style={isVeryNarrow ? styles.cardAboveControl : styles.cardBesideControl}
       />
-      <View style={[styles.trailing, isDone && styles.decoration]}>
+      <View
+        style={[styles.trailing, isVeryNarrow && styles.bottomControl, isDone && styles.decoration]}
+      >
         {isDone ? (
           <Icon name="checkmark-circle" size={32} color={colors.success} />
         ) : (
@@ -57,7 +63,8 @@ const ChecklistCard = ({ record, eventId, canReinspect, hasDraft }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingRight: sizes.touchTarget + spacing.md + spacing.xs },
+  cardBesideControl: { paddingRight: CONTROL_INSET },
+  cardAboveControl: { paddingBottom: CONTROL_INSET },
   trailing: {
     position: 'absolute',
     top: 0,
@@ -68,6 +75,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     pointerEvents: 'box-none',
   },
+  bottomControl: { justifyContent: 'flex-end', paddingBottom: spacing.md },
   decoration: { pointerEvents: 'none' },
 });
 

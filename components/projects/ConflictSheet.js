@@ -46,11 +46,13 @@ const ConflictSheet = ({ record, onClose }) => {
       actions={
         <>
           <Button
+            isCompact
             variant="secondary"
             label={t('evidence:conflict.keepCurrent')}
             onPress={() => resolveConflict(dismissConflict)}
           />
           <Button
+            isCompact
             label={t('evidence:conflict.useMine')}
             onPress={() => resolveConflict(applyLocalVersion)}
           />

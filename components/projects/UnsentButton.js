@@ -40,7 +40,7 @@ const UnsentButton = () => {
 };
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '45%', minHeight: sizes.touchTarget },
+  target: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
   pill: {
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,

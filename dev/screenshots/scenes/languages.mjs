@@ -28,6 +28,8 @@ async function visitMainScreens(device) {
   await pressKeys('projects:detail.eventsTab');
   await device.pressControl(/^Follow-up: /);
   await device.captureState('checklist');
+  await device.scrollToText('Ceiling stain');
+  await device.captureState('checklist-cards');
   await pressKeys('common:actions.more');
   await device.captureState('event-menu');
   await pressKeys('events:detail.edit');

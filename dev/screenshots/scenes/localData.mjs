@@ -62,7 +62,10 @@ const scenes = {
       };
     });
     await openProject(device);
-    await device.captureState('screen', 'Something went wrong');
+    await device.waitForText('Something went wrong');
+    // The unmounted stack navigator leaves the page's height fixed at that of the last window.
+    await device.page.evaluate(() => document.documentElement.style.setProperty('--vh', '1vh'));
+    await device.captureState('screen');
   },
 };
 

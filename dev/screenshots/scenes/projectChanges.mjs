@@ -75,7 +75,8 @@ const scenes = {
     await device.restoreNetwork();
     await device.captureState('notice', 'Not sent');
     await device.pressControl('Back', 'Back');
-    await device.captureState('projects', '1 not sent');
+    await device.scrollToText('1 not sent');
+    await device.captureState('projects');
   },
 
   async 'project-access'(device, { edgeCases: { founder, surveyor } }) {
