@@ -18,8 +18,9 @@ const useReportFile = ({ id, format, fileName }) => {
   const options = { fileName, title: fileName, mimeType: REPORT_FORMATS[format].mimeType };
 
   const cacheFile = async () => {
-    if (!(await files.hasFile(path)))
+    if (!(await files.hasFile(path))) {
       await download(await api.reports.prepareFileDownload(orgId, id));
+    }
     return path;
   };
 

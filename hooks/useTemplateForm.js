@@ -55,7 +55,8 @@ const useTemplateForm = (template) => {
     if (!(await textForm.submit())) return false;
     showToast(t('templateForm.saved'));
     guard.allowRemoval();
-    navigation.goBack();
+    // The user can close the form while the request is in progress.
+    if (navigation.isFocused()) navigation.goBack();
     return true;
   };
 

@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-
 import useApi from './useApi';
+import useAutoReload from './useAutoReload';
 import useServerResource from './useServerResource';
 import useSession from './useSession';
 
 /** Loads `{ terms, acceptances }` for the current version, again whenever the screen is focused. */
 const useTermsAcceptances = () => {
   const api = useApi();
-  const navigation = useNavigation();
   const { orgId } = useSession();
 
   const resource = useServerResource(`termsAcceptances:${orgId}`, async () => {
@@ -18,8 +15,7 @@ const useTermsAcceptances = () => {
     ]);
     return { terms, acceptances };
   });
-
-  useEffect(() => navigation.addListener('focus', resource.reload), [navigation, resource.reload]);
+  useAutoReload(resource.reload);
 
   return resource;
 };

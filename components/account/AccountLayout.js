@@ -31,7 +31,7 @@ const AccountLayout = ({ title, subtitle, onBack, right, footer, children }) => 
               icon="arrow-back"
               label={t('actions.back')}
               onPress={onBack}
-              style={styles.backButton}
+              style={styles.backArrow}
             />
           ) : (
             <Logo hasWordmark />
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   tallTopBar: { marginTop: spacing.xl, marginBottom: spacing.xxl + spacing.md },
-  backButton: { marginLeft: -spacing.md },
+  backArrow: { marginLeft: -spacing.md },
   titles: { gap: spacing.xs, marginBottom: spacing.md },
   footer: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -24,6 +24,7 @@ const AssigneeSyncRows = ({ assignees }) => {
       {assignees.map(({ userId, displayName, lastSyncAt }) => (
         <Row
           key={userId}
+          accessible
           left={<Avatar name={displayName ?? t('unknownMember')} size={32} />}
           label={displayName ?? t('unknownMember')}
           value={lastSyncAt ? formatRelativeTime(lastSyncAt) : t('export.neverSynced')}

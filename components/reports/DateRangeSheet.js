@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import useLocalQuery from '../../hooks/useLocalQuery';
-import useSession from '../../hooks/useSession';
+import useSyncedOrganization from '../../hooks/useSyncedOrganization';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import DateField from '../DateField';
@@ -9,9 +8,7 @@ import DateField from '../DateField';
 /** Edits `range`, `{ startDate, endDate }`. Moving one end past the other moves both. */
 const DateRangeSheet = ({ range: { startDate, endDate }, onChange, ...sheetProps }) => {
   const { t } = useTranslation('reports');
-  const { orgId } = useSession();
-  const organization = useLocalQuery(({ directory }) => directory.getOrganization(orgId), [orgId]);
-  const timeZone = organization.data?.timeZone.replaceAll('_', ' ');
+  const timeZone = useSyncedOrganization().data?.timeZone.replaceAll('_', ' ');
 
   const changeRange = (changes, changedDate) => {
     const range = { startDate, endDate, ...changes };

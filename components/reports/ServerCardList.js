@@ -29,7 +29,7 @@ const ServerCardList = ({ resource, items, header, offlineMessage, ...listProps 
 
   return (
     <CardList
-      query={{ error: resource.data ? null : error }}
+      query={{ error: resource.data || resource.isLoading ? null : error }}
       items={items}
       errorState={<ErrorState message={errorText} onRetry={reload} />}
       onRefresh={reload}

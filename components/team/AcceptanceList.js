@@ -16,6 +16,7 @@ import RowGroup from '../RowGroup';
 const renderAcceptance = ({ userId, displayName, acceptedAt }) => (
   <Row
     key={userId}
+    accessible
     left={<Avatar name={displayName} />}
     label={displayName}
     description={acceptedAt && formatDateTime(acceptedAt)}

@@ -7,6 +7,7 @@ import Logo from '../../components/Logo';
 import Screen from '../../components/Screen';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useSessionStore from '../../hooks/useSessionStore';
+import { ApiError } from '../../services/api/ApiError';
 import { colors, spacing } from '../../theme';
 import { getErrorText } from '../../utils/errorText';
 import { showErrorToast } from '../../utils/toast';
@@ -21,15 +22,23 @@ const LaunchScreen = () => {
     { onError: showErrorToast },
   );
 
+  const describeFailure = () =>
+    startError instanceof ApiError
+      ? {
+          icon: 'cloud-offline-outline',
+          title: t('launch.failedTitle'),
+          message: getErrorText(startError),
+        }
+      : {
+          icon: 'phone-portrait-outline',
+          title: t('launch.storageTitle'),
+          message: t('launch.storageMessage'),
+        };
+
   return (
     <Screen backgroundColor={colors.card}>
       {startError ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="warning"
-          title={t('launch.failedTitle')}
-          message={getErrorText(startError)}
-        >
+        <EmptyState tone="warning" {...describeFailure()}>
           <Button label={t('common:actions.retry')} onPress={restoreSession} />
           <Button variant="text" label={t('signOut.confirm')} onPress={signOut.run} />
         </EmptyState>

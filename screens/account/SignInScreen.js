@@ -87,7 +87,7 @@ const SignInScreen = ({ navigation }) => {
       <PromptLink
         label={t('signIn.forgotPassword')}
         onPress={() => navigation.navigate('EmailLink', { email, purpose: 'resetPassword' })}
-        style={styles.forgotPassword}
+        style={styles.resetLink}
       />
       <FormError message={form.errorText ?? linkRequest.errorText} />
       <View style={styles.buttons}>
@@ -106,7 +106,7 @@ const SignInScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.gutter, marginTop: spacing.xs },
-  forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.lg, marginBottom: -spacing.xs },
+  resetLink: { alignSelf: 'flex-end', marginTop: -spacing.lg, marginBottom: -spacing.xs },
   buttons: { gap: spacing.md },
 });
 

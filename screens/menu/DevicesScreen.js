@@ -1,18 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 
 import Badge from '../../components/Badge';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import ErrorState from '../../components/ErrorState';
-import FormScrollView from '../../components/FormScrollView';
 import Header from '../../components/Header';
+import ResourceView from '../../components/menu/ResourceView';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
-import SkeletonList from '../../components/SkeletonList';
 import useDeviceSessions from '../../hooks/useDeviceSessions';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { showToast } from '../../utils/toast';
@@ -56,33 +52,13 @@ const DevicesScreen = ({ navigation }) => {
     />
   );
 
-  const renderContent = () => {
-    if (sessions.isLoading) return <SkeletonList rowCount={2} hasThumbnail={false} />;
-    if (!sessions.data)
-      return <ErrorState message={sessions.errorText} onRetry={sessions.reload} />;
-    return (
-      <FormScrollView
-        refreshControl={
-          <RefreshControl refreshing={sessions.isRefreshing} onRefresh={sessions.reload} />
-        }
-      >
-        {sessions.error && (
-          <Banner
-            tone="warning"
-            title={t('devices.outdated')}
-            message={sessions.errorText}
-            actionLabel={t('common:actions.retry')}
-            onAction={sessions.reload}
-          />
-        )}
-        <RowGroup footer={t('devices.footer')}>{sessions.data.map(renderSession)}</RowGroup>
-      </FormScrollView>
-    );
-  };
+  const renderSessions = (deviceSessions) => (
+    <RowGroup footer={t('devices.footer')}>{deviceSessions.map(renderSession)}</RowGroup>
+  );
 
   return (
     <Screen header={<Header title={t('devices.title')} onBack={navigation.goBack} />}>
-      {renderContent()}
+      <ResourceView resource={sessions} renderData={renderSessions} />
       <ConfirmSheet
         isDestructive
         isVisible={selectedSession !== null}

@@ -18,7 +18,7 @@ const TermsPdfScreen = ({ navigation, route }) => {
   const pdf = useServerResource(null, () => getPdfUri(termsId), [termsId]);
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
 
-  const renderContent = () => {
+  const renderPdf = () => {
     if (pdf.isLoading) return <SkeletonList hasThumbnail={false} />;
     if (!pdf.data) return <ErrorState message={pdf.errorText} onRetry={pdf.reload} />;
     if (hasViewerFailed) {
@@ -34,7 +34,7 @@ const TermsPdfScreen = ({ navigation, route }) => {
       header={<Header title={t('terms.pdfTitle')} onBack={navigation.goBack} />}
       actions={pdf.data && <DownloadTermsButton termsId={termsId} />}
     >
-      {renderContent()}
+      {renderPdf()}
     </Screen>
   );
 };

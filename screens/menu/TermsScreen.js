@@ -24,7 +24,7 @@ const TermsScreen = ({ navigation }) => {
     </>
   );
 
-  const renderContent = () => {
+  const renderTerms = () => {
     if (isLoading) return <SkeletonList hasThumbnail={false} />;
     if (!terms) return <ErrorState message={errorText} onRetry={reload} />;
     return <TermsDocument terms={terms} />;
@@ -35,7 +35,7 @@ const TermsScreen = ({ navigation }) => {
       header={<Header title={t('account:terms.title')} onBack={navigation.goBack} />}
       actions={actions}
     >
-      {renderContent()}
+      {renderTerms()}
     </Screen>
   );
 };

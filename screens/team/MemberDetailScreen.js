@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import ResourceView from '../../components/menu/ResourceView';
 import NotPermittedState from '../../components/NotPermittedState';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
@@ -10,9 +11,9 @@ import Screen from '../../components/Screen';
 import MemberAccess from '../../components/team/MemberAccess';
 import MemberHeading from '../../components/team/MemberHeading';
 import RemoveMemberRow from '../../components/team/RemoveMemberRow';
-import ResourceView from '../../components/team/ResourceView';
 import { formatLastSync } from '../../components/team/teamText';
 import useAsyncAction from '../../hooks/useAsyncAction';
+import useSession from '../../hooks/useSession';
 import useTeam from '../../hooks/useTeam';
 import useTeamActions from '../../hooks/useTeamActions';
 import { formatCalendarDate } from '../../utils/formatDate';
@@ -20,6 +21,7 @@ import { showErrorToast, showToast } from '../../utils/toast';
 
 const MemberDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('team');
+  const { user } = useSession();
   const team = useTeam();
   const { assignProfile, resendInvite, removeMember } = useTeamActions(team);
 
@@ -36,7 +38,10 @@ const MemberDetailScreen = ({ navigation, route }) => {
 
   const handleRemove = async () => {
     await removeMember(member.id);
-    showToast(t(isInvite ? 'revoke.done' : 'remove.done', { name: member.name }));
+    // useRemovalNotice announces the end of the user's own membership.
+    if (member.userId !== user.id) {
+      showToast(t(isInvite ? 'revoke.done' : 'remove.done', { name: member.name }));
+    }
     if (navigation.isFocused()) navigation.goBack();
   };
 
@@ -85,7 +90,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
     </>
   );
 
-  const renderContent = ({ profiles }) => {
+  const renderMember = ({ profiles }) => {
     if (!member) {
       return <NotPermittedState title={t('member.missingTitle')} message={t('member.missing')} />;
     }
@@ -111,7 +116,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
       }
       actions={renderAction()}
     >
-      <ResourceView resource={team} renderContent={renderContent} />
+      <ResourceView resource={team} renderData={renderMember} />
     </Screen>
   );
 };

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import ResourceView from '../../components/menu/ResourceView';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import MemberList from '../../components/team/MemberList';
 import ProfileList from '../../components/team/ProfileList';
-import ResourceView from '../../components/team/ResourceView';
 import useMembers from '../../hooks/useMembers';
 import useTeam from '../../hooks/useTeam';
 
@@ -15,12 +15,12 @@ const TABS = {
   members: {
     icon: 'person-add-outline',
     routeName: 'Invite',
-    renderContent: ({ members }) => <MemberList members={members} />,
+    renderList: ({ members }) => <MemberList members={members} />,
   },
   profiles: {
     icon: 'add',
     routeName: 'ProfileForm',
-    renderContent: ({ profiles }) => <ProfileList profiles={profiles} />,
+    renderList: ({ profiles }) => <ProfileList profiles={profiles} />,
   },
 };
 
@@ -31,7 +31,7 @@ const MembersScreen = ({ navigation }) => {
   const team = useTeam([syncedMembers]);
   const [tabName, setTabName] = useState('members');
 
-  const { icon, routeName, renderContent } = TABS[tabName];
+  const { icon, routeName, renderList } = TABS[tabName];
 
   return (
     <Screen
@@ -50,7 +50,7 @@ const MembersScreen = ({ navigation }) => {
         value={tabName}
         onChange={setTabName}
       />
-      <ResourceView key={tabName} resource={team} renderContent={renderContent} />
+      <ResourceView key={tabName} resource={team} renderData={renderList} />
     </Screen>
   );
 };

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import ResourceView from '../../components/menu/ResourceView';
 import Screen from '../../components/Screen';
 import AcceptanceList from '../../components/team/AcceptanceList';
-import ResourceView from '../../components/team/ResourceView';
 import useTermsAcceptances from '../../hooks/useTermsAcceptances';
 import useTermsDraft from '../../hooks/useTermsDraft';
 import { suggestNextVersion } from '../../utils/teamFields';
@@ -35,7 +35,7 @@ const TermsAcceptancesScreen = ({ navigation }) => {
         )
       }
     >
-      <ResourceView resource={resource} renderContent={(data) => <AcceptanceList {...data} />} />
+      <ResourceView resource={resource} renderData={(data) => <AcceptanceList {...data} />} />
     </Screen>
   );
 };

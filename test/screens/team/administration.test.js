@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { findMember, findProfile } from '../../support/fakeServer/accounts';
 import {
@@ -35,7 +36,7 @@ describe('members', () => {
 
     await enterText('Search members', 'DANA@');
 
-    await waitFor(() => expect(screen.queryByText('Morgan Hale (you)')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Morgan Hale (you)')).not.toBeOnTheScreen());
     expect(screen.getByText('Dana Reyes')).toBeOnTheScreen();
   });
 
@@ -63,6 +64,24 @@ describe('members', () => {
     await openMember(/Morgan Hale \(you\)/);
 
     expect(await screen.findByRole('button', { name: /Leave organization/ })).toBeDisabled();
+  });
+
+  it('announces only the end of their membership to an administrator who leaves', async () => {
+    const { server, orgId, administrator, agent } = scenario;
+    server.addMember(orgId, agent, 'Administrator');
+    server.routes['DELETE /members/{id}'] = () => {
+      server.removeMember(orgId, administrator.id);
+    };
+    await openMember(/Morgan Hale \(you\)/);
+    await pressButton('Leave organization');
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Leave');
+    await screen.findByRole('heading', { name: 'Set up your team' });
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['You are no longer a member of Demo Inspections.'],
+    ]);
   });
 
   it('customizes the permissions of one member', async () => {

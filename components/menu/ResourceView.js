@@ -10,9 +10,9 @@ import FormScrollView from '../FormScrollView';
 import OfflineBanner from '../OfflineBanner';
 import SkeletonList from '../SkeletonList';
 
-/** Shows `renderContent(data)` of a `useServerResource`, with pull to refresh and its states. */
-const ResourceView = ({ resource, renderContent }) => {
-  const { t } = useTranslation('team');
+/** Shows `renderData(data)` of a `useServerResource`, with pull to refresh and its states. */
+const ResourceView = ({ resource, renderData }) => {
+  const { t } = useTranslation('menu');
   const isOnline = useIsOnline();
   const refresh = useAsyncAction(resource.reload);
 
@@ -42,7 +42,7 @@ const ResourceView = ({ resource, renderContent }) => {
           />
         }
       >
-        {renderContent(resource.data)}
+        {renderData(resource.data)}
       </FormScrollView>
     </>
   );
