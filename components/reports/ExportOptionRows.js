@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../theme';
+import { severityStyles, sizes } from '../../theme';
 import { formatFilters } from '../../utils/reports';
 import { SEVERITIES_DESCENDING } from '../../utils/severity';
+import IconCircle from '../IconCircle';
 import MultiPickerSheet from '../MultiPickerSheet';
 import PickerSheet from '../PickerSheet';
 import Row from '../Row';
@@ -66,9 +67,10 @@ const ExportOptionRows = ({ options, counts, onChange }) => {
       />
       <MultiPickerSheet
         {...getSheetProps('severities')}
-        options={SEVERITIES_DESCENDING.map((severity) =>
-          createFilterOption(severity, t(`common:severity.${severity}`), counts[severity]),
-        )}
+        options={SEVERITIES_DESCENDING.map((severity) => ({
+          ...createFilterOption(severity, t(`common:severity.${severity}`), counts[severity]),
+          left: <IconCircle {...severityStyles[severity]} />,
+        }))}
         values={filters.severities}
         onChange={(severities) => changeFilters({ severities })}
       />

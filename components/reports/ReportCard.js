@@ -10,6 +10,7 @@ import Badge from '../Badge';
 import Card from '../Card';
 import ProgressBar from '../ProgressBar';
 import FormatTile from './FormatTile';
+import { getDisplayStatus } from './getDisplayStatus';
 
 const BADGES = {
   queued: { tone: 'primary', icon: 'time-outline' },
@@ -22,7 +23,7 @@ const BADGES = {
 /** With `showsEvent`, the card is titled by the event; otherwise by the template. */
 const ReportCard = ({ report, showsEvent = false, onPress }) => {
   const { t } = useTranslation('reports');
-  const status = report.warnings.length > 0 ? 'incomplete' : report.status;
+  const status = getDisplayStatus(report);
 
   return (
     <Card onPress={onPress} style={styles.card}>

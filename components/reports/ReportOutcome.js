@@ -6,9 +6,11 @@ import { getFailureText, isUnfinished, REPORT_FORMATS } from '../../utils/report
 import AppText from '../AppText';
 import IconCircle from '../IconCircle';
 import ProgressBar from '../ProgressBar';
+import { getDisplayStatus } from './getDisplayStatus';
 
 const ICONS = {
   done: { icon: 'checkmark', tone: 'success' },
+  incomplete: { icon: 'warning-outline', tone: 'warning' },
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
 };
 
@@ -16,6 +18,7 @@ const ICONS = {
 const ReportOutcome = ({ report }) => {
   const { t } = useTranslation('reports');
   const { status, format, progress, fileName } = report;
+  const displayStatus = getDisplayStatus(report);
 
   const getMessage = () => {
     if (status === 'failed') return getFailureText(report);
@@ -24,9 +27,9 @@ const ReportOutcome = ({ report }) => {
 
   return (
     <View style={styles.outcome}>
-      <IconCircle size={76} icon={REPORT_FORMATS[format].icon} {...ICONS[status]} />
+      <IconCircle size={76} icon={REPORT_FORMATS[format].icon} {...ICONS[displayStatus]} />
       <AppText variant="displaySmall" role="heading" aria-live="polite" align="center">
-        {t(`report.headings.${status}`)}
+        {t(`report.headings.${displayStatus}`)}
       </AppText>
       {isUnfinished(report) && (
         <View style={styles.progress}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -10,6 +11,7 @@ import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import useDeviceSessions from '../../hooks/useDeviceSessions';
+import { sizes, spacing } from '../../theme';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { showToast } from '../../utils/toast';
 
@@ -36,6 +38,7 @@ const DevicesScreen = ({ navigation }) => {
       icon="phone-portrait-outline"
       label={session.deviceName}
       description={t('devices.lastUsed', { time: formatShortDateTime(session.lastUsedAt) })}
+      style={styles.row}
       right={
         session.isCurrent ? (
           <Badge tone="success" label={t('devices.current')} />
@@ -73,5 +76,10 @@ const DevicesScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  // Rows with and without a button have the same height.
+  row: { minHeight: sizes.touchTarget + 2 * spacing.sm, paddingVertical: spacing.sm },
+});
 
 export default DevicesScreen;

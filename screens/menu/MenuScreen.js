@@ -34,6 +34,9 @@ const MenuScreen = ({ navigation }) => {
     }, [refreshAccount]),
   );
 
+  // The tab bar, shown to a member of an organization, covers the inset.
+  const bottomInset = organization ? 0 : insets.bottom;
+
   const closeSheet = () => setOpenSheet(null);
 
   const createOpener = (routeName) => () => {
@@ -52,7 +55,7 @@ const MenuScreen = ({ navigation }) => {
 
   return (
     <HeroScreen>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}>
         <Hero
           eyebrow={organization?.name}
           title={t('title')}

@@ -56,6 +56,16 @@ it('explains a failure and retries it', async () => {
   expect(await screen.findByText('Ready to share')).toBeOnTheScreen();
 });
 
+it('says that a finished report has gaps, and which', async () => {
+  scenario.createServerReport({ warnings: ['outstanding_photos'] });
+  await openReportsTab(scenario.agent);
+
+  await pressButton(/Ready, with gaps/);
+
+  expect(await screen.findByRole('heading', { name: 'Ready, with gaps' })).toBeOnTheScreen();
+  expect(screen.getByText(/^Some photos were still on an agent’s phone/)).toBeOnTheScreen();
+});
+
 it('saves the file under its name', async () => {
   scenario.createServerReport();
   await openReportsTab(scenario.agent);
