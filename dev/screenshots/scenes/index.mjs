@@ -5,6 +5,7 @@ import evidence from './evidence.mjs';
 import languages from './languages.mjs';
 import localData from './localData.mjs';
 import longText from './longText.mjs';
+import membership from './membership.mjs';
 import menu from './menu.mjs';
 import profiles from './profiles.mjs';
 import projectChanges from './projectChanges.mjs';
@@ -27,6 +28,7 @@ export const SCENE_GROUPS = [
   team,
   menu,
   sync,
+  membership,
   longText,
   profiles,
   languages,
