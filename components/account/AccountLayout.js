@@ -39,7 +39,7 @@ const AccountLayout = ({ title, subtitle, onBack, right, footer, children }) => 
           {right}
         </View>
         <View style={styles.titles}>
-          <AppText variant="displayLarge" role="heading" maxFontSizeMultiplier={1.5}>
+          <AppText variant="displayLarge" role="heading">
             {title}
           </AppText>
           <AppText variant="bodyLarge" color={colors.textOnTint}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { fonts, typography } from '../../theme';
+import { fonts, MAX_COMPACT_FONT_SCALE, typography } from '../../theme';
 import TextField from '../TextField';
 
 /** The field for an emailed sign-in or invite code. */
@@ -15,7 +15,7 @@ const CodeField = (textFieldProps) => {
       autoComplete="one-time-code"
       autoCapitalize="characters"
       autoCorrect={false}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       inputStyle={styles.input}
       {...textFieldProps}
     />

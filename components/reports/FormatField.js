@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, pressedStyle, radii, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, pressedStyle, radii, spacing } from '../../theme';
 import { REPORT_FORMATS } from '../../utils/reports';
 import AppText from '../AppText';
 import Field from '../Field';
@@ -35,7 +35,12 @@ const FormatField = ({ value, onChange }) => {
               ]}
             >
               <Icon name={icon} size={24} color={color} />
-              <AppText variant="metaStrong" color={color} align="center">
+              <AppText
+                variant="metaStrong"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {t(`formats.${format}`)}
               </AppText>
             </Pressable>

@@ -28,7 +28,7 @@ const TermsGateScreen = () => {
   const header = (
     <View style={styles.header}>
       <Logo />
-      <AppText variant="displayLarge" role="heading" maxFontSizeMultiplier={1.5}>
+      <AppText variant="displayLarge" role="heading">
         {t('terms.title')}
       </AppText>
       <AppText variant="bodyLarge" color={colors.textOnTint}>
