@@ -7,6 +7,7 @@ import useAsyncAction from '../../hooks/useAsyncAction';
 import useSession from '../../hooks/useSession';
 import { colors } from '../../theme';
 import { showErrorToast, showToast } from '../../utils/toast';
+import Icon from '../Icon';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import MemberProjectsRow from './MemberProjectsRow';
@@ -37,6 +38,10 @@ const MemberAccess = ({ member, profiles, assignProfile }) => {
     return member.profile?.customForUserId ? t('member.customAccessWarning') : null;
   };
 
+  const lockIcon = member.isLastAdministrator ? (
+    <Icon name="lock-closed" size={18} color={colors.textSecondary} />
+  ) : undefined;
+
   return (
     <>
       <RowGroup
@@ -48,7 +53,7 @@ const MemberAccess = ({ member, profiles, assignProfile }) => {
           label={t('profile.label')}
           description={formatProfileName(member.profile)}
           isDisabled={member.isLastAdministrator || assignment.isRunning}
-          right={assignment.isRunning ? <ActivityIndicator color={colors.primary} /> : undefined}
+          right={assignment.isRunning ? <ActivityIndicator color={colors.primary} /> : lockIcon}
           onPress={() => setIsSheetVisible(true)}
         />
         {member.status === 'active' && member.profile && (
@@ -57,6 +62,7 @@ const MemberAccess = ({ member, profiles, assignProfile }) => {
             label={t('customize.action')}
             description={summarizePermissions(member.profile.permissions)}
             isDisabled={member.isLastAdministrator}
+            right={lockIcon}
             onPress={() => navigation.navigate('MemberPermissions', { member })}
           />
         )}

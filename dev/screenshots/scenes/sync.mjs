@@ -38,7 +38,7 @@ const contractorScenes = {
     const { id } = sessions.find(({ isCurrent }) => !isCurrent);
     await contractor.sendRequest('DELETE', `/me/sessions/${id}`);
     await device.page.reload();
-    await device.captureState('locked', 'Sign in again');
+    await device.captureState('locked', 'is safe on this phone');
     await device.pressControl('Use another account');
     await device.captureState('locked-sign-out');
   },
