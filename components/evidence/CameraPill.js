@@ -4,6 +4,9 @@ import { colors, pressedStyle, radii, sizes, spacing } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
+// Larger labels wrap the rows of pills, which shrinks the viewfinder.
+const MAX_FONT_SCALE = 1.2;
+
 /** A labelled control on the camera's dark background. Without `onPress` it is a read-out. */
 const CameraPill = ({ icon, iconColor, label, isActive = false, role = 'button', ...props }) => {
   const color = isActive ? colors.dark : colors.onDark;
@@ -21,7 +24,7 @@ const CameraPill = ({ icon, iconColor, label, isActive = false, role = 'button',
       {...props}
     >
       {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
-      <AppText variant="bodyMedium" color={color} maxFontSizeMultiplier={1.5}>
+      <AppText variant="bodyMedium" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

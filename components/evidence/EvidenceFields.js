@@ -54,8 +54,12 @@ const EvidenceFields = ({
     dictation.finishListening();
     const { description } = getFields();
     const characterCount = countCharacters(description.trim());
-    if (characterCount < MIN_SUGGESTION_CHARACTER_COUNT) setTooShortText(description);
-    else if (characterCount <= MAX_LENGTHS.description) setTextToImprove(description);
+    if (characterCount < MIN_SUGGESTION_CHARACTER_COUNT) {
+      setTooShortText(description);
+      descriptionRef.current.focus();
+    } else if (characterCount <= MAX_LENGTHS.description) {
+      setTextToImprove(description);
+    }
   };
 
   const handleAcceptSuggestion = (suggestion) => {

@@ -74,10 +74,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.gutter,
+    columnGap: spacing.lg,
     marginTop: -spacing.md,
   },
-  action: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
+  action: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+  },
 });
 
 export default Notice;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import useSyncStatus from '../../hooks/useSyncStatus';
-import { colors, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
@@ -21,7 +21,7 @@ const PhotoPlaceholder = ({ photo }) => {
         size={32}
         color={colors.divider}
       />
-      <AppText color={colors.onDark} align="center" maxFontSizeMultiplier={1.5}>
+      <AppText color={colors.onDark} align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t(photo.uploadedAt ? 'photos.needsConnection' : 'photos.notUploaded')}
       </AppText>
     </View>

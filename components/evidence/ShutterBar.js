@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, pressedStyle, radii, sizes, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, pressedStyle, radii, sizes, spacing } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import PhotoThumbnail from '../PhotoThumbnail';
@@ -32,7 +32,11 @@ const ShutterBar = ({
           >
             <PhotoThumbnail photo={lastPhoto} size={sizes.mainAction} style={styles.thumbnail} />
             <View style={styles.count}>
-              <AppText variant="metaStrong" color={colors.onPrimary} maxFontSizeMultiplier={1.5}>
+              <AppText
+                variant="metaStrong"
+                color={colors.onPrimary}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {photoCount}
               </AppText>
             </View>

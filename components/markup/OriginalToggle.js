@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, pressedStyle, radii, sizes, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, pressedStyle, radii, sizes, spacing } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
@@ -20,7 +20,7 @@ const OriginalToggle = ({ showsOriginal, onChange, style }) => {
     >
       <View style={[styles.pill, showsOriginal && styles.activePill]}>
         <Icon name={showsOriginal ? 'eye' : 'eye-outline'} size={16} color={color} />
-        <AppText variant="metaStrong" color={color} maxFontSizeMultiplier={1.5}>
+        <AppText variant="metaStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('original')}
         </AppText>
       </View>

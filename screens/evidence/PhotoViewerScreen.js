@@ -10,7 +10,7 @@ import ZoomablePhoto from '../../components/evidence/ZoomablePhoto';
 import IconButton from '../../components/IconButton';
 import PendingScreen from '../../components/PendingScreen';
 import useLocalQuery from '../../hooks/useLocalQuery';
-import { colors, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 const PhotoViewerScreen = ({ navigation, route }) => {
   const { evidenceId, initialIndex } = route.params;
@@ -75,7 +75,11 @@ const PhotoViewerScreen = ({ navigation, route }) => {
           <ZoomablePhoto key={photo.id} photo={photo} label={photo.caption ?? positionLabel} />
           <View style={styles.footer}>
             {photo.caption ? (
-              <AppText variant="bodyLarge" color={colors.onDark} maxFontSizeMultiplier={1.5}>
+              <AppText
+                variant="bodyLarge"
+                color={colors.onDark}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {photo.caption}
               </AppText>
             ) : null}
