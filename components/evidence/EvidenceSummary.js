@@ -16,7 +16,7 @@ const EvidenceSummary = ({ evidence }) => {
 
   return (
     <View style={styles.summary}>
-      <View style={[styles.badges, styles.statusRow]}>
+      <View style={[styles.badges, styles.badgeBar]}>
         <View style={styles.badges}>
           <SeverityBadge severity={evidence.severity} />
           {!evidence.isSuperseded && <FindingStatusBadge status={evidence.status} />}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
   },
-  statusRow: { justifyContent: 'space-between' },
+  badgeBar: { justifyContent: 'space-between' },
 });
 
 export default EvidenceSummary;

@@ -106,8 +106,10 @@ async function captureMissingPhotos(device, { backend }) {
   await addPhoto();
   await device.waitForText('unchanged since capture');
   await device.captureImmediately('loading');
-  await device.goOffline();
-  await device.captureState('offline', 'Connect to download');
+  await device.failRequests('/sync');
+  await device.page.reload();
+  await openRecord(device);
+  await device.captureState('disconnected', 'Connect to download');
 }
 
 async function capturePhotoLimit(device, { backend }) {
