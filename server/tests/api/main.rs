@@ -6,6 +6,7 @@ mod database_roles;
 mod http;
 mod jobs;
 mod live_updates;
+mod migrations;
 mod organizations;
 mod orphaned_files;
 mod permissions;

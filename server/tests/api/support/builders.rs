@@ -49,6 +49,10 @@ impl TestApp {
             .execute(&self.pool)
             .await
             .unwrap();
+        self.create_user_session(id, email).await
+    }
+
+    pub async fn create_user_session(&self, id: Uuid, email: String) -> TestUser {
         let keys = &self.state.token_keys;
         let tokens = create_session(&self.pool, keys, id, "Test device", SignInMethod::Password)
             .await

@@ -7,4 +7,5 @@ mod idempotence;
 mod markup;
 mod membership;
 mod mutations;
+mod query_plans;
 mod validation;
