@@ -12,7 +12,7 @@ use crate::error::BoxError;
 use crate::live_updates::Subscriptions;
 use crate::mail::MailTransport;
 use crate::reports::pdf::FontLibrary;
-use crate::storage::Storage;
+use crate::storage::{CommitActivity, Storage};
 use crate::text_suggestions::Suggester;
 
 #[derive(Clone)]
@@ -24,6 +24,7 @@ pub struct AppState {
     pub mail_transport: Arc<dyn MailTransport>,
     pub fonts: FontLibrary,
     pub storage: Storage,
+    pub commit_activity: CommitActivity,
     pub subscriptions: Subscriptions,
     pub suggester: Arc<Suggester>,
     /// Open WebSockets, which the HTTP server no longer tracks after the upgrade.
@@ -44,6 +45,7 @@ impl AppState {
             fonts: FontLibrary::load(config.font_directory.as_deref())
                 .map_err(|error| format!("cannot read FONT_DIRECTORY: {error}"))?,
             storage: Storage::connect(&config.storage).await?,
+            commit_activity: CommitActivity::default(),
             subscriptions: Subscriptions::default(),
             suggester: Arc::new(Suggester::new(&config.language_model)?),
             sockets: TaskTracker::new(),

@@ -28,6 +28,7 @@ async fn forward_until_disconnected(state: &AppState) -> sqlx::Result<()> {
     state.subscriptions.notify_all_subscribers();
 
     while let Some(notification) = listener.try_recv().await? {
+        state.commit_activity.record_commit();
         if let Ok(id) = notification.payload().parse() {
             state.subscriptions.notify_subscribers(id);
         }

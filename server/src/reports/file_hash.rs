@@ -1,7 +1,7 @@
 //! Computes a file's SHA-256 while the file is being written.
 
 use std::fs::File;
-use std::io::{self, Write};
+use std::io;
 use std::os::unix::fs::FileExt;
 use std::sync::mpsc::{self, Receiver, RecvTimeoutError};
 use std::thread;
@@ -12,17 +12,17 @@ use sha2::{Digest, Sha256};
 const READ_BUFFER_BYTES: usize = 128 * 1024;
 const POLL_INTERVAL: Duration = Duration::from_millis(5);
 
-/// Runs `write_content` on the empty `file`, while another thread reads and hashes what it has
-/// written. `write_content` cannot seek, so no byte changes after it has been hashed.
+/// Runs `write_content`, which must only append to the empty `file`, while another thread reads
+/// and hashes what it has written.
 /// Returns its result and the file's SHA-256 in hexadecimal.
 pub fn write_while_hashing<T>(
-    mut file: &File,
-    write_content: impl FnOnce(&mut (dyn Write + Send)) -> T,
+    file: &File,
+    write_content: impl FnOnce() -> T,
 ) -> io::Result<(T, String)> {
     thread::scope(|scope| {
         let (stop_sender, stop_receiver) = mpsc::channel();
         let hashing = scope.spawn(move || hash_until_stopped(file, stop_receiver));
-        let result = write_content(&mut file);
+        let result = write_content();
         drop(stop_sender);
         Ok((result, hashing.join().expect("hashing does not panic")?))
     })
@@ -46,12 +46,14 @@ fn hash_until_stopped(file: &File, stop_receiver: Receiver<()>) -> io::Result<St
 
 #[cfg(test)]
 mod tests {
+    use std::io::Write;
+
     use super::*;
 
     fn hash_while_writing(content: &[u8]) -> String {
         let file = tempfile::tempfile().unwrap();
-        let (result, sha256) = write_while_hashing(&file, |output| {
-            (content.chunks(1000)).try_for_each(|chunk| output.write_all(chunk))
+        let (result, sha256) = write_while_hashing(&file, || {
+            (content.chunks(1000)).try_for_each(|chunk| (&file).write_all(chunk))
         })
         .unwrap();
         result.unwrap();
@@ -79,7 +81,9 @@ mod tests {
         let path = tempfile::NamedTempFile::new().unwrap().into_temp_path();
         let write_only_file = File::create(&path).unwrap();
 
-        let result = write_while_hashing(&write_only_file, |output| output.write_all(b"content"));
+        let result = write_while_hashing(&write_only_file, || {
+            (&write_only_file).write_all(b"content")
+        });
 
         assert!(result.is_err());
     }

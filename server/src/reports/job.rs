@@ -102,6 +102,7 @@ async fn store_report(
     );
 
     let fonts = state.fonts.clone();
+    let commit_activity = state.commit_activity.clone();
     let photos = StoredPhotoSource {
         storage: state.storage.clone(),
         fonts: fonts.clone(),
@@ -117,8 +118,8 @@ async fn store_report(
                     .send_replace(rendering_start + (RENDERING_END - rendering_start) * fraction);
             },
         };
-        photos.storage.write_temporary_file(|file| {
-            write_while_hashing(file, |output| {
+        (photos.storage).write_temporary_file(&commit_activity, |file, output| {
+            write_while_hashing(file, || {
                 render_format(format, &fonts, &report, &context, output)
             })
         })

@@ -1,9 +1,6 @@
 use std::fs::File;
 use std::io::{self, ErrorKind};
 use std::path::{Component, Path, PathBuf};
-use std::sync::mpsc::{self, RecvTimeoutError};
-use std::thread;
-use std::time::Duration;
 
 use axum::body::Body;
 use bytes::Bytes;
@@ -15,7 +12,6 @@ use tokio_util::io::ReaderStream;
 use super::{FileEntry, StorageError, StoredFile, TEMPORARY_PREFIX};
 
 const READ_BUFFER_BYTES: usize = 256 * 1024;
-const FLUSH_INTERVAL: Duration = Duration::from_millis(10);
 
 /// Keeps each key as a file below `root`. Writes go to a temporary file that is then renamed.
 #[derive(Clone)]
@@ -111,29 +107,6 @@ impl DirectoryStore {
             Err(StorageError::InvalidKey(key.to_owned()))
         }
     }
-}
-
-/// Runs `write_content` while another thread flushes what it has written. The disk then works in
-/// parallel with the writer, and no large flush at the end delays other users of the disk.
-pub(super) fn write_while_flushing<T>(
-    file: &mut File,
-    write_content: impl FnOnce(&mut File) -> T,
-) -> io::Result<T> {
-    let flushed_file = file.try_clone()?;
-    thread::scope(|scope| {
-        let (stop_sender, stop_receiver) = mpsc::channel::<()>();
-        let flushing = scope.spawn(move || {
-            while stop_receiver.recv_timeout(FLUSH_INTERVAL) == Err(RecvTimeoutError::Timeout) {
-                flushed_file.sync_data()?;
-            }
-            Ok(())
-        });
-        let output = write_content(file);
-        drop(stop_sender);
-        // The kernel reports a failed flush only once, so `move_durably` would not see this error.
-        let result: io::Result<()> = flushing.join().expect("flushing does not panic");
-        result.map(|()| output)
-    })
 }
 
 /// Flushes the content, renames the file, then flushes every directory on its path, since any of

@@ -4,11 +4,12 @@
 
 mod config;
 mod directory;
+mod flushing;
 mod orphaned_files;
 mod s3;
 
 use std::fs::File;
-use std::io;
+use std::io::{self, Write};
 use std::time::SystemTime;
 
 use axum::body::Body;
@@ -17,7 +18,9 @@ use tempfile::{NamedTempFile, TempPath};
 use tokio::runtime::Handle;
 
 pub use config::{S3Config, StorageConfig};
-use directory::{DirectoryStore, write_while_flushing};
+use directory::DirectoryStore;
+pub use flushing::CommitActivity;
+use flushing::write_while_flushing;
 pub use orphaned_files::delete_orphaned_files;
 use s3::S3Store;
 
@@ -90,15 +93,19 @@ impl Storage {
         })
     }
 
-    /// Creates a large file for `put_file`, and blocks while `write_content` fills it.
+    /// Creates a large file for `put_file`, and blocks while `write_content` fills it through
+    /// the writer. The `File` is for reading what has been written.
     pub fn write_temporary_file<T>(
         &self,
-        write_content: impl FnOnce(&mut File) -> T,
+        commit_activity: &CommitActivity,
+        write_content: impl FnOnce(&File, &mut (dyn Write + Send)) -> T,
     ) -> Result<(T, TempPath), StorageError> {
-        let (mut file, path) = self.create_temporary_file()?.into_parts();
+        let (file, path) = self.create_temporary_file()?.into_parts();
         let output = match self {
-            Self::Directory(_) => write_while_flushing(&mut file, write_content)?,
-            Self::S3(_) => write_content(&mut file),
+            Self::Directory(_) => write_while_flushing(&file, commit_activity, |writer| {
+                write_content(&file, writer)
+            })?,
+            Self::S3(_) => write_content(&file, &mut &file),
         };
         Ok((output, path))
     }

@@ -118,6 +118,22 @@ async fn announces_change_made_through_another_instance(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn records_commit_activity_of_another_instance(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let other_instance = TestApp::new(app.pool.clone()).await;
+    let fixture = other_instance.create_event_fixture().await;
+    let _socket = TestSocket::subscribe(&app, &fixture.administrator).await;
+    assert!(!app.state.commit_activity.is_recent());
+
+    // The activity expires, so each check follows a new commit.
+    wait_until(async || {
+        other_instance.create_evidence(&fixture).await;
+        app.state.commit_activity.is_recent()
+    })
+    .await;
+}
+
+#[sqlx::test(migrations = false)]
 async fn announces_possible_change_after_the_listener_reconnects(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let fixture = app.create_event_fixture().await;

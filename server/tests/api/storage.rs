@@ -6,7 +6,7 @@ use std::io::Write;
 use std::time::Duration;
 
 use axum::body::{Bytes, to_bytes};
-use pinproof_server::storage::{S3Config, Storage, StorageConfig, StorageError};
+use pinproof_server::storage::{CommitActivity, S3Config, Storage, StorageConfig, StorageError};
 use tempfile::TempDir;
 use uuid::Uuid;
 
@@ -97,7 +97,9 @@ async fn replaces_earlier_content(storage: Storage, key: &str) {
 
 async fn stores_what_a_writer_produced(storage: Storage, key: &str) {
     let (write_result, path) = storage
-        .write_temporary_file(|file| file.write_all(b"content"))
+        .write_temporary_file(&CommitActivity::default(), |_, writer| {
+            writer.write_all(b"content")
+        })
         .unwrap();
     write_result.unwrap();
 
