@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   heroWithCard: { paddingBottom: CARD_OVERLAP + spacing.lg },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   titles: { flexGrow: 1, flexShrink: 1 },
   card: { marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.gutter },
 });
