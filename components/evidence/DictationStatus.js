@@ -43,7 +43,6 @@ const DictationStatus = ({ dictation, language }) => {
 
   const downloadAction = problem === 'missingModel' &&
     speech.canDownloadModel() && {
-      icon: 'download-outline',
       label: t('dictation.download'),
       onPress: () => download.run(),
     };
