@@ -6,9 +6,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::cursor::Cursor;
-use super::row_queries::{
-    load_audit_entries, load_events, load_evidence, load_photos, load_projects,
+use super::range_queries::{
+    SequenceRanges, load_changed_audit_entries, load_changed_events, load_changed_evidence,
+    load_changed_photos,
 };
+use super::row_queries::load_projects;
 use super::rows::{AuditEntry, Event, Evidence, Photo, Project};
 use crate::auth::Tenant;
 use crate::error::ApiResult;
@@ -49,11 +51,13 @@ struct Head {
     is_last_sync_stale: bool,
 }
 
-struct Change {
+/// A page's changes to one entity in one project.
+struct ChangeGroup {
     project_id: Uuid,
     entity: String,
-    id: Uuid,
-    change_sequence: i64,
+    first_sequence: i64,
+    last_sequence: i64,
+    change_count: i64,
 }
 
 /// Reads everything from one snapshot. Otherwise the cursor could pass a row that was committed
@@ -68,15 +72,14 @@ pub async fn read_change_page(tenant: &Tenant, cursor: Option<Cursor>) -> ApiRes
     });
     let cursor = cursor.filter(|_| !epoch_changed).unwrap_or_default();
 
-    let page = list_changes(&mut transaction, &head, &cursor).await?;
-    let has_more = page.len() == usize::from(MAX_CHANGES_PER_PAGE);
+    let page = list_change_groups(&mut transaction, &head, &cursor).await?;
+    let change_count: i64 = page.iter().map(|group| group.change_count).sum();
+    let has_more = change_count == i64::from(MAX_CHANGES_PER_PAGE);
     let mut changes = Changes::default();
     if cursor.directory_sequence != Some(head.directory_sequence) {
         changes.directory = Some(load_directory(&mut transaction).await?);
     }
-    if !page.is_empty() {
-        load_changed_rows(&mut transaction, &page, &mut changes).await?;
-    }
+    load_changed_rows(&mut transaction, &page, &mut changes).await?;
     transaction.commit().await?;
 
     Ok(ChangePage {
@@ -102,11 +105,12 @@ async fn load_head(connection: &mut PgConnection) -> sqlx::Result<Head> {
     .await
 }
 
-async fn list_changes(
+/// Returns the next page's groups, in ascending order of `last_sequence`.
+async fn list_change_groups(
     connection: &mut PgConnection,
     head: &Head,
     cursor: &Cursor,
-) -> sqlx::Result<Vec<Change>> {
+) -> sqlx::Result<Vec<ChangeGroup>> {
     let (project_ids, delivered_sequences): (Vec<Uuid>, Vec<i64>) = head
         .visible_project_ids
         .iter()
@@ -117,10 +121,11 @@ async fn list_changes(
         return Ok(Vec::new());
     }
     sqlx::query_as!(
-        Change,
-        r#"SELECT project_id AS "project_id!", entity AS "entity!", id AS "id!",
-            change_sequence AS "change_sequence!"
-        FROM list_changes($1, $2, $3)"#,
+        ChangeGroup,
+        r#"SELECT project_id AS "project_id!", entity AS "entity!",
+            min(change_sequence) AS "first_sequence!", max(change_sequence) AS "last_sequence!",
+            count(*) AS "change_count!"
+        FROM list_changes($1, $2, $3) GROUP BY project_id, entity ORDER BY max(change_sequence)"#,
         &project_ids,
         &delivered_sequences,
         i32::from(MAX_CHANGES_PER_PAGE)
@@ -129,36 +134,42 @@ async fn list_changes(
     .await
 }
 
+/// Returns `None` if `page` has no change to `entity`.
+fn select_ranges(page: &[ChangeGroup], entity: &str) -> Option<SequenceRanges> {
+    let mut ranges = SequenceRanges::default();
+    for group in page.iter().filter(|group| group.entity == entity) {
+        ranges.project_ids.push(group.project_id);
+        ranges.first_sequences.push(group.first_sequence);
+        ranges.last_sequences.push(group.last_sequence);
+    }
+    (!ranges.project_ids.is_empty()).then_some(ranges)
+}
+
 async fn load_changed_rows(
     connection: &mut PgConnection,
-    page: &[Change],
+    page: &[ChangeGroup],
     changes: &mut Changes,
 ) -> sqlx::Result<()> {
-    let select_ids = |entity: &str| {
-        let entity_changes = page.iter().filter(|change| change.entity == entity);
-        let ids: Vec<Uuid> = entity_changes.map(|change| change.id).collect();
-        (!ids.is_empty()).then_some(ids)
-    };
-    if let Some(ids) = select_ids("project") {
-        changes.projects = load_projects(connection, &ids).await?;
+    if let Some(ranges) = select_ranges(page, "project") {
+        changes.projects = load_projects(connection, &ranges.project_ids).await?;
     }
-    if let Some(ids) = select_ids("event") {
-        changes.events = load_events(connection, &ids).await?;
+    if let Some(ranges) = select_ranges(page, "event") {
+        changes.events = load_changed_events(connection, &ranges).await?;
     }
-    if let Some(ids) = select_ids("evidence") {
-        changes.evidence = load_evidence(connection, &ids).await?;
+    if let Some(ranges) = select_ranges(page, "evidence") {
+        changes.evidence = load_changed_evidence(connection, &ranges).await?;
     }
-    if let Some(ids) = select_ids("photo") {
-        changes.photos = load_photos(connection, &ids).await?;
+    if let Some(ranges) = select_ranges(page, "photo") {
+        changes.photos = load_changed_photos(connection, &ranges).await?;
     }
-    if let Some(ids) = select_ids("audit_entry") {
-        changes.audit_entries = load_audit_entries(connection, &ids).await?;
+    if let Some(ranges) = select_ranges(page, "audit_entry") {
+        changes.audit_entries = load_changed_audit_entries(connection, &ranges).await?;
     }
     Ok(())
 }
 
 /// Omits the projects that are no longer visible, so each starts from zero if it returns.
-fn advance_cursor(cursor: &Cursor, head: &Head, page: &[Change], has_more: bool) -> Cursor {
+fn advance_cursor(cursor: &Cursor, head: &Head, page: &[ChangeGroup], has_more: bool) -> Cursor {
     let mut next_cursor = Cursor {
         epoch: head.epoch,
         change_sequence: head.change_sequence,
@@ -171,7 +182,7 @@ fn advance_cursor(cursor: &Cursor, head: &Head, page: &[Change], has_more: bool)
         sequences.extend(project_ids.map(|&id| (id, cursor.get_project_sequence(id))));
         sequences.extend(
             page.iter()
-                .map(|change| (change.project_id, change.change_sequence)),
+                .map(|group| (group.project_id, group.last_sequence)),
         );
     } else {
         sequences.extend(project_ids.map(|&id| (id, head.change_sequence)));

@@ -6,6 +6,7 @@ mod maintenance;
 pub mod markup;
 mod mutation_data;
 mod mutations;
+mod range_queries;
 mod routes;
 mod row_queries;
 pub mod rows;

@@ -3,7 +3,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::rows::{AuditEntry, Event, Evidence, Photo, Project};
+use super::rows::{AuditEntry, Evidence, Photo, Project};
 
 pub async fn load_projects(
     connection: &mut PgConnection,
@@ -14,18 +14,6 @@ pub async fn load_projects(
         r#"SELECT id, org_id, name, client, description, status AS "status: _", member_ids,
             created_by, version, updated_at
         FROM projects WHERE id = ANY ($1) ORDER BY change_sequence"#,
-        ids
-    )
-    .fetch_all(connection)
-    .await
-}
-
-pub async fn load_events(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::Result<Vec<Event>> {
-    sqlx::query_as!(
-        Event,
-        r#"SELECT id, org_id, project_id, title, site_name, start_date, end_date,
-            status AS "status: _", assignee_ids, previous_event_id, version, updated_at
-        FROM events WHERE id = ANY ($1) ORDER BY change_sequence"#,
         ids
     )
     .fetch_all(connection)
