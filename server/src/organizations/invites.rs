@@ -67,8 +67,8 @@ pub async fn send_invites(
         .emails
         .retain(|email| distinct_emails.insert(email.clone()));
 
-    // The policies check this too, but a refused request must not use up a recipient's limit.
-    require_permission(&mut *tenant.begin_read().await?, Permission::MemberManage).await?;
+    // This is checked again under the lock, but a refused request must not use up a limit.
+    validate_invite(&mut *tenant.begin_read().await?, &request).await?;
     count_invites(&state.pool, tenant.user_id, &request.emails).await?;
     let transaction = tenant.begin_write().await?;
     issue_invites(&state, transaction, &request).await.map(Json)
@@ -132,8 +132,7 @@ async fn issue_invites(
     mut transaction: Transaction,
     request: &InviteRequest,
 ) -> ApiResult<Vec<InviteResult>> {
-    validate_profile_id(&mut transaction, request.profile_id).await?;
-    validate_project_ids(&mut transaction, &request.project_ids).await?;
+    validate_invite(&mut transaction, request).await?;
 
     let mut results = Vec::new();
     let mut invites = Vec::new();
@@ -151,6 +150,12 @@ async fn issue_invites(
     }
     commit_and_email_invites(state, transaction, &invites).await?;
     Ok(results)
+}
+
+async fn validate_invite(transaction: &mut PgConnection, request: &InviteRequest) -> ApiResult<()> {
+    require_permission(transaction, Permission::MemberManage).await?;
+    validate_profile_id(transaction, request.profile_id).await?;
+    validate_project_ids(transaction, &request.project_ids).await
 }
 
 /// Nobody grants access to a project that they cannot see.

@@ -1,5 +1,6 @@
 use futures_util::future::join_all;
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use super::TeamScenario;
 use crate::support::*;
@@ -99,6 +100,20 @@ async fn does_not_count_invites_of_a_sender_without_permission(pool: PgPool) {
         team.send_invites(&manager, &[EMAIL], profile_id)
             .await
             .assert_status(403);
+    }
+
+    let response = team.invite_viewers(&[EMAIL]).await;
+
+    response.assert_status(200);
+}
+
+#[sqlx::test(migrations = false)]
+async fn does_not_count_invites_with_an_unknown_profile(pool: PgPool) {
+    let team = TeamScenario::new(pool).await;
+    for _ in 0..5 {
+        team.send_invites(&team.administrator, &[EMAIL], Uuid::new_v4())
+            .await
+            .assert_status(422);
     }
 
     let response = team.invite_viewers(&[EMAIL]).await;
