@@ -43,10 +43,13 @@ const recoverOwnEdit = async (connection, entity, stored, restoredRow) => {
   ) {
     return;
   }
-  const isEditedSince =
-    restoredRow.version >= ownVersion ||
-    Date.parse(restoredRow.updatedAt) > Date.parse(serverRow.updatedAt);
-  if (isEditedSince) {
+  // A photo has no `updatedAt`, so any edit of it may be the later one.
+  const mayHaveLaterEdit =
+    entity === 'photo'
+      ? restoredRow.version > FIRST_VERSION
+      : restoredRow.version >= ownVersion ||
+        Date.parse(restoredRow.updatedAt) > Date.parse(serverRow.updatedAt);
+  if (mayHaveLaterEdit) {
     await recordConflict(connection, entity, restoredRow, localRow);
   } else {
     await enqueueRow(connection, entity, { ...restoredRow, ...pickData(entity, localRow) });

@@ -72,25 +72,33 @@ it("shows no conflict for the user's restored record that someone else has edite
   expect(await device.getEvidence(id)).toMatchObject({ title: 'Reviewed', hasConflict: false });
 });
 
-it("does not overwrite a photo's later caption with one that the restore undid", async () => {
-  const { device, eventId } = scenario;
-  const id = await device.captureEvidence(eventId, { photoCount: 1 });
-  await device.syncOnce();
-  const [{ id: photoId }] = scenario.listServerRows('photo');
-  const restoreBackup = createBackup();
-  await device.workspace.drafts.openDraft({ evidenceId: id });
-  await device.workspace.drafts.updatePhoto(id, photoId, { caption: 'Mine' });
-  await device.workspace.drafts.saveDraft(id);
-  await device.syncOnce();
-  restoreBackup();
-  scenario.updateServerRow('photo', photoId, { caption: 'Theirs' });
+it.each([
+  ['one edit', ['Mine']],
+  ['two edits', ['First', 'Mine']],
+])(
+  "does not overwrite a photo's later caption with %s that the restore undid",
+  async (_, captions) => {
+    const { device, eventId } = scenario;
+    const id = await device.captureEvidence(eventId, { photoCount: 1 });
+    await device.syncOnce();
+    const [{ id: photoId }] = scenario.listServerRows('photo');
+    const restoreBackup = createBackup();
+    for (const caption of captions) {
+      await device.workspace.drafts.openDraft({ evidenceId: id });
+      await device.workspace.drafts.updatePhoto(id, photoId, { caption });
+      await device.workspace.drafts.saveDraft(id);
+      await device.syncOnce();
+    }
+    restoreBackup();
+    scenario.updateServerRow('photo', photoId, { caption: 'Theirs' });
 
-  await device.connect();
+    await device.connect();
 
-  expect(await device.workspace.conflicts.listPhotoConflicts(id)).toMatchObject([
-    { current: { caption: 'Theirs' }, local: { caption: 'Mine' } },
-  ]);
-});
+    expect(await device.workspace.conflicts.listPhotoConflicts(id)).toMatchObject([
+      { current: { caption: 'Theirs' }, local: { caption: 'Mine' } },
+    ]);
+  },
+);
 
 it("keeps another user's lost record without resending it", async () => {
   const { device, eventId } = scenario;
