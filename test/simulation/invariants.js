@@ -95,6 +95,17 @@ const listLostEdits = (simulation, rows, errorIdsByDevice) => {
 };
 
 /** Every saved photo is on the server with its hash, or in error with its file on the device. */
+/** A photo must still be listed by its record, unless a user has removed it. */
+const findLocalPath = async (simulation, { deviceIndex, evidenceId, photoId }) => {
+  const { adapters, getEvidence } = simulation.devices[deviceIndex];
+  const isRemoved = simulation.photoEdits.some(
+    (edit) => edit.photoId === photoId && edit.change?.field === 'deleted',
+  );
+  return isRemoved
+    ? adapters.files.listPaths().find((path) => path.endsWith(`/${photoId}-original.jpg`))
+    : (await getEvidence(evidenceId)).photos.find(({ id }) => id === photoId)?.localPath;
+};
+
 const listLostPhotos = async (simulation, rows, errorIdsByDevice) => {
   const violations = [];
   for (const photo of simulation.photos) {
@@ -104,9 +115,7 @@ const listLostPhotos = async (simulation, rows, errorIdsByDevice) => {
     if (rows.photos.some((row) => row.id === photoId && row.uploadedAt)) {
       bytes = await simulation.adminClient.downloadOriginal(photoId);
     } else if (errorIdsByDevice[deviceIndex].includes(evidenceId)) {
-      const localPath = adapters.files
-        .listPaths()
-        .find((path) => path.endsWith(`/${photoId}-original.jpg`));
+      const localPath = await findLocalPath(simulation, photo);
       bytes = localPath ? await adapters.files.readBytes(localPath) : '';
     }
     if (computeSha256(bytes) !== sha256) {
