@@ -2,7 +2,6 @@ import {
   act,
   cleanupAsync,
   configure,
-  fireEvent,
   render,
   screen,
   waitFor,
@@ -19,19 +18,6 @@ import { setUpSessionScenario } from './setUpSessionScenario';
 jest.mock('../../components/Icon', () => () => null);
 
 configure({ asyncUtilTimeout: 15_000 });
-
-/** Waits for the control with `role` and the accessible name `name`, and presses it. */
-export const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-export const pressButton = (name) => pressControl('button', name);
-
-/** Waits for the field labelled `label`, and replaces its text. */
-export const enterText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-/** Selects a tab of the tab bar, which has the button role on iOS, or of SegmentedTabs. */
-export const selectTab = (name) => pressControl(/^(tab|button)$/, name);
 
 /** Pushes a route of the main stack, for a test that does not concern the path to it. */
 export const navigateTo = (name, params) =>

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { AppState, Text } from 'react-native';
 import { createStore } from 'zustand';
@@ -9,6 +9,7 @@ import AppContext from '../../hooks/AppContext';
 import '../../locales';
 import evidenceRoutes from '../../navigation/evidenceRoutes';
 import { createApi } from '../../services/api';
+import { pressButton } from './controls';
 import { createFakeLocation, createFakePermission, createFakeSpeech } from './fakeCaptureAdapters';
 import { setUpSyncScenario } from './setUpSyncScenario';
 
@@ -43,17 +44,6 @@ const createCaptureAdapters = (files) => {
     deviceInfo: { getLanguageTag: () => 'en-GB' },
     map: { isConfigured: true },
   };
-};
-
-/** Presses the button named `name` once it is present and enabled. */
-export const pressButton = async (name) => {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-};
-
-export const typeText = async (label, text) => {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 };
 
 /** Extends the sync scenario with capture adapters and the evidence screens on its device. */

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setUpAppScenario } from '../../support/renderApp';
+import { pressButton } from '../../support/controls';
+import { setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 

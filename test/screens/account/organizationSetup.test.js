@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, selectTab, setUpAppScenario } from '../../support/renderApp';
+import { enterText, pressButton, selectTab } from '../../support/controls';
+import { setUpAppScenario } from '../../support/renderApp';
 import { TEST_PASSWORD } from '../../support/setUpSessionScenario';
 
 const scenario = setUpAppScenario();

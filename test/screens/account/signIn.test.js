@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE } from '../../support/fakeServer/accountRoutes';
-import { enterText, pressButton, setUpAppScenario } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/controls';
+import { setUpAppScenario } from '../../support/renderApp';
 import { TEST_PASSWORD } from '../../support/setUpSessionScenario';
 
 const scenario = setUpAppScenario();

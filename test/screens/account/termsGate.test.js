@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
+import { pressButton } from '../../support/controls';
+import { navigateTo, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 

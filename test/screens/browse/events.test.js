@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import CardList from '../../../components/CardList';
-import { enterText, pressButton } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/controls';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
 const scenario = setUpBrowseScenario();

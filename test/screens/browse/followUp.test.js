@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { navigateTo, pressButton, selectTab } from '../../support/renderApp';
+import { pressButton, selectTab } from '../../support/controls';
+import { navigateTo } from '../../support/renderApp';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
 const scenario = setUpBrowseScenario();

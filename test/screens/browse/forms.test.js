@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { Modal, TextInput } from 'react-native';
 
 import { RecordError } from '../../../services/records/RecordError';
-import { enterText, navigateTo, pressButton } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/controls';
+import { navigateTo } from '../../support/renderApp';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
 const scenario = setUpBrowseScenario();

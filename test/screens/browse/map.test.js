@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeLocation, DENIED_PERMISSION } from '../../support/fakeCaptureAdapters';
 import FakeMapView from '../../support/FakeMapView';
-import { pressButton, selectTab } from '../../support/renderApp';
+import { pressButton, selectTab } from '../../support/controls';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
 const scenario = setUpBrowseScenario();

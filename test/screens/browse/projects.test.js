@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/controls';
 import { setUpBrowseScenario } from '../../support/setUpBrowseScenario';
 
 const scenario = setUpBrowseScenario();

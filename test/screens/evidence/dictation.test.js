@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DENIED_PERMISSION } from '../../support/fakeCaptureAdapters';
-import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+import { pressButton, enterText } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const scenario = setUpCaptureScenario();
 
@@ -13,7 +14,7 @@ const getRecognitionOptions = () => scenario.adapters.speech.startRecognition.mo
 describe('dictation', () => {
   it('appends to the description when no field is focused', async () => {
     scenario.renderEditor();
-    await typeText('Description', 'Bay 3:');
+    await enterText('Description', 'Bay 3:');
     await pressButton('Dictate');
 
     await emitFinal('crack at the top');
@@ -74,7 +75,7 @@ describe('dictation', () => {
 
   it('keeps text past the limit and says how much to remove', async () => {
     scenario.renderEditor();
-    await typeText('Description', 'a'.repeat(4998));
+    await enterText('Description', 'a'.repeat(4998));
     await pressButton('Dictate');
 
     await emitFinal('crack');
@@ -103,7 +104,7 @@ describe('dictation', () => {
 
   it('names the missing offline model and leaves typed text untouched', async () => {
     scenario.renderEditor({}, { isOnline: false });
-    await typeText('Description', 'Bay 3');
+    await enterText('Description', 'Bay 3');
     await pressButton('Dictate');
 
     await emitError('language-not-supported');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+import { pressButton, enterText } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const scenario = setUpCaptureScenario();
 
@@ -12,8 +13,8 @@ const selectOption = async (name) => {
 describe('saving', () => {
   it('queues a record with the entered fields', async () => {
     scenario.renderEditor({ category: 'Drainage' });
-    await typeText('Title', 'Blocked gully');
-    await typeText('Description', 'Full of silt');
+    await enterText('Title', 'Blocked gully');
+    await enterText('Description', 'Full of silt');
     await selectOption('High');
 
     expect(await scenario.saveRecord()).toMatchObject({
@@ -27,7 +28,7 @@ describe('saving', () => {
 
   it('takes a blank title from the description', async () => {
     scenario.renderEditor();
-    await typeText('Description', 'loose handrail. Two bolts are missing.');
+    await enterText('Description', 'loose handrail. Two bolts are missing.');
 
     expect((await scenario.saveRecord()).title).toBe('Loose handrail');
   });
@@ -43,7 +44,7 @@ describe('saving', () => {
 
   it('keeps only the category for the next record', async () => {
     scenario.renderEditor({ category: 'Drainage' });
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     await selectOption('High');
 
     await pressButton('Save and next');
@@ -55,7 +56,7 @@ describe('saving', () => {
 
   it('keeps the text and says so when the database write fails', async () => {
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     scenario.adapters.sqlite.setDiskFull(true);
 
     await pressButton('Save');
@@ -73,11 +74,11 @@ describe('drafts', () => {
     scenario.renderEditor();
     await screen.findByLabelText('Title');
     scenario.adapters.sqlite.setDiskFull(true);
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     await screen.findByText(/couldn’t store your draft/);
     scenario.adapters.sqlite.setDiskFull(false);
 
-    await typeText('Description', 'F');
+    await enterText('Description', 'F');
 
     const [{ fields }] = await scenario.listDrafts();
     expect(fields).toMatchObject({ title: 'Blocked gully', description: 'F' });
@@ -89,7 +90,7 @@ describe('drafts', () => {
     ['Discard', 0],
   ])('after closing with "%s", %i drafts remain', async (choice, expectedDraftCount) => {
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     await pressButton('Close');
     await pressButton(choice);
@@ -125,7 +126,7 @@ describe('a closed event', () => {
 
   it('leaves work in progress open for saving', async () => {
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     await closeEvent();
 

@@ -6,7 +6,8 @@ import {
   GRANTED_PERMISSION,
   UNDETERMINED_PERMISSION,
 } from '../../support/fakeCaptureAdapters';
-import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+import { pressButton, enterText } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const FIX = { lat: 51.38742, lng: 0.54318, accuracyM: 4 };
 const MOCKED_FIX = { lat: 48.85837, lng: 2.29448, accuracyM: 1, isLocationMocked: true };
@@ -34,7 +35,7 @@ describe('a new record', () => {
     scenario.renderEditor();
     await scenario.emitFix(FIX);
     await scenario.emitFix({ lat: 51.4, lng: 0.6, accuracyM: 30 });
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     expect(await scenario.saveRecord()).toMatchObject({ ...FIX, locationSource: 'gps' });
   });
@@ -50,7 +51,7 @@ describe('a new record', () => {
   it('is saved with the flag of a mocked fix', async () => {
     scenario.renderEditor();
     await scenario.emitFix(MOCKED_FIX);
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     expect(await scenario.saveRecord()).toMatchObject(MOCKED_FIX);
   });
@@ -59,7 +60,7 @@ describe('a new record', () => {
     scenario.renderEditor();
     await scenario.emitFix(MOCKED_FIX);
     await scenario.emitFix(FIX);
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     expect(await scenario.saveRecord()).toMatchObject({ ...FIX, isLocationMocked: false });
   });
@@ -102,7 +103,7 @@ describe('a new record', () => {
 
   it('is saved without a location while the provider is silent', async () => {
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     await screen.findByText('Finding your location…');
 
     expect(await scenario.saveRecord()).toMatchObject(NO_LOCATION);
@@ -121,7 +122,7 @@ describe('a new record', () => {
   it('is saved with a pin that was dropped by hand', async () => {
     denyLocation();
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     await pressButton('Drop a pin');
     const params = { pickedCoordinate: { lat: 10, lng: 20 } };
@@ -165,7 +166,7 @@ describe('earlier work', () => {
     const location = { ...FIX, locationSource: 'gps' };
     const evidenceId = await scenario.device.captureEvidence(scenario.eventId, location);
     scenario.renderEditor({ evidenceId });
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     await scenario.emitFix({ lat: 1, lng: 1, accuracyM: 1 }, { watchCount: 0 });
 

@@ -3,7 +3,8 @@ import { FlatList } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { getErrorText } from '../../../utils/errorText';
-import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+import { pressButton, enterText } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const POINTS = [
   [0.2, 0.2],
@@ -82,7 +83,7 @@ describe('the markup editor', () => {
     await openEditor();
     await pressControl('radio', 'Text');
     await tapPhoto();
-    await typeText('Text on the photo', ' 4 mm   crack ');
+    await enterText('Text on the photo', ' 4 mm   crack ');
     await pressButton('Done');
 
     await saveMarkup();
@@ -112,7 +113,7 @@ describe('the markup editor', () => {
     expect(scenario.takeReportedErrors()).toHaveLength(1);
   });
 
-  it('does not blame storage when the draft no longer exists', async () => {
+  it('does not report a storage failure when the draft no longer exists', async () => {
     const { drafts } = scenario.device.workspace;
     const { photos } = await drafts.openDraft({ evidenceId });
     scenario.renderScreen('Markup', { draftId: evidenceId, photoId: photos[0].id });
@@ -150,7 +151,7 @@ describe('the detail screen', () => {
   });
 });
 
-describe('markup that loses to another device', () => {
+describe('markup that conflicts with another device’s', () => {
   beforeEach(async () => {
     scenario.updateServerRow('photo', await storeMarkup([ARROW]), { markup: [ELLIPSE] });
     await scenario.device.syncOnce();

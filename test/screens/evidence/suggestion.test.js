@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+import { pressButton, enterText } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const ROUTE = 'POST /ai/improve';
 
@@ -8,7 +9,7 @@ const scenario = setUpCaptureScenario();
 
 const requestSuggestion = async (description) => {
   scenario.renderEditor();
-  await typeText('Description', description);
+  await enterText('Description', description);
   await pressButton('Improve with AI');
 };
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { PDF_BYTES } from '../../support/fakeServer/accountRoutes';
-import { navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
+import { pressButton } from '../../support/controls';
+import { navigateTo, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 

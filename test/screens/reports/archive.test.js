@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/renderApp';
+import { pressButton } from '../../support/controls';
 import { setUpReportScenario } from './setUpReportScenario';
 
 const scenario = setUpReportScenario();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressControl } from '../../support/renderApp';
+import { enterText, pressButton, pressControl } from '../../support/controls';
 import { setUpReportScenario } from './setUpReportScenario';
 
 const scenario = setUpReportScenario();

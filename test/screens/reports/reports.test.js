@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PDF_BYTES } from '../../support/fakeServer/accountRoutes';
-import { pressButton, selectTab } from '../../support/renderApp';
+import { pressButton, selectTab } from '../../support/controls';
 import { setUpReportScenario } from './setUpReportScenario';
 
 const scenario = setUpReportScenario();

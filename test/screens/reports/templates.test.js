@@ -1,12 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  selectTab,
-  setUpAppScenario,
-} from '../../support/renderApp';
+import { enterText, pressButton, pressControl, selectTab } from '../../support/controls';
+import { setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 

@@ -2,13 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { findMember, findProfile } from '../../support/fakeServer/accounts';
-import {
-  enterText,
-  navigateTo,
-  pressButton,
-  pressControl,
-  setUpAppScenario,
-} from '../../support/renderApp';
+import { enterText, pressButton, pressControl } from '../../support/controls';
+import { navigateTo, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 

@@ -169,7 +169,7 @@ describe('signing out', () => {
     expect(scenario.adapters.files.listPaths()).toHaveLength(1);
   });
 
-  it('forgets the credentials while offline', async () => {
+  it('deletes the credentials while offline', async () => {
     scenario.disconnect();
     await getState().signOut();
 
@@ -178,7 +178,7 @@ describe('signing out', () => {
     expect(getState().status).toBe('signedOut');
   });
 
-  it('forgets the credentials after a launch that could not open the database', async () => {
+  it('deletes the credentials after a launch that could not open the database', async () => {
     jest.spyOn(scenario.adapters.sqlite, 'openDatabase').mockRejectedValueOnce(new Error('EIO'));
     await launchApp();
     await getState().signOut();
@@ -216,7 +216,7 @@ describe('signing out', () => {
 });
 
 describe('organizations', () => {
-  it('remembers the selected organization at the next launch', async () => {
+  it('restores the selected organization at the next launch', async () => {
     await getState().registerOrganization('Reyes Surveys');
     const { orgId } = getState();
 
