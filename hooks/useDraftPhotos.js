@@ -105,11 +105,17 @@ const useDraftPhotos = (draftId) => {
     }
   };
 
+  // The notice stays until the raw photo has left the draft, which cannot be saved before then.
   const dismissFailedImports = () =>
-    failedImports.forEach(({ id, source }) => {
-      removePhotoImport(id);
-      drafts.removePhoto(draftId, source.id).catch(reportError);
-    });
+    failedImports.forEach(({ id, source }) =>
+      drafts.removePhoto(draftId, source.id).then(
+        () => removePhotoImport(id),
+        (error) => {
+          reportError(error);
+          showErrorToast('storage_failed');
+        },
+      ),
+    );
 
   const retryFailedImports = () =>
     failedImports.forEach(({ id, source }) => {

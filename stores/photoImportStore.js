@@ -49,3 +49,10 @@ export const waitForPhotoImports = async (draftId) => {
   await queueTail;
   return listPhotoImports(draftId).length === 0;
 };
+
+/** Discards a draft and its failed imports, which the same record's next draft would inherit. */
+export const discardDraftAndImports = async (drafts, draftId) => {
+  await waitForPhotoImports(draftId);
+  await drafts.discardDraft(draftId);
+  listPhotoImports(draftId).forEach(({ id }) => removePhotoImport(id));
+};

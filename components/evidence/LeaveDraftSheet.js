@@ -2,11 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useWorkspace from '../../hooks/useWorkspace';
-import {
-  listPhotoImports,
-  removePhotoImport,
-  waitForPhotoImports,
-} from '../../stores/photoImportStore';
+import { discardDraftAndImports } from '../../stores/photoImportStore';
 import { colors } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -22,10 +18,7 @@ const LeaveDraftSheet = ({ draftId, getFields, guard, onBeforeLeave }) => {
   const leave = useAsyncAction(async ({ discardsDraft }) => {
     onBeforeLeave();
     if (discardsDraft) {
-      await waitForPhotoImports(draftId);
-      await drafts.discardDraft(draftId);
-      // The next draft of the same record has the same id, and must not list these failures.
-      listPhotoImports(draftId).forEach(({ id }) => removePhotoImport(id));
+      await discardDraftAndImports(drafts, draftId);
     } else {
       // An earlier write may have failed; the sheet stays open unless the draft is stored.
       await drafts.updateDraft(draftId, getFields());

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useWorkspace from '../../hooks/useWorkspace';
+import { discardDraftAndImports } from '../../stores/photoImportStore';
 import ConfirmSheet from '../ConfirmSheet';
 
 /** Confirms deleting an unsent item from the device. */
@@ -9,7 +10,9 @@ const DiscardItemSheet = ({ item, onClose }) => {
   const { t } = useTranslation('menu');
   const { drafts, unsent } = useWorkspace();
   const discard = useAsyncAction(async () => {
-    await (item.entity === 'draft' ? drafts.discardDraft(item.id) : unsent.discardItem(item.id));
+    await (item.entity === 'draft'
+      ? discardDraftAndImports(drafts, item.id)
+      : unsent.discardItem(item.id));
     onClose();
   });
 

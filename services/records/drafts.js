@@ -4,7 +4,7 @@ import { ENTITIES, pickData, pickFields } from '../database/entities';
 import { commitDraft, deleteDraft, EMPTY_FIELDS, queryDraft, writeDraft } from './draftStorage';
 import { markEventUsed, pickFrozenEvidenceFields, requireLocalRow } from './localWrites';
 import { queryPhotos } from './photos';
-import { checkLimit, requireFound } from './RecordError';
+import { checkLimit, RecordError, requireFound } from './RecordError';
 
 /** @typedef {import('./draftStorage').Draft} Draft */
 
@@ -38,6 +38,13 @@ const mergeFields = (draft, changes) => {
 };
 
 const omitPhoto = (photos, photoId) => photos.filter((photo) => photo.id !== photoId);
+
+const checkPhotosConverted = ({ id, rawPhotos }) => {
+  if (rawPhotos.length > 0) {
+    const message = `draft ${id} has ${rawPhotos.length} unconverted rawPhotos`;
+    throw new RecordError('validation_failed', message, { fields: { rawPhotos: 'invalid' } });
+  }
+};
 
 /** @param {import('../workspace').Context} context */
 export const createDrafts = ({ database, save, userId, createUuid, getTime, photoFiles }) => {
@@ -237,7 +244,7 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
 
     /**
      * Writes the record, its photos and their mutations, and deletes the draft, in one transaction.
-     * The draft is unchanged if this rejects.
+     * It rejects while the draft has `rawPhotos`. The draft is unchanged if this rejects.
      *
      * @param {string} id
      * @param {object} [changes] Final field values.
@@ -247,6 +254,7 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
       enqueueTask(() =>
         save(async (connection) => {
           const draft = mergeFields(await requireDraft(connection, id), changes);
+          checkPhotosConverted(draft);
           await commitDraft(connection, draft, userId);
           return id;
         }),

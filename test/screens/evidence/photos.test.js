@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { usePhotoImportStore } from '../../../stores/photoImportStore';
 import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../support/fakeCaptureAdapters';
-import { pressButton, setUpCaptureScenario, typeText } from '../../support/setUpCaptureScenario';
+import { pressButton, enterText } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const FIX = { lat: 51.38742, lng: 0.54318, accuracyM: 4 };
 
@@ -140,7 +141,7 @@ describe('durability', () => {
 
   it('restores text and two photos after the process is killed in the camera', async () => {
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     await pressButton('Add photo');
     await pressButton('Take photo');
     await pressButton('Take photo');
@@ -188,7 +189,7 @@ describe('durability', () => {
   const captureOnFullDisk = async (params) => {
     scenario.adapters.files.setDiskFull(true);
     scenario.renderEditor(params);
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     await pressButton('Add photo');
     await pressButton('Take photo');
     await screen.findByText('1 photo couldn’t be stored');
@@ -226,6 +227,17 @@ describe('durability', () => {
     );
   });
 
+  it('keeps offering that photo when leaving it out fails', async () => {
+    await captureOnFullDisk();
+    const { drafts } = scenario.device.workspace;
+    jest.spyOn(drafts, 'removePhoto').mockRejectedValueOnce(new Error('disk I/O error'));
+
+    await pressButton('Leave out');
+
+    expect(screen.getByText('1 photo couldn’t be stored')).toBeVisible();
+    expect(scenario.takeReportedErrors()).toMatchObject([{ message: 'disk I/O error' }]);
+  });
+
   it('saves a later edit after the draft with that photo is discarded', async () => {
     const evidenceId = await scenario.device.captureEvidence(scenario.eventId);
     await captureOnFullDisk({ evidenceId });
@@ -234,7 +246,7 @@ describe('durability', () => {
     await screen.findByText('Origin screen');
 
     scenario.renderEditor({ evidenceId });
-    await typeText('Title', 'Loose cover');
+    await enterText('Title', 'Loose cover');
 
     expect((await scenario.saveRecord()).title).toBe('Loose cover');
   });
@@ -255,7 +267,7 @@ describe('gallery', () => {
     const { gallery, createImageFile } = scenario.adapters;
     gallery.selectImages.mockReturnValue(new Promise((resolve) => (finishSelection = resolve)));
     scenario.renderEditor();
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
     // pressButton would wait for the selection.
     fireEvent.press(screen.getByRole('button', { name: 'Gallery' }));
     await waitFor(() => expect(gallery.selectImages).toHaveBeenCalled());
@@ -301,7 +313,7 @@ describe('photo strip', () => {
     await renderDraftWithPhotos(1);
 
     await pressButton('Photo 1 of 1');
-    await typeText('Caption', 'From the north');
+    await enterText('Caption', 'From the north');
     await pressButton('Done');
 
     expect((await scenario.saveRecord()).photos).toMatchObject([{ caption: 'From the north' }]);
@@ -309,7 +321,7 @@ describe('photo strip', () => {
 
   it('removes a photo after confirmation', async () => {
     await renderDraftWithPhotos(1);
-    await typeText('Title', 'Blocked gully');
+    await enterText('Title', 'Blocked gully');
 
     await pressButton('Photo 1 of 1');
     await pressButton('Remove photo');

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { enqueuePhotoImport, listPhotoImports } from '../../../stores/photoImportStore';
 import { createFakeLocation, createFakeSpeech } from '../../support/fakeCaptureAdapters';
-import { enterText, navigateTo, pressButton, setUpAppScenario } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/controls';
+import { navigateTo, setUpAppScenario } from '../../support/renderApp';
 
 const scenario = setUpAppScenario();
 
@@ -129,6 +131,20 @@ it('resumes a draft in the editor', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByDisplayValue('Cracked kerb')).toBeOnTheScreen();
+});
+
+it('removes the failed photo imports of a discarded draft', async () => {
+  const { drafts } = scenario.getState().workspace;
+  const { id } = await drafts.openDraft({ eventId: scenario.eventId });
+  await drafts.updateDraft(id, { title: 'Cracked kerb' });
+  enqueuePhotoImport({ draftId: id, source: { id: 'shot' } }, () =>
+    Promise.reject(new Error('disk is full')),
+  );
+
+  await pressButton('Discard');
+  await pressButton('Discard for good');
+
+  await waitFor(() => expect(listPhotoImports(id)).toEqual([]));
 });
 
 it('opens a record that the server found invalid for correction', async () => {

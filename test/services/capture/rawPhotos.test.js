@@ -77,13 +77,22 @@ describe('a raw photo', () => {
     expect(listFileNames()).toEqual(['shot-raw.jpg']);
   });
 
-  it('loses its file when it is removed', async () => {
+  it('prevents its draft from being saved', async () => {
+    await expect(getDrafts().saveDraft(draftId, { title: 'Crack' })).rejects.toMatchObject({
+      code: 'validation_failed',
+      fields: { rawPhotos: 'invalid' },
+    });
+
+    expect(await getDrafts().listDrafts()).toMatchObject([{ rawPhotos: [rawPhoto] }]);
+  });
+
+  it('has its file deleted when it is removed', async () => {
     await getDrafts().removePhoto(draftId, 'shot');
 
     expect(listFileNames()).toEqual([]);
   });
 
-  it('loses its file when the draft is discarded', async () => {
+  it('has its file deleted when the draft is discarded', async () => {
     await getDrafts().discardDraft(draftId);
 
     expect(listFileNames()).toEqual([]);
