@@ -10,7 +10,7 @@ import useWorkspace from './useWorkspace';
  */
 const useEvidenceActions = (rowId) => {
   const { t } = useTranslation('evidence');
-  const { evidence, conflicts, unsent } = useWorkspace();
+  const { evidence, conflicts } = useWorkspace();
 
   const { run } = useAsyncAction(
     async (write, successKey) => {
@@ -25,7 +25,6 @@ const useEvidenceActions = (rowId) => {
     restoreEvidence: () => run(evidence.restoreEvidence, 'detail.restoredToast'),
     applyLocalVersion: () => run(conflicts.applyLocalVersion, 'conflict.appliedToast'),
     dismissConflict: () => run(conflicts.dismissConflict),
-    retrySync: () => run(unsent.retryItem),
   };
 };
 

@@ -4,8 +4,9 @@ import { getErrorText } from '../../utils/errorText';
 import Banner from '../Banner';
 
 /** Whatever needs attention on a record: deletion, refusal by the server, failed uploads. */
-const EvidenceNotices = ({ evidence, onResolve, onRetryUpload }) => {
+const EvidenceNotices = ({ evidence, onResolve }) => {
   const { t } = useTranslation('evidence');
+  const hasFailedUpload = evidence.photos.some(({ uploadState }) => uploadState === 'failed');
 
   return (
     <>
@@ -17,23 +18,14 @@ const EvidenceNotices = ({ evidence, onResolve, onRetryUpload }) => {
           message={t('detail.deletedMessage')}
         />
       )}
-      {evidence.syncState === 'error' ? (
+      {evidence.syncState === 'error' && (
         <Banner
           tone="danger"
-          title={t('detail.refusedTitle')}
+          title={t(hasFailedUpload ? 'detail.uploadFailedTitle' : 'detail.refusedTitle')}
           message={getErrorText(evidence.errorCode ?? 'unknown')}
           actionLabel={t('detail.resolve')}
           onAction={onResolve}
         />
-      ) : (
-        evidence.photos.some(({ uploadState }) => uploadState === 'failed') && (
-          <Banner
-            tone="danger"
-            message={t('detail.uploadFailed')}
-            actionLabel={t('common:actions.retry')}
-            onAction={onRetryUpload}
-          />
-        )
       )}
     </>
   );

@@ -103,11 +103,7 @@ const EvidenceDetailScreen = ({ navigation, route }) => {
             navigation.navigate('PhotoViewer', { evidenceId: evidence.id, initialIndex }),
         }}
       >
-        <EvidenceNotices
-          evidence={evidence}
-          onResolve={() => navigation.navigate('SyncStatus')}
-          onRetryUpload={actions.retrySync}
-        />
+        <EvidenceNotices evidence={evidence} onResolve={() => navigation.navigate('SyncStatus')} />
         {evidence.conflict && (
           <ConflictPanel
             evidence={evidence}

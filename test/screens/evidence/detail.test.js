@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setUpCaptureScenario } from '../../support/setUpCaptureScenario';
+import { pressButton } from '../../support/controls';
+import { setUpCaptureScenario } from '../../support/setUpCaptureScenario';
 
 const scenario = setUpCaptureScenario();
 
@@ -92,6 +93,14 @@ describe('evidence detail', () => {
     renderDetail(await createSyncedRecord());
 
     expect(await screen.findByRole('alert', { name: /This event is closed/ })).toBeVisible();
+  });
+
+  it('names the photo, not the record, when only its upload failed', async () => {
+    scenario.server.failNext('payload_too_large', { route: 'PUT /photos/{id}' });
+
+    renderDetail(await createSyncedRecord({ photoCount: 1 }));
+
+    expect(await screen.findByText('A photo couldn’t be sent')).toBeVisible();
   });
 
   it('pages through photos with buttons in the viewer', async () => {
