@@ -30,6 +30,7 @@ const FormatField = ({ value, onChange }) => {
               style={({ pressed }) => [
                 styles.tile,
                 isNarrow && styles.halfWidthTile,
+                isNarrow && fontScale <= 1 && styles.inlineTile,
                 isSelected && styles.selectedTile,
                 pressed && pressedStyle,
               ]}
@@ -57,7 +58,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '20%',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  halfWidthTile: { flexBasis: '40%', flexDirection: 'row', flexWrap: 'wrap' },
+  halfWidthTile: { flexBasis: '40%' },
+  inlineTile: { flexDirection: 'row' },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });
 

@@ -27,7 +27,10 @@ const ReportScreen = ({ navigation, route }) => {
   if (isUnavailable) {
     return (
       <Screen header={header}>
-        <NotPermittedState message={t('common:states.unavailableMessage')} />
+        <NotPermittedState
+          title={t('report.missingTitle')}
+          message={t('common:states.unavailableMessage')}
+        />
       </Screen>
     );
   }
