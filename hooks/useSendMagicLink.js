@@ -5,7 +5,7 @@ import useSessionStore from './useSessionStore';
 
 /**
  * Returns `sendMagicLink({ email, purpose })`, where `purpose` is `signIn`, `createAccount` or
- * `resetPassword`. The email is the same for all three; the purpose selects what follows sign-in.
+ * `recoverAccount`. The email is the same for all three; the purpose selects what follows sign-in.
  */
 const useSendMagicLink = () => {
   const { i18n } = useTranslation();
@@ -14,7 +14,7 @@ const useSendMagicLink = () => {
 
   return async ({ email, purpose }) => {
     await api.auth.sendMagicLink({ email, language: i18n.language });
-    setIsResettingPassword(purpose === 'resetPassword');
+    setIsResettingPassword(purpose === 'recoverAccount');
   };
 };
 

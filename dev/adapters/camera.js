@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 
 import { camera as nativeCamera } from '../../services/device/camera';
 
-/** Exposed as `window.pinproof.camera`. A phone takes up to seconds for a shot; a browser, none. */
+/** Exposed as `window.pinproof.camera`. A device takes up to seconds for a shot; a browser, none. */
 export const cameraControls = { shotDelayMs: 0 };
 
 /**

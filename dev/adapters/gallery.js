@@ -4,5 +4,5 @@ import { createFakePermission } from './createFakePermission';
 /** Exposed as `window.pinproof.gallery`. */
 export const galleryControls = { isPermissionGranted: true };
 
-/** The browser's file picker, behind a permission that can be denied as on a phone. */
+/** The browser's file picker, behind a permission that can be denied as on a device. */
 export const gallery = { ...nativeGallery, ...createFakePermission(galleryControls) };

@@ -13,7 +13,7 @@ const emitFix = (listener) => {
   listener({ lat: latitude, lng: longitude, accuracyM: accuracy, timestamp: Date.now() });
 };
 
-// A phone reports a fix every second to every watch; a browser reports only changes.
+// A device reports a fix every second to every watch; a browser reports only changes.
 const startSharedWatch = () => {
   const watchId = navigator.geolocation.watchPosition(({ coords }) => {
     coordinates = coords;

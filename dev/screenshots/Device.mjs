@@ -137,11 +137,11 @@ export class Device {
     return this.page.route(`${this.#environment.backend.apiUrl}${pathname}*`, () => {});
   }
 
-  /** Answers requests for the API path `pathname` with status 500. */
-  failRequests(pathname) {
-    const json = { code: 'internal_error', message: 'Simulated', fields: null, limit: null };
+  /** Answers requests for the API path `pathname` with an error. */
+  failRequests(pathname, { status = 500, code = 'internal_error' } = {}) {
+    const json = { code, message: 'Simulated', fields: null, limit: null };
     return this.page.route(`${this.#environment.backend.apiUrl}${pathname}*`, (route) =>
-      route.fulfill({ status: 500, json }),
+      route.fulfill({ status, json }),
     );
   }
 

@@ -1,7 +1,6 @@
 import { loadDemoPhotos } from '../seed/demoPhotos.mjs';
 import { DEMO_PASSWORD } from '../seed/demoUsers.mjs';
 import { ApiClient } from '../support/apiClient.mjs';
-import { buildCreateMutation, buildUpdateMutation } from '../support/mutations.mjs';
 
 export const LONG_TEXT_EMAIL = 'maria.aparecida.vasconcelos-albuquerque@engineering.example.com';
 export const DEPUTY_EMAIL = 'deputy@example.com';
@@ -49,14 +48,13 @@ async function seedLongTextOrganization(addresses) {
   await administrator.registerOrganization({
     name: 'Vasconcelos, Albuquerque & Partners Consulting Structural Engineers',
   });
-  const createRow = (entity, data) => administrator.sendMutation(buildCreateMutation(entity, data));
 
-  const project = await createRow('project', {
+  const project = await administrator.createRow('project', {
     name: 'Estuary Crossing and Northern Approach Viaduct Principal Inspection Programme',
     client: 'Department for Regional Infrastructure, Transport and Coastal Defence',
     description: LONG_RECORD.description,
   });
-  const event = await createRow('event', {
+  const event = await administrator.createRow('event', {
     projectId: project.id,
     title: 'Underside inspection of spans 12 to 19 by rope access during the night closure',
     siteName: 'Northern approach viaduct, seaward side, below the service walkway',
@@ -64,15 +62,18 @@ async function seedLongTextOrganization(addresses) {
     endDate: '2026-01-09',
   });
   const eventId = event.id;
-  const record = await createRow('evidence', {
+  const record = await administrator.createRow('evidence', {
     ...LONG_RECORD,
     eventId,
     ownerId: administrator.user.id,
   });
   const [jpegBytes] = await loadDemoPhotos({ scene: 'rust', title: record.title });
   await administrator.addPhoto(record, jpegBytes, { caption: LONG_RECORD.title });
-  const duplicate = await createRow('evidence', { eventId, title: 'Duplicate record' });
-  await administrator.sendMutation(buildUpdateMutation('evidence', duplicate, { deleted: true }));
+  const duplicate = await administrator.createRow('evidence', {
+    eventId,
+    title: 'Duplicate record',
+  });
+  await administrator.updateRow('evidence', duplicate, { deleted: true });
 
   const deputy = await registerAccount(addresses, DEPUTY_EMAIL, 'Sam Patel');
   await administrator.addMember(deputy, { profileName: 'Administrator' });
@@ -82,15 +83,38 @@ async function seedLongTextOrganization(addresses) {
     profileName: 'Field agent',
     projectIds: [project.id],
   });
-  const contractorEvent = await createRow('event', { projectId: project.id, title: 'Deck survey' });
-  const contractorRecord = await contractor.sendMutation(
-    buildCreateMutation('evidence', {
-      eventId: contractorEvent.id,
-      title: 'Loose handrail',
-      capturedAt: LONG_RECORD.capturedAt,
-    }),
-  );
+  const contractorEvent = await administrator.createRow('event', {
+    projectId: project.id,
+    title: 'Deck survey',
+  });
+  const contractorRecord = await contractor.createRow('evidence', {
+    eventId: contractorEvent.id,
+    title: 'Loose handrail',
+    capturedAt: LONG_RECORD.capturedAt,
+  });
   return { administrator, contractor, contractorEvent, contractorRecord };
+}
+
+/** Creates an organization with one record, for a scene that changes rows on the server. */
+export async function seedSingleRecord(backend, email) {
+  const client = await registerAccount(backend, email, 'Elena Rossi');
+  await client.registerOrganization({ name: 'Rossi Surveys' });
+
+  const project = await client.createRow('project', { name: 'Riverside Depot' });
+  const event = await client.createRow('event', {
+    projectId: project.id,
+    title: 'Retaining wall survey',
+  });
+  const record = await client.createRow('evidence', {
+    eventId: event.id,
+    title: 'Drain cover displaced',
+    category: 'Drainage',
+    severity: 'high',
+    capturedAt: new Date().toISOString(),
+  });
+  const [jpegBytes] = await loadDemoPhotos({ scene: 'drain', title: record.title });
+  const addPhoto = (bytes = jpegBytes) => client.addPhoto(record, bytes);
+  return { client, project, event, record, jpegBytes, addPhoto };
 }
 
 /** Creates the organizations that the demo data lacks, and returns their clients and rows. */

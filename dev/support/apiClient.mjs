@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { captureEmailedCode } from './inbox.mjs';
-import { buildPhotoMutation } from './mutations.mjs';
+import { buildCreateMutation, buildPhotoMutation, buildUpdateMutation } from './mutations.mjs';
 import { waitUntil } from './processes.mjs';
 
 const MAX_MUTATIONS_PER_REQUEST = 200;
@@ -110,6 +110,14 @@ export class ApiClient {
 
   async sendMutation(mutation) {
     return (await this.sendMutations([mutation]))[0];
+  }
+
+  createRow(entity, data) {
+    return this.sendMutation(buildCreateMutation(entity, data));
+  }
+
+  updateRow(entity, row, changes) {
+    return this.sendMutation(buildUpdateMutation(entity, row, changes));
   }
 
   /** Pulls from the start, and returns the rows of every table that this user can read. */

@@ -85,8 +85,8 @@ const SignInScreen = ({ navigation }) => {
         />
       </View>
       <PromptLink
-        label={t('signIn.forgotPassword')}
-        onPress={() => navigation.navigate('EmailLink', { email, purpose: 'resetPassword' })}
+        label={t('signIn.recoverAccount')}
+        onPress={() => navigation.navigate('EmailLink', { email, purpose: 'recoverAccount' })}
         style={styles.resetLink}
       />
       <FormError message={form.errorText ?? linkRequest.errorText} />

@@ -44,7 +44,7 @@ const MenuScreen = ({ navigation }) => {
     navigation.navigate(routeName);
   };
 
-  const closeButton = (
+  const dismissControl = (
     <IconButton
       icon="close"
       label={t('common:actions.close')}
@@ -59,7 +59,7 @@ const MenuScreen = ({ navigation }) => {
         <Hero
           eyebrow={organization?.name}
           title={t('title')}
-          right={organization ? null : closeButton}
+          right={organization ? null : dismissControl}
           card={<AccountCard user={user} profileName={organization?.profileName} />}
         />
         <View style={styles.groups}>

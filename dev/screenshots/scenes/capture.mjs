@@ -1,4 +1,4 @@
-import { AGENT, captureQueryStates, openEvent } from './steps.mjs';
+import { AGENT, captureQueryStates, openEvent, PIN_QUERY } from './steps.mjs';
 
 // The server loads its English dictionary on the first request, which is slow in a debug build.
 const SUGGESTION_TIMEOUT_MS = 90_000;
@@ -202,7 +202,7 @@ async function denyPermissions(device) {
   await device.goOffline();
   await device.captureState('location-offline', 'once you are online');
   await device.restoreNetwork();
-  await device.pressControl('Drop a pin');
+  await captureQueryStates(device, { prefix: 'pin-picker', pattern: PIN_QUERY }, 'Drop a pin');
   await device.captureState('pin-picker', 'Use this location');
   await device.goOffline();
   await device.captureState('pin-picker-offline', device.getString('map:picker.offlineMessage'));

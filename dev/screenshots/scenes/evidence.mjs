@@ -1,9 +1,14 @@
 import sharp from 'sharp';
 
-import { loadDemoPhotos } from '../../seed/demoPhotos.mjs';
-import { buildCreateMutation, buildUpdateMutation } from '../../support/mutations.mjs';
-import { registerAccount } from '../seedEdgeCases.mjs';
-import { captureQueryStates, MANAGER, openEvent, openRecord } from './steps.mjs';
+import { registerAccount, seedSingleRecord } from '../seedEdgeCases.mjs';
+import {
+  captureQueryStates,
+  EVIDENCE_LIST_QUERY,
+  MANAGER,
+  openEvent,
+  openRecord,
+  selectFile,
+} from './steps.mjs';
 
 const RECORD_QUERY_PATTERN = /AS has_draft/;
 const MAX_PHOTO_COUNT = 50;
@@ -19,28 +24,6 @@ const ELLIPSE = {
 };
 
 const findCanvas = (device) => device.page.getByRole('img', { name: /^Photo with/ });
-
-/** Creates an organization with one record, for a scene that changes rows on the server. */
-async function seedOrganization(backend, email) {
-  const client = await registerAccount(backend, email, 'Elena Rossi');
-  await client.registerOrganization({ name: 'Rossi Surveys' });
-  const createRow = (entity, data) => client.sendMutation(buildCreateMutation(entity, data));
-  const updateRow = (entity, row, changes) =>
-    client.sendMutation(buildUpdateMutation(entity, row, changes));
-
-  const project = await createRow('project', { name: 'Riverside Depot' });
-  const event = await createRow('event', { projectId: project.id, title: 'Retaining wall survey' });
-  const record = await createRow('evidence', {
-    eventId: event.id,
-    title: 'Drain cover displaced',
-    category: 'Drainage',
-    severity: 'high',
-    capturedAt: new Date().toISOString(),
-  });
-  const [jpegBytes] = await loadDemoPhotos({ scene: 'drain', title: record.title });
-  const addPhoto = (bytes = jpegBytes) => client.addPhoto(record, bytes);
-  return { client, project, event, record, jpegBytes, createRow, updateRow, addPhoto };
-}
 
 const demoScenes = {
   async record(device) {
@@ -82,8 +65,8 @@ const demoScenes = {
 
 async function captureMissingPhotos(device, { backend }) {
   const email = 'missing-photos@example.com';
-  const { record, createRow, updateRow, addPhoto } = await seedOrganization(backend, email);
-  const unsentPhoto = await createRow('photo', {
+  const { client, record, addPhoto } = await seedSingleRecord(backend, email);
+  const unsentPhoto = await client.createRow('photo', {
     evidenceId: record.id,
     width: 1600,
     height: 1200,
@@ -99,7 +82,7 @@ async function captureMissingPhotos(device, { backend }) {
   await device.captureState('markup');
   await device.pressControl('Close', 'Photo 1 of 1');
   await device.captureState('viewer', 'No location');
-  await updateRow('photo', unsentPhoto, { deleted: true });
+  await client.updateRow('photo', unsentPhoto, { deleted: true });
   await device.captureState('removed', 'This photo isn’t available');
   await device.pressControl('Back');
   await device.captureState('none');
@@ -114,17 +97,13 @@ async function captureMissingPhotos(device, { backend }) {
 
 async function capturePhotoLimit(device, { backend }) {
   const email = 'photo-limit@example.com';
-  const { jpegBytes, addPhoto } = await seedOrganization(backend, email);
+  const { jpegBytes, addPhoto } = await seedSingleRecord(backend, email);
   const buffer = await sharp(jpegBytes).resize(240).toBuffer();
   for (let count = 0; count < MAX_PHOTO_COUNT - 2; count += 1) await addPhoto(buffer);
   await device.signIn(email);
   await openRecord(device);
   await device.pressControl('Edit');
-  const [fileChooser] = await Promise.all([
-    device.page.waitForEvent('filechooser'),
-    device.pressControl('Gallery'),
-  ]);
-  await fileChooser.setFiles({ name: 'drain.jpg', mimeType: 'image/jpeg', buffer });
+  await selectFile(device, 'Gallery', { name: 'drain.jpg', mimeType: 'image/jpeg', buffer });
   await device.page.getByRole('button', { name: 'Photo 49 of 49' }).waitFor();
   await device.pressControl('Add photo', 'Take photo');
   await device.captureState('camera', 'A record holds up to');
@@ -134,7 +113,7 @@ async function capturePhotoLimit(device, { backend }) {
 
 async function captureMarkupConflict(device, { backend }) {
   const email = 'markup-conflict@example.com';
-  const { updateRow, addPhoto } = await seedOrganization(backend, email);
+  const { client, addPhoto } = await seedSingleRecord(backend, email);
   const photo = await addPhoto();
   await device.signIn(email);
   await openRecord(device);
@@ -142,7 +121,7 @@ async function captureMarkupConflict(device, { backend }) {
   await findCanvas(device).tap();
   await device.goOffline();
   await device.pressControl('Save');
-  const markedPhoto = await updateRow('photo', photo, { markup: [ELLIPSE] });
+  const markedPhoto = await client.updateRow('photo', photo, { markup: [ELLIPSE] });
   await device.restoreNetwork();
   await device.page
     .getByText('Your version', { exact: true })
@@ -152,7 +131,7 @@ async function captureMarkupConflict(device, { backend }) {
     .waitFor();
   await device.captureState('record');
   await device.pressControl('Keep current');
-  await updateRow('photo', markedPhoto, { markup: Array(MAX_SHAPE_COUNT).fill(ELLIPSE) });
+  await client.updateRow('photo', markedPhoto, { markup: Array(MAX_SHAPE_COUNT).fill(ELLIPSE) });
   await device.waitForText('changed a photo’s markup');
   await device.pressControl('Mark up');
   await findCanvas(device).tap();
@@ -161,18 +140,15 @@ async function captureMarkupConflict(device, { backend }) {
 
 async function captureRefusedRecord(device, { backend }) {
   const email = 'refused-record@example.com';
-  const { client, project, event, createRow, updateRow } = await seedOrganization(
-    backend,
-    'site-manager@example.com',
-  );
+  const { client, project, event } = await seedSingleRecord(backend, 'site-manager@example.com');
   const agent = await registerAccount(backend, email, 'Noah Berg');
   await client.addMember(agent, { profileName: 'Field agent', projectIds: [project.id] });
-  await createRow('event', { projectId: project.id, title: 'Yard drainage check' });
+  await client.createRow('event', { projectId: project.id, title: 'Yard drainage check' });
   await device.signIn(email);
   await openEvent(device);
   await device.pressControl('Add evidence', 'Add photo', 'Take photo', 'Done');
   await device.fillField('Title', 'Blocked deck drain');
-  await updateRow('event', event, { status: 'closed' });
+  await client.updateRow('event', event, { status: 'closed' });
   await device.captureState('editor', 'stays on this phone');
   await device.pressControl('Save');
   await device.waitForText('Not sent');
@@ -186,7 +162,7 @@ async function captureRefusedRecord(device, { backend }) {
 
 async function captureDeletedRecord(device, { backend }) {
   const email = 'deleted-record@example.com';
-  const { addPhoto } = await seedOrganization(backend, email);
+  const { addPhoto } = await seedSingleRecord(backend, email);
   await addPhoto();
   await device.signIn(email);
   await openRecord(device);
@@ -194,6 +170,23 @@ async function captureDeletedRecord(device, { backend }) {
   await device.captureState('menu');
   await device.pressControl('Delete record', 'Delete');
   await device.captureState('detail', 'This record is deleted');
+  await device.pressControl('Back', 'More actions');
+  const queryOptions = { prefix: 'list', pattern: EVIDENCE_LIST_QUERY };
+  await captureQueryStates(device, queryOptions, /^Deleted records/);
+  await device.pressControl(/Drain cover displaced/, /^Restore/, 'Back');
+  await device.captureState('list-empty', device.getString('events:deleted.emptyTitle'));
+}
+
+async function captureFailedUpload(device, { backend }) {
+  const email = 'failed-upload@example.com';
+  await seedSingleRecord(backend, email);
+  await device.failRequests('/photos/', { status: 413, code: 'payload_too_large' });
+  await device.signIn(email);
+  await openRecord(device);
+  await device.pressControl('Edit', 'Add photo', 'Take photo', 'Done', 'Save');
+  await device.captureState('record', 'A photo couldn’t be sent');
+  await device.pressControl('Resolve');
+  await device.captureState('sync-status', '0 of 1 photo sent');
 }
 
 export default [
@@ -203,4 +196,5 @@ export default [
   { deviceOptions: {}, scenes: { 'markup-conflict': captureMarkupConflict } },
   { deviceOptions: {}, scenes: { 'refused-record': captureRefusedRecord } },
   { deviceOptions: {}, scenes: { 'deleted-record': captureDeletedRecord } },
+  { deviceOptions: {}, scenes: { 'failed-upload': captureFailedUpload } },
 ];

@@ -5,6 +5,7 @@ import evidence from './evidence.mjs';
 import languages from './languages.mjs';
 import localData from './localData.mjs';
 import longText from './longText.mjs';
+import lostAccess from './lostAccess.mjs';
 import membership from './membership.mjs';
 import menu from './menu.mjs';
 import profiles from './profiles.mjs';
@@ -29,6 +30,7 @@ export const SCENE_GROUPS = [
   menu,
   sync,
   membership,
+  lostAccess,
   longText,
   profiles,
   languages,

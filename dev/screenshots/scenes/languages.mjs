@@ -9,7 +9,7 @@ const OPTIONS_BY_SCENE_NAME = {
 async function visitMainScreens(device) {
   const pressKeys = (...keys) => device.pressControl(...keys.map((key) => device.getString(key)));
 
-  await device.captureState('sign-in', device.getString('account:signIn.forgotPassword'));
+  await device.captureState('sign-in', device.getString('account:signIn.recoverAccount'));
   await device.signIn(ADMINISTRATOR.email);
   await device.captureState('projects', 'City Works Department');
   await pressKeys('menu:tabs.map');

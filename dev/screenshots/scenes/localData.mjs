@@ -1,11 +1,16 @@
-import { captureQueryStates, MANAGER, openEvent, openProject } from './steps.mjs';
+import {
+  captureQueryStates,
+  EVIDENCE_LIST_QUERY,
+  MANAGER,
+  openEvent,
+  openProject,
+  PIN_QUERY,
+} from './steps.mjs';
 
 const PROJECT_QUERY = /AS event_count/;
 const EVENT_LIST_QUERY = /events\.project_id = \$projectId/;
 const EVENT_QUERY = /WHERE events\.id = \$id/;
-const EVIDENCE_LIST_QUERY = /\$severity IS NULL/;
 const FINDING_LIST_QUERY = /FROM open_findings/;
-const PIN_QUERY = /AS pins/;
 
 const scenes = {
   async 'local-projects'(device) {

@@ -1,4 +1,3 @@
-import { buildCreateMutation } from '../../support/mutations.mjs';
 import { registerAccount } from '../seedEdgeCases.mjs';
 
 const OWNER_EMAIL = 'owner@example.com';
@@ -8,10 +7,8 @@ const INSPECTOR_EMAIL = 'inspector@example.com';
 async function seedOrganization(backend) {
   const owner = await registerAccount(backend, OWNER_EMAIL, 'Grace Lam');
   await owner.registerOrganization({ name: 'Lam Roofing' });
-  const project = await owner.sendMutation(buildCreateMutation('project', { name: 'Mill Lane' }));
-  await owner.sendMutation(
-    buildCreateMutation('event', { projectId: project.id, title: 'Roof survey' }),
-  );
+  const project = await owner.createRow('project', { name: 'Mill Lane' });
+  await owner.createRow('event', { projectId: project.id, title: 'Roof survey' });
   const inspector = await registerAccount(backend, INSPECTOR_EMAIL, 'Leo Brandt');
   await owner.addMember(inspector, { profileName: 'Field agent', projectIds: [project.id] });
   await owner.sendRequest('POST', '/terms', {

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from '../../seed/demoUsers.mjs';
-import { ADMINISTRATOR, captureRequestStates } from './steps.mjs';
+import { ADMINISTRATOR, captureQueryStates, captureRequestStates } from './steps.mjs';
 
 const STATE_NAMES_BY_ROW = {
   'Terms of use': 'terms',
@@ -66,4 +66,19 @@ const scenes = {
   },
 };
 
-export default { deviceOptions: ADMINISTRATOR, scenes };
+// The PDF is downloaded once, so the unreadable copy needs a device of its own.
+async function captureTermsFailures(device, { backend }) {
+  await device.pressControl('Menu');
+  await device.waitForText('Everything is sent');
+  await captureQueryStates(device, { prefix: 'text', pattern: /FROM cache/ }, /Terms of use/);
+  await device.page.route(`${backend.apiUrl}/terms/*/pdf`, (route) =>
+    route.fulfill({ contentType: 'application/pdf', body: 'Not a PDF' }),
+  );
+  await device.pressControl('View PDF');
+  await device.captureState('viewer-error', 'This PDF can’t be shown here');
+}
+
+export default [
+  { deviceOptions: ADMINISTRATOR, scenes },
+  { deviceOptions: ADMINISTRATOR, scenes: { 'terms-failure': captureTermsFailures } },
+];

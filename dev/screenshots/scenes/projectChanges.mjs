@@ -1,11 +1,5 @@
-import { buildCreateMutation, buildUpdateMutation } from '../../support/mutations.mjs';
 import { FOUNDER_EMAIL } from '../seedEdgeCases.mjs';
 import { assignProfile } from './steps.mjs';
-
-const createRow = (client, entity, data) => client.sendMutation(buildCreateMutation(entity, data));
-
-const updateRow = (client, entity, row, changes) =>
-  client.sendMutation(buildUpdateMutation(entity, row, changes));
 
 const scenes = {
   async 'first-project'(device) {
@@ -35,13 +29,13 @@ const scenes = {
   },
 
   async 'project-conflict'(device, { edgeCases: { founder, surveyor } }) {
-    const project = await createRow(founder, 'project', { name: 'Fish Market' });
+    const project = await founder.createRow('project', { name: 'Fish Market' });
     await device.pressControl(/^Fish Market/, 'More actions', 'Edit project');
     await device.goOffline();
     await device.fillField('Client', 'Port Authority');
     await device.pressControl('Save');
     const changes = { client: 'Harbour Trust', memberIds: [surveyor.user.id] };
-    await updateRow(founder, 'project', project, changes);
+    await founder.updateRow('project', project, changes);
     await device.restoreNetwork();
     await device.captureState('notice', 'Someone else changed this first');
     await device.pressControl('Review');
@@ -51,13 +45,13 @@ const scenes = {
   },
 
   async 'event-conflict'(device, { edgeCases: { founder } }) {
-    const project = await createRow(founder, 'project', { name: 'Lock Gates' });
-    const event = await createRow(founder, 'event', { projectId: project.id, title: 'Dive' });
+    const project = await founder.createRow('project', { name: 'Lock Gates' });
+    const event = await founder.createRow('event', { projectId: project.id, title: 'Dive' });
     await device.pressControl(/^Lock Gates/, /^Dive/, 'More actions', 'Edit event');
     await device.goOffline();
     await device.fillField('Event title', 'Dive survey of the outer gates');
     await device.pressControl('Save');
-    await updateRow(founder, 'event', event, { title: 'Dive survey', endDate: '2026-01-12' });
+    await founder.updateRow('event', event, { title: 'Dive survey', endDate: '2026-01-12' });
     await device.restoreNetwork();
     await device.captureState('notice', 'Someone else changed this first');
     await device.pressControl('Review');
@@ -65,13 +59,13 @@ const scenes = {
   },
 
   async 'event-refused'(device, { edgeCases: { founder } }) {
-    const project = await createRow(founder, 'project', { name: 'Slipway' });
+    const project = await founder.createRow('project', { name: 'Slipway' });
     await device.pressControl(/^Slipway/, 'Add event');
     await device.goOffline();
     await device.fillField('Event title', 'Winch house');
     await device.pressControl('Create event');
     await device.captureState('offline', 'No evidence yet');
-    await updateRow(founder, 'project', project, { status: 'archived' });
+    await founder.updateRow('project', project, { status: 'archived' });
     await device.restoreNetwork();
     await device.captureState('notice', 'Not sent');
     await device.pressControl('Back', 'Back');
@@ -80,7 +74,7 @@ const scenes = {
   },
 
   async 'project-access'(device, { edgeCases: { founder, surveyor } }) {
-    await createRow(founder, 'project', { name: 'Breakwater' });
+    await founder.createRow('project', { name: 'Breakwater' });
     await device.pressControl(/^Breakwater/);
     await device.waitForText('No events yet');
     await assignProfile(surveyor, FOUNDER_EMAIL, 'Viewer');

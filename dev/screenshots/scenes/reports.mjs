@@ -1,9 +1,15 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { ADMINISTRATOR, captureRequestStates, openEvent } from './steps.mjs';
+import { ADMINISTRATOR, captureRequestStates, openEvent, selectFile } from './steps.mjs';
 
 const REPORT_TIMEOUT_MS = 90_000;
 const LOGO_PATH = fileURLToPath(new URL('../../../assets/icon.png', import.meta.url));
+const OVERSIZED_LOGO = {
+  name: 'logo.png',
+  mimeType: 'image/png',
+  buffer: Buffer.concat([readFileSync(LOGO_PATH), Buffer.alloc(6_000_000)]),
+};
 
 // The server renders the demo event in an instant and without failures, so these edit its answers.
 const RUNNING = { status: 'running', progress: 0.62, byteSize: null };
@@ -17,13 +23,6 @@ function editResponses(device, url, editJson) {
     const response = await route.fetch();
     await route.fulfill({ response, json: editJson(await response.json()) });
   });
-}
-
-async function selectLogo(device) {
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.pressControl('Choose from gallery');
-  await (await fileChooser).setFiles(LOGO_PATH);
-  await device.page.getByRole('button', { name: 'Remove logo' }).waitFor();
 }
 
 async function openExport(device) {
@@ -47,7 +46,11 @@ const scenes = {
     await device.fillField('Template name', 'Client report');
     await device.fillField('Header text', 'Demo Inspections Ltd');
     await device.fillField('Footer text', 'Confidential');
-    await selectLogo(device);
+    await selectFile(device, 'Choose from gallery', OVERSIZED_LOGO);
+    await device.scrollToText('This logo is over 5 MB');
+    await device.captureState('logo-error');
+    await selectFile(device, 'Choose from gallery', LOGO_PATH);
+    await device.page.getByRole('button', { name: 'Remove logo' }).waitFor();
     await device.waitForText('Some details need correcting', { state: 'hidden' });
     await device.scrollToText('Branding');
     await device.captureState('logo');

@@ -2,6 +2,9 @@ import { DEMO_USERS } from '../../seed/demoUsers.mjs';
 
 export const [ADMINISTRATOR, MANAGER, AGENT, VIEWER] = DEMO_USERS.map(({ email }) => ({ email }));
 
+export const EVIDENCE_LIST_QUERY = /\$severity IS NULL/;
+export const PIN_QUERY = /AS pins/;
+
 export const openProject = (device) => device.pressControl(/^Riverside Depot/);
 
 export async function openEvent(device, title = /^Retaining wall survey/) {
@@ -12,6 +15,15 @@ export async function openEvent(device, title = /^Retaining wall survey/) {
 export async function openRecord(device) {
   await openEvent(device);
   await device.pressControl(/Drain cover displaced/);
+}
+
+/** Presses the control `name`, and answers its file picker with `file`: a path or a payload. */
+export async function selectFile(device, name, file) {
+  const [fileChooser] = await Promise.all([
+    device.page.waitForEvent('filechooser'),
+    device.pressControl(name),
+  ]);
+  await fileChooser.setFiles(file);
 }
 
 /** Gives the member with `memberEmail` the profile `profileName`, through the ApiClient `client`. */

@@ -1,4 +1,3 @@
-import { buildUpdateMutation } from '../../support/mutations.mjs';
 import { CONTRACTOR_EMAIL } from '../seedEdgeCases.mjs';
 import { MANAGER, openEvent } from './steps.mjs';
 
@@ -11,9 +10,9 @@ const contractorScenes = {
     await device.fillField('Title', 'Loose handrail at pier 4');
     await device.pressControl('Save');
     await device.captureState('pending', 'Waiting to send');
-    await administrator.sendMutation(
-      buildUpdateMutation('evidence', contractorRecord, { title: 'Handrail bolts missing' }),
-    );
+    await administrator.updateRow('evidence', contractorRecord, {
+      title: 'Handrail bolts missing',
+    });
     await device.restoreNetwork();
     await device.captureState('record', 'Use my version');
   },
@@ -24,9 +23,7 @@ const contractorScenes = {
     await device.fillField('Title', 'Blocked deck drain');
     await device.pressControl('Add photo', 'Take photo', 'Done', 'Save');
     await device.captureState('event', 'Waiting to send');
-    await administrator.sendMutation(
-      buildUpdateMutation('event', contractorEvent, { status: 'closed' }),
-    );
+    await administrator.updateRow('event', contractorEvent, { status: 'closed' });
     await device.restoreNetwork();
     await device.captureState('refused-event', 'Not sent');
     await device.pressControl(/Blocked deck drain/);
