@@ -2,7 +2,6 @@
 //!
 //! That server must have the bucket and accept the credentials below.
 
-use std::io::Write;
 use std::time::Duration;
 
 use axum::body::{Bytes, to_bytes};
