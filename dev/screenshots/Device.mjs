@@ -17,7 +17,7 @@ const LARGE_SCREEN = { width: 390, height: 844, insets: { top: 47, bottom: 34 } 
 const SMALL_SCREEN = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 const MIN_TARGET_SIZE = 48;
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 90_000;
 const LAUNCH_TIMEOUT_MS = 120_000;
 // Layout, list measurement and image fades have no common completion event.
 const RENDER_DELAY_MS = 400;

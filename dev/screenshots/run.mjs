@@ -35,7 +35,12 @@ async function launchBrowser() {
   const { args, ...options } = getLaunchOptions();
   return chromium.launch({
     ...options,
-    args: [...args, `--use-file-for-fake-video-capture=${CAMERA_FRAME_PATH}`],
+    args: [
+      ...args,
+      `--use-file-for-fake-video-capture=${CAMERA_FRAME_PATH}`,
+      // canvas.toBlob otherwise encodes in idle time, which a busy machine's camera page lacks.
+      '--enable-blink-features=NoIdleEncodingForWebTests',
+    ],
   });
 }
 

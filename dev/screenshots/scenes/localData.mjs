@@ -52,7 +52,8 @@ const scenes = {
   async 'local-map'(device) {
     await device.waitForText('City Works Department');
     await captureQueryStates(device, { prefix: 'scope', pattern: PROJECT_QUERY }, 'Map');
-    await device.pressControl('Projects');
+    // The fault also fails the projects list, if a sync makes it reload.
+    await device.page.reload();
     await openEvent(device);
     await device.waitForText('Drain cover displaced');
     await captureQueryStates(device, { prefix: 'pins', pattern: PIN_QUERY }, 'Map');
