@@ -19,26 +19,30 @@ const selectOrgId = ({ organizations, orgId }) =>
  */
 export const createAccountService = ({ api, cache, onChange, onOrgIdsChange }) => {
   let account = null;
-  let revision = 0;
+  // Requests and local changes take revisions from one counter, in the order that they start.
+  let lastRevision = 0;
+  let accountRevision = 0;
 
-  const setAccount = (nextAccount) => {
+  const allocateRevision = () => (lastRevision += 1);
+
+  const setAccount = (nextAccount, revision) => {
     const orgIds = listOrgIds(nextAccount);
     if (!account || orgIds.join() !== listOrgIds(account).join()) {
       onOrgIdsChange(orgIds);
     }
     account = { ...nextAccount, orgId: selectOrgId(nextAccount) };
-    revision += 1;
+    accountRevision = revision;
     onChange(account);
   };
 
-  /** @param {Partial<Account>} changes */
-  const updateAccount = (changes) => {
-    setAccount({ ...account, ...changes });
+  const saveAccount = (changes, revision) => {
+    setAccount({ ...account, ...changes }, revision);
     return cache.setValue(CACHE_KEY, account);
   };
 
   return {
-    updateAccount,
+    /** @param {Partial<Account>} changes */
+    updateAccount: (changes) => saveAccount(changes, allocateRevision()),
 
     listOrgIds: () => listOrgIds(account),
 
@@ -46,17 +50,17 @@ export const createAccountService = ({ api, cache, onChange, onOrgIdsChange }) =
     restoreAccount: async () => {
       const cachedAccount = await cache.getValue(CACHE_KEY);
       if (cachedAccount) {
-        setAccount(cachedAccount);
+        setAccount(cachedAccount, allocateRevision());
       }
       return cachedAccount !== null;
     },
 
-    /** Loads the account from the server. A response older than a local change is discarded. */
+    /** Loads the account from the server, unless a later revision is applied first. */
     refreshAccount: async () => {
-      const requestRevision = revision;
+      const requestRevision = allocateRevision();
       const serverAccount = await api.account.getAccount();
-      if (requestRevision === revision) {
-        await updateAccount(serverAccount);
+      if (requestRevision > accountRevision) {
+        await saveAccount(serverAccount, requestRevision);
       }
     },
   };

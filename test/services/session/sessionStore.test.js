@@ -248,6 +248,41 @@ describe('organizations', () => {
     expect(getState().organizations).toHaveLength(2);
   });
 
+  describe('when two account requests overlap', () => {
+    const startHeldRefresh = async () => {
+      const hold = scenario.server.holdNextResponse('GET /me');
+      const refresh = getState().refreshAccount();
+      await hold.processed;
+      return () => {
+        hold.release();
+        return refresh;
+      };
+    };
+
+    let finishOlderRefresh;
+    let finishNewerRefresh;
+
+    beforeEach(async () => {
+      finishOlderRefresh = await startHeldRefresh();
+      scenario.server.registerOrganization(scenario.agent, { name: 'Reyes Surveys' });
+      finishNewerRefresh = await startHeldRefresh();
+    });
+
+    it('applies the newer response that arrives last', async () => {
+      await finishOlderRefresh();
+      await finishNewerRefresh();
+
+      expect(getState().organizations).toHaveLength(2);
+    });
+
+    it('discards the older response that arrives last', async () => {
+      await finishNewerRefresh();
+      await finishOlderRefresh();
+
+      expect(getState().organizations).toHaveLength(2);
+    });
+  });
+
   it("gates on an organization's own terms when the user joins it", async () => {
     const orgId = scenario.server.registerOrganization(scenario.administrator);
     scenario.server.publishTerms({ orgId, version: 'Site rules' });
