@@ -1,21 +1,27 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { images } from '../../services/device/images';
+import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('expo-image-manipulator', () => ({
   ...jest.requireActual('expo-image-manipulator'),
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-const mockSourceImage = (size) => {
+const COMPLETE_JPEG = [0xff, 0xd8, 0x01, 0xff, 0xd9];
+
+const mockSourceImage = (size, encodedBytes = COMPLETE_JPEG) => {
+  const outputFile = new File(Paths.cache, 'out.jpg');
+  outputFile.write(new Uint8Array(encodedBytes));
   const image = {
     ...size,
-    saveAsync: jest.fn(async () => ({ uri: 'file:///cache/out.jpg', ...size })),
+    saveAsync: jest.fn(async () => ({ uri: outputFile.uri, ...size })),
     release: jest.fn(),
   };
   const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
   ImageManipulator.manipulate.mockReturnValue(context);
-  return { context, image };
+  return { context, image, outputFile };
 };
 
 describe('convertToJpeg', () => {
@@ -37,7 +43,7 @@ describe('convertToJpeg', () => {
     const result = await images.convertToJpeg('file:///cache/in.png', 2560);
 
     expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
-    expect(result).toEqual({ uri: 'file:///cache/out.jpg', width: 800, height: 600 });
+    expect(result).toEqual({ uri: 'file:///mock/cache/out.jpg', width: 800, height: 600 });
   });
 
   it('releases native memory when encoding fails', async () => {
@@ -48,5 +54,24 @@ describe('convertToJpeg', () => {
 
     expect(context.release).toHaveBeenCalledTimes(1);
     expect(image.release).toHaveBeenCalledTimes(1);
+  });
+});
+
+describeOnPlatform('android', 'convertToJpeg with a full disk', () => {
+  it.each([
+    ['an empty', []],
+    ['a truncated', [0xff, 0xd8, 0x01]],
+  ])('rejects %s output file', async (_name, encodedBytes) => {
+    mockSourceImage({ width: 800, height: 600 }, encodedBytes);
+
+    await expect(images.convertToJpeg('file:///cache/in.jpg', 2560)).rejects.toThrow('end marker');
+  });
+
+  it('deletes a truncated output file', async () => {
+    const { outputFile } = mockSourceImage({ width: 800, height: 600 }, [0xff, 0xd8, 0x01]);
+
+    await images.convertToJpeg('file:///cache/in.jpg', 2560).catch(() => {});
+
+    expect(outputFile.exists).toBe(false);
   });
 });
