@@ -24,8 +24,17 @@ const writeAtomically = async (path, write) => {
   }
 };
 
-// expo-file-system reports the HTTP status only in the error message.
+// On Android, File.write ignores the count of a short write, which a nearly full disk causes.
+const writeAllBytes = (file, bytes) => {
+  file.write(bytes);
+  if (file.size !== bytes.length) {
+    throw new Error(`wrote ${file.size} of ${bytes.length} bytes to ${file.uri}`);
+  }
+};
+
+// expo-file-system reports the HTTP status and a full disk only in the error message.
 const parseHttpStatus = (error) => Number(/status:? (\d{3})/.exec(error.message)?.[1]) || null;
+const isDiskFullError = (error) => /No space left on device/.test(error.message);
 
 /** File storage. Every `path` is relative to the documents directory. */
 export const files = {
@@ -36,7 +45,7 @@ export const files = {
     await new File(sourceUri).move(destination, { overwrite: true });
   },
 
-  writeBytes: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
+  writeBytes: (path, bytes) => writeAtomically(path, (file) => writeAllBytes(file, bytes)),
 
   readBytes: async (path) => resolveFile(path).bytes(),
 
@@ -50,10 +59,14 @@ export const files = {
     return { uri, name, type: mimeType };
   },
 
-  /** Rejects with an error whose `status` is the HTTP status, or null without a response. */
+  /**
+   * Rejects with an error whose `status` is the HTTP status, null without a response, or undefined
+   * if the file could not be stored.
+   */
   downloadFile: ({ url, headers, path }) =>
     writeAtomically(path, (file) =>
       File.downloadFileAsync(url, file, { headers, idempotent: true }).catch((error) => {
+        if (isDiskFullError(error)) throw error;
         throw Object.assign(error, { status: parseHttpStatus(error) });
       }),
     ),

@@ -40,6 +40,17 @@ describe('files', () => {
     expect(await files.readBytes('user/a.bin')).toEqual(BYTES);
   });
 
+  it('leaves no file after a short write', async () => {
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, 'write').mockImplementation(function writeFirstByte(bytes) {
+      write.call(this, bytes.slice(0, 1));
+    });
+
+    await expect(files.writeBytes('user/a.bin', BYTES)).rejects.toThrow('wrote 1 of 3 bytes');
+
+    expect(await files.hasFile('user/a.bin')).toBe(false);
+  });
+
   it('describes an upload by its URI, name and type', async () => {
     expect(await files.createUploadPart('user/a.jpg', 'image/jpeg')).toEqual({
       uri: 'file:///mock/document/user/a.jpg',
@@ -83,6 +94,16 @@ describe('files', () => {
       await expect(download).rejects.toMatchObject({ status: 401 });
     },
   );
+
+  it('gives no status to a download that fills the disk', async () => {
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockRejectedValue(new Error('write failed: ENOSPC (No space left on device)'));
+
+    const download = files.downloadFile({ url: 'https://api.test/file', path: 'user/a.pdf' });
+
+    await expect(download).rejects.not.toHaveProperty('status');
+  });
 
   it('ignores the deletion of a missing file', async () => {
     await expect(files.deleteFile('user/missing.jpg')).resolves.toBeUndefined();
