@@ -32,6 +32,8 @@ const useShutter = ({ cameraRef, liveFix, onShot }) => {
       haptics.playImpact();
       const takenAt = new Date().toISOString();
       const { uri } = await cameraRef.current.takePictureAsync();
+      // On iOS, a shot that could not be written, as on a full disk, resolves without a URI.
+      if (!uri) throw new Error('takePictureAsync resolved without a uri');
       onShot(
         { uri, captureSource: 'camera', takenAt, fix: liveFix.fix },
         { refinesFix: liveFix.isGranted },

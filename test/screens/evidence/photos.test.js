@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 
 import { usePhotoImportStore } from '../../../stores/photoImportStore';
 import { DENIED_PERMISSION, GRANTED_PERMISSION } from '../../support/fakeCaptureAdapters';
@@ -82,6 +83,24 @@ describe('camera', () => {
     await pressButton('Done');
 
     expect((await scenario.saveRecord()).photos).toHaveLength(2);
+  });
+
+  it('tells the user when a shot resolves without a file', async () => {
+    const showToast = jest.spyOn(Toast, 'show');
+    scenario.adapters.camera.takePictureAsync.mockResolvedValue({ width: 40, height: 30 });
+    renderCamera();
+
+    await pressButton('Take photo');
+
+    await waitFor(() =>
+      expect(showToast).toHaveBeenCalledWith({
+        type: 'error',
+        text1: 'That photo wasn’t taken. Check the phone’s free space and try again.',
+      }),
+    );
+    expect(scenario.takeReportedErrors()).toMatchObject([
+      { message: 'takePictureAsync resolved without a uri' },
+    ]);
   });
 
   it('queues no shot past the limit of 50 photos', async () => {
