@@ -8,7 +8,8 @@ const COPY_CHUNK_BYTE_COUNT = 8 * 1024 * 1024;
 
 // The receiving app displays the name of the file on disk.
 const copyToCache = async (file, fileName) => {
-  const copy = new File(Paths.cache, fileName);
+  // File leaves square brackets in a path segment unencoded, and Android rejects such a URI.
+  const copy = new File(Paths.cache.uri + encodeURIComponent(fileName));
   await file.copy(copy, { overwrite: true });
   return copy;
 };

@@ -32,6 +32,12 @@ describe('shareFile', () => {
     expect(sharedFile.name).toBe('Survey.pdf');
     expect(await sharedFile.bytes()).toEqual(BYTES);
   });
+
+  it('encodes square brackets in the URI of the copy', async () => {
+    await sharing.shareFile('reports/1.pdf', { ...SAVE_OPTIONS, fileName: 'Block [A].pdf' });
+
+    expect(shareAsync.mock.calls[0][0]).toBe('file:///mock/cache/Block%20%5BA%5D.pdf');
+  });
 });
 
 describeOnPlatform('ios', 'saveFile', () => {
