@@ -19,12 +19,18 @@ export const parseExifTime = ({ DateTimeOriginal, OffsetTimeOriginal }) => {
 const applyHemisphere = (degrees, reference) =>
   reference === 'S' || reference === 'W' ? -Math.abs(degrees) : Number(degrees);
 
+// Android reports a rational as a string such as "47/10"; iOS reports a number.
+const parseRational = (value) => {
+  const [numerator, denominator = 1] = String(value).split('/').map(Number);
+  return denominator === 0 ? NaN : numerator / denominator;
+};
+
 /** Returns the `{ lat, lng, accuracyM }` at which the photo was taken, or null. */
 export const parseExifFix = (exif) => {
   const fix = {
     lat: applyHemisphere(exif.GPSLatitude, exif.GPSLatitudeRef),
     lng: applyHemisphere(exif.GPSLongitude, exif.GPSLongitudeRef),
-    accuracyM: Number(exif.GPSHPositioningError) || null,
+    accuracyM: parseRational(exif.GPSHPositioningError) || null,
   };
   return isValidCoordinate(fix) ? fix : null;
 };

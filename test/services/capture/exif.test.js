@@ -35,6 +35,15 @@ describe('parseExifFix', () => {
   });
 
   it.each([
+    ['47/10', 4.7],
+    ['47/0', null],
+  ])('reads the rational positioning error %p as %p', (GPSHPositioningError, expectedAccuracyM) => {
+    const exif = { GPSLatitude: 51.4, GPSLongitude: 0.5, GPSHPositioningError };
+
+    expect(parseExifFix(exif).accuracyM).toBe(expectedAccuracyM);
+  });
+
+  it.each([
     ['missing tags', {}],
     ['redacted tags', { GPSLatitude: 0, GPSLongitude: 0 }],
     ['an impossible latitude', { GPSLatitude: 91, GPSLongitude: 10 }],
