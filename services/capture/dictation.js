@@ -76,6 +76,7 @@ export const startDictation = (
 ) => {
   let pendingTranscript = '';
   let hasUtterance = false;
+  let isStopRequested = false;
   let hasEnded = false;
   let problem = null;
 
@@ -106,13 +107,18 @@ export const startDictation = (
       else onPartial(pendingTranscript);
     },
     onError: (errorCode) => {
+      // Android can answer a stop with this error in place of the final result.
+      if (isStopRequested && errorCode === 'client') return;
       problem = classifyError(errorCode, requiresOnDevice);
     },
     onEnd: endSession,
   });
 
   return {
-    stop: () => speech.stopRecognition(),
+    stop: () => {
+      isStopRequested = true;
+      speech.stopRecognition();
+    },
     finish: () => {
       if (hasEnded) return;
       endSession();

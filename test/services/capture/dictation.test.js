@@ -32,6 +32,24 @@ describe('startDictation', () => {
     expect(onUtterance.mock.calls).toEqual([['crack in']]);
   });
 
+  it('reports no problem when a stop is answered with a client error', () => {
+    const { speech, session, onEnd } = startSession();
+    speech.stopRecognition = () => speech.emitError('client');
+    speech.emitPartial('crack in');
+
+    session.stop();
+
+    expect(onEnd.mock.calls).toEqual([[null]]);
+  });
+
+  it('reports a client error without a stop as an interruption', () => {
+    const { speech, onEnd } = startSession();
+
+    speech.emitError('client');
+
+    expect(onEnd.mock.calls).toEqual([['interrupted']]);
+  });
+
   it('aborts the recognizer on finish, so that no event reaches a later session', () => {
     const { speech, session } = startSession();
 
