@@ -109,6 +109,7 @@ for (const [variantName, directory] of [
         'LocalNetwork',
         'LocationWhenInUse',
         'Microphone',
+        'PhotoLibraryAdd',
         'PhotoLibrary',
         'SpeechRecognition',
       ]);
