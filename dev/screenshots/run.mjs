@@ -35,12 +35,7 @@ async function launchBrowser() {
   const { args, ...options } = getLaunchOptions();
   return chromium.launch({
     ...options,
-    args: [
-      ...args,
-      `--use-file-for-fake-video-capture=${CAMERA_FRAME_PATH}`,
-      // canvas.toBlob otherwise encodes in idle time, which a busy machine's camera page lacks.
-      '--enable-blink-features=NoIdleEncodingForWebTests',
-    ],
+    args: [...args, `--use-file-for-fake-video-capture=${CAMERA_FRAME_PATH}`],
   });
 }
 

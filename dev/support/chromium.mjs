@@ -25,6 +25,12 @@ function findChromium() {
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--disable-gpu',
+      '--disable-quic',
+      // canvas.toBlob otherwise encodes in idle time, which a busy machine's camera page lacks.
+      '--enable-blink-features=NoIdleEncodingForWebTests',
+    ],
   };
 }
