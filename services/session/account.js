@@ -42,7 +42,11 @@ export const createAccountService = ({ api, cache, onChange, onOrgIdsChange }) =
 
   return {
     /** @param {Partial<Account>} changes */
-    updateAccount: (changes) => saveAccount(changes, allocateRevision()),
+    updateAccount: (changes) => {
+      // A response holds no orgId, so a selection does not make one in flight stale.
+      const isSelectionOnly = Object.keys(changes).every((key) => key === 'orgId');
+      return saveAccount(changes, isSelectionOnly ? accountRevision : allocateRevision());
+    },
 
     listOrgIds: () => listOrgIds(account),
 

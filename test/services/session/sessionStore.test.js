@@ -275,6 +275,14 @@ describe('organizations', () => {
       expect(getState().organizations).toHaveLength(2);
     });
 
+    it('applies a response that arrives after an organization was selected', async () => {
+      await finishOlderRefresh();
+      await getState().selectOrganization(scenario.orgId);
+      await finishNewerRefresh();
+
+      expect(getState().organizations).toHaveLength(2);
+    });
+
     it('discards the older response that arrives last', async () => {
       await finishNewerRefresh();
       await finishOlderRefresh();
