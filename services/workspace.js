@@ -85,7 +85,6 @@ export const openWorkspace = async (options) => {
   };
   const photoDownloads = createPhotoDownloads(context);
   const sync = createSyncEngine(context, photoDownloads);
-  const drafts = createDrafts(context);
 
   const close = () => {
     closePromise ??= sync.stop().then(database.close);
@@ -98,11 +97,11 @@ export const openWorkspace = async (options) => {
     evidence: createEvidence(context),
     findings: createFindings(context),
     conflicts: createConflicts(context),
-    drafts,
+    drafts: createDrafts(context),
     photos: createPhotos(context, photoDownloads),
     directory: createDirectory(context),
     cache: createCache(context),
-    unsent: createUnsent(context, drafts),
+    unsent: createUnsent(context),
     sync,
 
     /** The user's file directory, relative to the documents directory. */

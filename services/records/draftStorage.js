@@ -88,6 +88,18 @@ export const queryDraft = async (connection, id) => {
   return stored && { rawPhotos: [], ...JSON.parse(stored.draft) };
 };
 
+export const queryDrafts = async (connection, { orgId, eventId } = {}) => {
+  const rows = await connection.getAll(
+    `SELECT draft, events.local_row ->> 'title' AS event_title
+     FROM drafts JOIN events ON events.id = drafts.event_id
+     WHERE has_content AND drafts.org_id = coalesce($orgId, drafts.org_id)
+       AND event_id = coalesce($eventId, event_id)
+     ORDER BY drafts.rowid DESC`,
+    { orgId, eventId },
+  );
+  return rows.map(({ draft, eventTitle }) => ({ ...JSON.parse(draft), eventTitle }));
+};
+
 /** Stores a draft and resolves with it, with `hasContent` recomputed. */
 export const writeDraft = async (connection, draft) => {
   const hasContent = [listEditedFields, listPhotoEdits, listAddedPhotos].some(

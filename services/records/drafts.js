@@ -1,7 +1,14 @@
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { MAX_PHOTO_PIXELS, MAX_PHOTOS_PER_RECORD } from '../../utils/limits';
 import { ENTITIES, pickData, pickFields } from '../database/entities';
-import { commitDraft, deleteDraft, EMPTY_FIELDS, queryDraft, writeDraft } from './draftStorage';
+import {
+  commitDraft,
+  deleteDraft,
+  EMPTY_FIELDS,
+  queryDraft,
+  queryDrafts,
+  writeDraft,
+} from './draftStorage';
 import { markEventUsed, pickFrozenEvidenceFields, requireLocalRow } from './localWrites';
 import { queryPhotos } from './photos';
 import { checkLimit, RecordError, requireFound } from './RecordError';
@@ -152,19 +159,7 @@ export const createDrafts = ({ database, save, userId, createUuid, getTime, phot
      *
      * @param {{ orgId?: string, eventId?: string }} [scope]
      */
-    listDrafts: async ({ orgId, eventId } = {}) => {
-      const rows = await database.read((connection) =>
-        connection.getAll(
-          `SELECT draft, events.local_row ->> 'title' AS event_title
-           FROM drafts JOIN events ON events.id = drafts.event_id
-           WHERE has_content AND drafts.org_id = coalesce($orgId, drafts.org_id)
-             AND event_id = coalesce($eventId, event_id)
-           ORDER BY drafts.rowid DESC`,
-          { orgId, eventId },
-        ),
-      );
-      return rows.map(({ draft, eventTitle }) => ({ ...JSON.parse(draft), eventTitle }));
-    },
+    listDrafts: (scope) => database.read((connection) => queryDrafts(connection, scope)),
 
     /**
      * Stores field changes without validating them. A GPS fix is not content, and is ignored for

@@ -1,4 +1,5 @@
 import { retryFailedWork } from '../sync/mutationQueue';
+import { queryDrafts } from './draftStorage';
 import { PHOTO_COUNTS, parseRecord, selectRecord } from './selections';
 import { CAN_MOVE, discardRows, moveEvidenceRows } from './unsentRemedies';
 
@@ -42,26 +43,28 @@ const createDraftItem = (draft) =>
     photoCount: draft.photos.length,
   });
 
+const queryUnsentItems = async (connection) => {
+  const items = [];
+  for (const [entity, sql] of Object.entries(UNSENT_QUERIES)) {
+    const rows = await connection.getAll(sql);
+    items.push(...rows.map((row) => createItem(entity, parseRecord(row))));
+  }
+  return [
+    ...items.filter((item) => item.syncState === 'error'),
+    ...items.filter((item) => item.syncState !== 'error'),
+    ...(await queryDrafts(connection)).map(createDraftItem),
+  ];
+};
+
 /**
  * Unsent work is drafts, queued or refused mutations, and photos that the server has not
  * confirmed, in every organization of the user.
  *
  * @param {import('../workspace').Context} context
  */
-export const createUnsent = ({ database, save, photoFiles }, drafts) => ({
+export const createUnsent = ({ database, save, photoFiles }) => ({
   /** Lists one item per project, event, record or draft: errors, then pending, then drafts. */
-  listUnsent: async () => {
-    const items = [];
-    for (const [entity, sql] of Object.entries(UNSENT_QUERIES)) {
-      const rows = await database.read((connection) => connection.getAll(sql));
-      items.push(...rows.map((row) => createItem(entity, parseRecord(row))));
-    }
-    return [
-      ...items.filter((item) => item.syncState === 'error'),
-      ...items.filter((item) => item.syncState !== 'error'),
-      ...(await drafts.listDrafts()).map(createDraftItem),
-    ];
-  },
+  listUnsent: () => database.read(queryUnsentItems),
 
   /**
    * Counts the items of `listUnsent`. `totalCount` includes errors and drafts.

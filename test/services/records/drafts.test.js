@@ -15,6 +15,21 @@ beforeEach(async () => {
 });
 
 describe('a new record', () => {
+  it('is listed as unsent once while it is being saved', async () => {
+    await drafts.updateDraft(id, { title: 'Crack' });
+    const listAfterQueuedReads = async (readCount) => {
+      for (let index = 0; index < readCount; index += 1) await drafts.getDraft(id);
+      return device.workspace.unsent.listUnsent();
+    };
+
+    const lists = Promise.all([0, 1, 2, 3].map(listAfterQueuedReads));
+    await drafts.getDraft(id);
+    await drafts.getDraft(id);
+    await drafts.saveDraft(id);
+
+    expect((await lists).map((items) => items.length)).toEqual([1, 1, 1, 1]);
+  });
+
   it('is offered whole after the process ends', async () => {
     await drafts.updateDraft(id, { description: 'Crack runs the ' });
     await device.addPhoto(id);
