@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { listLanguageTags, selectDefaultLanguageTag } from '../services/capture/dictation';
 import { showErrorToast } from '../utils/toast';
 import useAdapters from './useAdapters';
@@ -11,12 +13,17 @@ const useDictationLanguage = () => {
   const { deviceInfo } = useAdapters();
   const { cache } = useWorkspace();
   const { data: storedTag } = useLocalQuery((workspace) => workspace.cache.getValue(CACHE_KEY), []);
+  // The stored tag follows a selection only after the write and the query's next run.
+  const [selectedTag, setSelectedTag] = useState(null);
   const defaultTag = selectDefaultLanguageTag(deviceInfo.getLanguageTag());
 
   return {
-    languageTag: storedTag ?? defaultTag,
+    languageTag: selectedTag ?? storedTag ?? defaultTag,
     languageTags: listLanguageTags(defaultTag),
-    setLanguageTag: (languageTag) => cache.setValue(CACHE_KEY, languageTag).catch(showErrorToast),
+    setLanguageTag: (languageTag) => {
+      setSelectedTag(languageTag);
+      return cache.setValue(CACHE_KEY, languageTag).catch(showErrorToast);
+    },
   };
 };
 
