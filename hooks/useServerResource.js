@@ -9,7 +9,8 @@ const INITIAL_STATE = { data: null, error: null, isFetching: true };
 
 /**
  * Loads a resource from the server, showing the cached copy first. A failed request leaves `data`
- * in place beside `error`. It loads again when `dependencies` or connectivity change.
+ * in place beside `error`. It loads again when `dependencies` or connectivity change, and
+ * shows what any other screen loads under the same `cacheKey`.
  *
  * @param {string | null} cacheKey Must include every id that `load` uses. Null disables caching.
  * @param {() => Promise<unknown>} load
@@ -44,10 +45,7 @@ const useServerResource = (cacheKey, load, dependencies = []) => {
     try {
       const cachedData = cacheKey && (await cache.getValue(cacheKey));
       updateState({ isFetching: true, ...(cachedData && { data: cachedData }) });
-      const data = await loadResource();
-      if (cacheKey && requestId === latestRequestId.current) {
-        await cache.setValue(cacheKey, data);
-      }
+      const data = await (cacheKey ? cache.refreshValue(cacheKey, loadResource) : loadResource());
       updateState({ data, error: null, isFetching: false });
     } catch (error) {
       if (!isClosed()) {
@@ -60,6 +58,11 @@ const useServerResource = (cacheKey, load, dependencies = []) => {
   useEffect(() => {
     reload();
   }, [reload, isOnline]);
+
+  useEffect(() => {
+    const showData = (data) => setStoredState((previous) => ({ ...previous, data }));
+    return cache.subscribeToRefreshes(cacheKey, showData);
+  }, [cache, cacheKey]);
 
   const { data, error, isFetching } =
     storedState.resourceKey === resourceKey ? storedState : INITIAL_STATE;

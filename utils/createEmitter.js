@@ -8,6 +8,6 @@ export const createEmitter = () => {
         listeners.delete(listener);
       };
     },
-    emit: () => listeners.forEach((listener) => listener()),
+    emit: (...parameters) => listeners.forEach((listener) => listener(...parameters)),
   };
 };

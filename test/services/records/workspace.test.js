@@ -17,6 +17,19 @@ it('keeps cached values across launches', async () => {
   expect(await (await open()).cache.getValue('terms')).toEqual({ version: '2' });
 });
 
+it('keeps the value of the later cache refresh when an earlier one ends last', async () => {
+  const { cache } = await open();
+  let resolveEarlierLoad;
+  const earlierLoad = new Promise((resolve) => (resolveEarlierLoad = resolve));
+  const earlierRefresh = cache.refreshValue('team', () => earlierLoad);
+  await cache.refreshValue('team', async () => 'later');
+
+  resolveEarlierLoad('earlier');
+
+  expect(await earlierRefresh).toBe('later');
+  expect(await cache.getValue('team')).toBe('later');
+});
+
 it('notifies subscribers of a committed write and not of a failed one', async () => {
   const workspace = await open();
   const listener = jest.fn();
