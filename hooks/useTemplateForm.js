@@ -15,6 +15,7 @@ import useApi from './useApi';
 import useDiscardGuard from './useDiscardGuard';
 import useLogoSelection from './useLogoSelection';
 import useSession from './useSession';
+import useTemplates from './useTemplates';
 import useTextForm from './useTextForm';
 
 const NEW_TEMPLATE = { primaryColor: templateColors.blue, fields: TEMPLATE_FIELDS };
@@ -25,6 +26,7 @@ const useTemplateForm = (template) => {
   const navigation = useNavigation();
   const { templates } = useApi();
   const { orgId } = useSession();
+  const { reload: reloadTemplates } = useTemplates();
   const initialValues = template ?? NEW_TEMPLATE;
   const [fieldChoices, setFieldChoices] = useState(() => createFieldChoices(initialValues.fields));
   const logo = useLogoSelection(template);
@@ -55,8 +57,9 @@ const useTemplateForm = (template) => {
     if (!(await textForm.submit())) return false;
     showToast(t('templateForm.saved'));
     guard.allowRemoval();
-    // The user can close the form while the request is in progress.
+    // The user can close the form during the request. The list has then reloaded before the save.
     if (navigation.isFocused()) navigation.goBack();
+    else reloadTemplates();
     return true;
   };
 

@@ -100,3 +100,37 @@ it('stays on the list when a save finishes after its form was closed', async () 
 
   expect(screen.getByRole('button', { name: 'New template' })).toBeOnTheScreen();
 });
+
+it('lists the result of a save that finishes after its form was closed', async () => {
+  await startTemplate();
+  await selectLogo();
+  await screen.findByRole('button', { name: 'Remove logo' });
+  await saveTemplate();
+  await pressButton(/Logo, 9 fields/);
+  await enterText('Template name', 'Plain report');
+  await pressButton('Remove logo');
+  // The logo is deleted by a second request, which follows the held response.
+  const hold = scenario.server.holdNextResponse('PUT /templates/{id}');
+  fireEvent.press(screen.getByRole('button', { name: 'Save template' }));
+  await hold.processed;
+  await pressButton('Close');
+  await pressButton('Discard changes');
+  await screen.findByRole('button', { name: 'More actions for Plain report' });
+
+  hold.release();
+
+  await waitFor(() => expect(screen.getAllByText('No logo, 9 fields')).toHaveLength(2));
+});
+
+it('runs a command that is given while another is in progress', async () => {
+  const hold = scenario.server.holdNextResponse('POST /templates/{id}/duplicate');
+  await pressButton('More actions for Default');
+  fireEvent.press(screen.getByRole('button', { name: 'Duplicate' }));
+  await hold.processed;
+  await pressButton('More actions for Default');
+  fireEvent.press(screen.getByRole('button', { name: 'Duplicate' }));
+
+  hold.release();
+
+  await waitFor(() => expect(screen.getAllByText('Default (2)')).toHaveLength(2));
+});
