@@ -24,7 +24,8 @@ const ExportForm = ({ header, event, counts }) => {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const openReport = (report) => navigation.navigate('Report', { report });
-  const form = useExportForm(event.id, openReport);
+  // The user can leave while the request is in progress.
+  const form = useExportForm(event.id, (report) => navigation.isFocused() && openReport(report));
   const guard = useDiscardGuard(form.hasUnusedSummary);
   const unfinishedReport = useReports(event.id).reports?.find(isUnfinished);
   const { options, changeOptions, preview, blocker, submission } = form;

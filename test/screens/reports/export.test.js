@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '../../support/controls';
 import { setUpReportScenario } from './setUpReportScenario';
@@ -107,4 +107,21 @@ it('shows the progress of a report that was started earlier, until it is done', 
   report.status = 'done';
 
   expect(await screen.findByText('Ready to share')).toBeOnTheScreen();
+});
+
+it('does not open the report once the user has left', async () => {
+  await scenario.openExport();
+  const hold = scenario.server.holdNextResponse('POST /reports');
+  // pressButton would wait for the held response.
+  fireEvent.press(await screen.findByRole('button', { name: 'Create PDF', disabled: false }));
+  await hold.processed;
+  await pressButton('Back');
+  await screen.findByRole('heading', { name: 'Projects' });
+
+  hold.release();
+  const { cache } = scenario.getState().workspace;
+  const preferencesKey = `exportPreferences:${scenario.orgId}`;
+  await waitFor(async () => expect(await cache.getValue(preferencesKey)).not.toBeNull());
+
+  expect(screen.getByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
 });
