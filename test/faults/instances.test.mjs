@@ -195,7 +195,7 @@ describe('several instances', { concurrency: true }, () => {
       const lock = await backend.holdLock('LOCK mutation_results IN EXCLUSIVE MODE');
       const frozenWrite = createTestEvidence(clients[0], event).catch((error) => error);
       await lock.waitUntilBlocking();
-      backend.instances[0].child.kill('SIGSTOP');
+      await backend.instances[0].suspendProcess();
       await lock.release();
 
       const row = await createTestEvidence(clients[1], event);

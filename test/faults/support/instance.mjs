@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
 import {
@@ -47,6 +48,13 @@ export async function startInstance(binaryPath, env) {
     return child.exitCode;
   }
 
+  /** SIGSTOP is asynchronous: on a busy machine, the process runs on for some milliseconds. */
+  async function suspendProcess() {
+    child.kill('SIGSTOP');
+    const isSuspended = () => execFileSync('ps', ['-o', 'state=', '-p', child.pid]).includes('T');
+    await waitUntil(isSuspended, { description: `the suspension of process ${child.pid}` });
+  }
+
   const { address } = await waitForLogEntry('listening');
   return {
     url: `http://${address}`,
@@ -55,6 +63,7 @@ export async function startInstance(binaryPath, env) {
     waitForLogLine,
     waitForLogEntry,
     waitForExitCode,
+    suspendProcess,
     kill: () => stopProcess(child, 'SIGKILL'),
   };
 }
