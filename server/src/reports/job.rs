@@ -95,6 +95,7 @@ async fn store_report(
             entry.remove_photos(&unreadable_ids);
         }
     }
+    report.number_photos();
     let photo_count = report.count_photos();
     let (issuer_name, issued_at) = (
         report.cover.organization_name.clone(),

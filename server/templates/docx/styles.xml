@@ -94,7 +94,7 @@
     <w:pPr><w:spacing w:after="160"/></w:pPr>
   {% endcall %}
   {% call define_paragraph_style("Hash", "Hash") %}
-    <w:pPr><w:tabs><w:tab w:val="left" w:pos="1920"/></w:tabs><w:spacing w:after="20"/></w:pPr>{{ write_font(16, Color::TEXT) }}
+    <w:pPr><w:tabs><w:tab w:val="left" w:pos="2160"/></w:tabs><w:spacing w:after="20"/></w:pPr>{{ write_font(16, Color::TEXT) }}
   {% endcall %}
   {% call define_paragraph_style("Picture", "Picture") %}{% endcall %}
   {% call define_paragraph_style("Caption", "caption") %}

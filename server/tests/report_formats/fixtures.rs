@@ -63,6 +63,15 @@ pub fn create_follow_up_report(pair_count: usize) -> Report {
         reinspected_count: 1,
         remaining_count: 2,
     });
+    report.number_photos();
+    report
+}
+
+/// A follow-up's report of two re-inspections of one finding, with one pair of photos each.
+pub fn create_report_of_two_reinspections() -> Report {
+    let mut report = create_follow_up_report(1);
+    report.entries.extend(create_follow_up_report(1).entries);
+    report.number_photos();
     report
 }
 
@@ -76,6 +85,7 @@ fn create_entry(index: usize, photo_count: usize) -> Entry {
         sha256: format!("{:064x}", 0xa00 + 0x100 * index + photo_index),
         is_location_mocked: false,
         stage: None,
+        number: photo_index + 1,
         taken_at: captured_at,
         caption: None,
         markup: Vec::new(),

@@ -6,3 +6,4 @@ mod model;
 mod office;
 mod pdf;
 mod pdf_reader;
+mod photo_labels;

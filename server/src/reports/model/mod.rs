@@ -5,6 +5,7 @@ mod filters;
 mod follow_up;
 mod labels;
 mod location_plot;
+mod photo_labels;
 mod render;
 mod summary;
 mod text;
@@ -114,6 +115,8 @@ pub struct Photo {
     pub sha256: String,
     pub is_location_mocked: bool,
     pub stage: Option<PhotoStage>,
+    /// From 1. [`Report::number_photos`] sets it, which makes the photo's label unique.
+    pub number: usize,
     pub taken_at: DateTime<Utc>,
     pub caption: Option<String>,
     /// Already drawn into the bytes that a [`PhotoSource`] returns.

@@ -86,12 +86,6 @@ impl Report {
         }
     }
 
-    /// "13.2". `None` if the template omits numbers.
-    pub fn format_photo_number(&self, entry: &Entry, photo_index: usize) -> Option<String> {
-        self.has_field(TemplateField::RecordNumber)
-            .then(|| format!("{}.{}", entry.record_number, photo_index + 1))
-    }
-
     /// "13.2 · 10:31 · North face". The date is added if it is not the record's date, and in a
     /// pair: "13.1 · Before · 8 Jan 2027, 10:31".
     pub fn format_photo_caption(&self, entry: &Entry, photo_index: usize) -> String {
@@ -99,15 +93,11 @@ impl Report {
         let photo = &entry.photos[photo_index];
         let get_date = |time| labels.convert_to_local_time(time).date();
         let is_same_date = get_date(photo.taken_at) == get_date(entry.captured_at);
-        let time = if is_same_date && photo.stage.is_none() {
-            labels.format_time(photo.taken_at)
-        } else {
-            labels.format_date_time(photo.taken_at)
-        };
+        let includes_date = !is_same_date || photo.stage.is_some();
         let parts = [
-            self.format_photo_number(entry, photo_index),
+            self.format_photo_number(entry, photo),
             photo.stage.map(|stage| labels.get_stage_name(stage)),
-            Some(time),
+            Some(self.format_photo_time(photo, includes_date)),
             (photo.is_location_mocked).then(|| labels.get_text("mocked-location")),
             photo.caption.clone(),
         ];

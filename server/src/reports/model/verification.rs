@@ -19,7 +19,7 @@ pub struct VerificationLink {
 
 /// One line of the appendix.
 pub struct PhotoHash<'a> {
-    /// The number in the photo's caption, or its time if the template omits numbers.
+    /// The number in the photo's caption, or its time if the template omits record numbers.
     pub label: String,
     pub sha256: &'a str,
 }
@@ -44,12 +44,9 @@ impl Report {
     /// In the order in which the entries show their photos.
     pub fn list_photo_hashes(&self) -> Vec<PhotoHash<'_>> {
         let hashes = self.entries.iter().flat_map(|entry| {
-            entry.photos.iter().enumerate().map(|(index, photo)| {
-                let number = self.format_photo_number(entry, index);
-                PhotoHash {
-                    label: number.unwrap_or_else(|| self.labels.format_date_time(photo.taken_at)),
-                    sha256: &photo.sha256,
-                }
+            entry.photos.iter().map(|photo| PhotoHash {
+                label: self.format_photo_label(entry, photo),
+                sha256: &photo.sha256,
             })
         });
         hashes.collect()

@@ -8,7 +8,7 @@ use crate::reports::model::{Color, PhotoHash};
 
 const QR_CODE_SIZE: f32 = 108.0;
 const GAP: f32 = 10.0;
-const HASH_X: f32 = 96.0;
+const HASH_X: f32 = 108.0;
 
 impl<'a> ReportLayout<'a> {
     pub fn add_verification(&mut self, paginator: &mut Paginator<'a>) -> PagePosition {

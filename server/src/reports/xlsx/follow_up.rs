@@ -96,7 +96,7 @@ impl<'a> FollowUpWriter<'a> {
         Ok(heading_height.max(BODY_FONT.measure_height(&owner_name, OWNER_WIDTH - CELL_PADDING)))
     }
 
-    /// Puts each photo above its date, and returns the height that they take.
+    /// Puts each photo above its label, and returns the height that they take.
     fn write_photo_pair(
         &mut self,
         row: u32,
@@ -113,8 +113,8 @@ impl<'a> FollowUpWriter<'a> {
             let photo = &entry.photos[index];
             let picture = Picture::from_entry_photo(self.report, entry, index, PHOTO_BOUNDS);
             insert_thumbnail(self.sheet, (row, column), photo, &picture, context)?;
-            let time = self.report.labels.format_date_time(photo.taken_at);
-            (self.sheet).write_string_with_format(row, column, time, &self.caption_format)?;
+            let label = self.report.format_dated_photo_label(entry, photo);
+            (self.sheet).write_string_with_format(row, column, label, &self.caption_format)?;
             height = height.max(picture.frame.height + BODY_FONT.get_line_height());
         }
         Ok(height)

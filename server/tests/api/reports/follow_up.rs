@@ -60,6 +60,28 @@ async fn pairs_dated_photos_under_the_original_number(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn labels_the_photos_of_two_reinspections_uniquely(pool: PgPool) {
+    let mut scenario = ReportScenario::new(pool).await;
+    let original = scenario.add_record(json!({})).await;
+    scenario.add_dated_photo(&original, "2026-03-02").await;
+    scenario.start_follow_up().await;
+    for date in ["2026-04-07", "2026-04-08"] {
+        let reinspection = scenario.add_reinspection(&original, "open").await;
+        scenario.add_dated_photo(&reinspection, date).await;
+    }
+
+    let captions = scenario.find_lines(" · ").await;
+
+    let expected_captions = [
+        "1.1 · Before · 2 Mar 2026, 12:00",
+        "1.2 · After · 7 Apr 2026, 12:00",
+        "1.3 · Before · 2 Mar 2026, 12:00",
+        "1.4 · After · 8 Apr 2026, 12:00",
+    ];
+    assert_eq!(captions, expected_captions);
+}
+
+#[sqlx::test(migrations = false)]
 async fn takes_earlier_photos_from_the_latest_inspection_that_has_any(pool: PgPool) {
     let mut scenario = ReportScenario::new(pool).await;
     let first = scenario.add_record(json!({})).await;

@@ -1,6 +1,6 @@
 use super::every_format::assert_texts;
 use super::reader::*;
-use crate::fixtures::create_follow_up_report;
+use crate::fixtures::{create_follow_up_report, create_report_of_two_reinspections};
 
 const BEFORE_CAPTION: &str = "1.1 · Before · 2 Nov 2026, 09:05";
 const AFTER_CAPTION: &str = "1.2 · After · 10 Jan 2027, 10:31";
@@ -67,8 +67,8 @@ fn adds_a_sheet_with_the_finding_and_its_first_pair_in_excel() {
         "1. Wall crack 1",
         "Fixed",
         "Ana Souza",
-        "2 Nov 2026, 09:05",
-        "10 Jan 2027, 10:31",
+        "1.1 · 2 Nov 2026, 09:05",
+        "1.2 · 10 Jan 2027, 10:31",
     ];
     assert_eq!(texts, expected_texts);
     let drawing = file.parse_part("xl/drawings/drawing2.xml");
@@ -81,4 +81,16 @@ fn adds_no_column_to_the_first_sheet_in_excel() {
 
     let sheet = file.parse_part("xl/worksheets/sheet1.xml");
     assert_eq!(list_attributes(sheet.root(), "dimension", "ref"), ["A1:I2"]);
+}
+
+#[test]
+fn continues_photo_numbers_in_a_second_reinspection() {
+    let report = create_report_of_two_reinspections();
+
+    for format in Format::ALL {
+        let text = format.render(&report).list_texts().join("\n");
+
+        assert!(text.contains("1.3 · "), "{format:?}");
+        assert!(text.contains("1.4 · "), "{format:?}");
+    }
 }
