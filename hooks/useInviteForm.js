@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { parseEmailList } from '../utils/emailList';
 import { findDefaultInviteProfile } from '../utils/team';
@@ -10,12 +11,14 @@ import useTextForm from './useTextForm';
 
 /** The state of the invite form. `results` has the server's outcome for each address. */
 const useInviteForm = (initialEmail) => {
+  const { t } = useTranslation('team');
   const team = useTeam();
   const { sendInvites } = useTeamActions(team);
   const { permissions } = usePermissions();
   const [profileId, setProfileId] = useState(null);
   const [projectIds, setProjectIds] = useState([]);
   const [results, setResults] = useState([]);
+  const [refusedEmails, setRefusedEmails] = useState([]);
 
   const { members = [], profiles = [] } = team.data ?? {};
   const profile =
@@ -26,20 +29,31 @@ const useInviteForm = (initialEmail) => {
     initialTexts: { emails: initialEmail },
     onSubmit: async (values) => {
       const { emails } = parseEmailList(values.emails);
-      setResults(await sendInvites({ emails, profileId: profile.id, projectIds }));
+      try {
+        setResults(await sendInvites({ emails, profileId: profile.id, projectIds }));
+      } catch (error) {
+        setRefusedEmails(error.recipients ?? []);
+        throw error;
+      }
     },
   });
 
   const { emails, invalidEntries } = parseEmailList(form.values.emails);
   const isMember = (email) =>
     members.some((member) => member.status === 'active' && member.email === email);
+  const limitedEmails = emails.filter((email) => refusedEmails.includes(email));
+  const errorText =
+    form.errorText && limitedEmails.length > 0
+      ? t('invite.limitedError', { count: limitedEmails.length, email: limitedEmails[0] })
+      : form.errorText;
 
   return {
-    form,
+    form: { ...form, errorText },
     isLoading: team.isLoading,
     recipients: {
       newEmails: emails.filter((email) => !isMember(email)),
       memberEmails: emails.filter(isMember),
+      limitedEmails,
       invalidEntries,
     },
     profiles,

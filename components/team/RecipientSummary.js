@@ -36,8 +36,8 @@ const EntryGroup = ({ labelKey, entries, ...badgeProps }) => {
   );
 };
 
-/** Shows how the pasted text was read, before any invite is sent. */
-const RecipientSummary = ({ newEmails, memberEmails, invalidEntries }) => (
+/** Shows how the pasted text was read, and which addresses the server refused. */
+const RecipientSummary = ({ newEmails, memberEmails, limitedEmails, invalidEntries }) => (
   <>
     <EntryGroup
       labelKey="invite.invalid"
@@ -45,7 +45,17 @@ const RecipientSummary = ({ newEmails, memberEmails, invalidEntries }) => (
       tone="danger"
       icon="alert-circle"
     />
-    <EntryGroup labelKey="invite.recipients" entries={newEmails} tone="primary" />
+    <EntryGroup
+      labelKey="invite.limited"
+      entries={limitedEmails}
+      tone="danger"
+      icon="time-outline"
+    />
+    <EntryGroup
+      labelKey="invite.recipients"
+      entries={newEmails.filter((email) => !limitedEmails.includes(email))}
+      tone="primary"
+    />
     <EntryGroup labelKey="invite.existing" entries={memberEmails} icon="checkmark" />
   </>
 );

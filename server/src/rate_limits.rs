@@ -37,6 +37,13 @@ impl RateLimit {
         }
     }
 
+    pub fn to_limit(self) -> Limit {
+        Limit {
+            name: self.name,
+            value: self.max_attempts as u64,
+        }
+    }
+
     /// `subject` is what the limit applies to: an email address, a user id or a client address.
     pub fn select_counter(self, subject: impl ToString) -> AttemptCounter {
         AttemptCounter {
@@ -77,10 +84,7 @@ impl AttemptCounter {
         .await?;
 
         if result.rows_affected() == 0 {
-            return Err(ApiError::RateLimited(Limit {
-                name: self.limit.name,
-                value: self.limit.max_attempts as u64,
-            }));
+            return Err(ApiError::RateLimited(self.limit.to_limit()));
         }
         Ok(())
     }

@@ -3,6 +3,7 @@ import { ADMINISTRATOR, captureRequestStates } from './steps.mjs';
 
 const OPEN_MEMBERS = ['Menu', 'Members & permissions'];
 const INVITEE_EMAIL = 'tom@example.com';
+const LIMITED_EMAIL = 'joana.ribeiro@example.com';
 
 const scenes = {
   async members(device) {
@@ -47,6 +48,20 @@ const scenes = {
     await device.captureState('expired', 'Their code expired');
     await device.pressControl('Revoke invite');
     await device.captureState('revoke');
+  },
+
+  async 'invite-limit'(device, { backend }) {
+    await queryDatabase(
+      backend.env.DATABASE_URL,
+      `INSERT INTO rate_limits (name, subject, attempt_count, expires_at)
+       VALUES ('max_invites_per_recipient', $1, 5, now() + interval '15 minutes')
+       ON CONFLICT DO NOTHING`,
+      [LIMITED_EMAIL],
+    );
+    await device.pressControl(...OPEN_MEMBERS, 'Invite people');
+    await device.fillField('Email addresses', `sam@example.com, ${LIMITED_EMAIL}`);
+    await device.pressControl('Send 2 invites');
+    await device.captureState('refused', 'Nothing was sent');
   },
 
   async profiles(device) {

@@ -17,6 +17,9 @@ pub struct ErrorBody {
     pub fields: Option<BTreeMap<String, FieldCode>>,
     #[schema(required)]
     pub limit: Option<Limit>,
+    /// The addresses of the request that are at `max_invites_per_recipient`. Otherwise absent.
+    #[serde(skip_serializing_if = "Vec::is_empty")]
+    pub recipients: Vec<String>,
 }
 
 /// The limit that a request exceeded.

@@ -70,6 +70,11 @@ pub enum ApiError {
     UnsupportedLanguage,
     #[error("attempts exceed {0}")]
     RateLimited(Limit),
+    #[error("invites exceed {limit}")]
+    RecipientsRateLimited {
+        limit: Limit,
+        recipients: Vec<String>,
+    },
     #[error("usage exceeds {0}")]
     QuotaExceeded(Limit),
     #[error("internal error: {0}")]
@@ -132,7 +137,7 @@ impl ApiError {
             Self::InvalidImage => ErrorCode::InvalidImage,
             Self::EmptyReport => ErrorCode::EmptyReport,
             Self::UnsupportedLanguage => ErrorCode::UnsupportedLanguage,
-            Self::RateLimited(_) => ErrorCode::RateLimited,
+            Self::RateLimited(_) | Self::RecipientsRateLimited { .. } => ErrorCode::RateLimited,
             Self::QuotaExceeded(_) => ErrorCode::QuotaExceeded,
             Self::Internal(_) => ErrorCode::InternalError,
             Self::ServiceUnavailable(_) => ErrorCode::ServiceUnavailable,
@@ -153,6 +158,7 @@ impl IntoResponse for ApiError {
             message: self.to_string(),
             fields: None,
             limit: None,
+            recipients: Vec::new(),
         };
         match self {
             Self::ValidationFailed { fields, .. } if !fields.is_empty() => {
@@ -162,6 +168,10 @@ impl IntoResponse for ApiError {
             | Self::LimitExceeded(limit)
             | Self::RateLimited(limit)
             | Self::QuotaExceeded(limit) => body.limit = Some(limit),
+            Self::RecipientsRateLimited { limit, recipients } => {
+                body.limit = Some(limit);
+                body.recipients = recipients;
+            }
             Self::Internal(cause) | Self::ServiceUnavailable(cause) => {
                 tracing::error!(%cause, "request failed");
                 body.message = "see the server log entry with this x-request-id".to_owned();

@@ -1,6 +1,6 @@
 //! Invites. Each is single-use, and bound to an email address, a profile and projects.
 
-use std::collections::{BTreeSet, HashSet};
+use std::collections::HashSet;
 
 use axum::Json;
 use axum::extract::{Path, State};
@@ -8,10 +8,12 @@ use axum::http::StatusCode;
 use futures_util::future::join_all;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::directory::load_members;
+use super::invite_limits::EmailReservation;
 use super::members::load_member;
 use super::profiles::validate_profile_id;
 use super::{MemberStatus, Permission, load_organization, require_permission};
@@ -20,7 +22,6 @@ use crate::database::Transaction;
 use crate::error::{ApiError, ApiResult, FieldCode};
 use crate::http::ValidatedJson;
 use crate::mail::{EmailAddress, InviteEmail};
-use crate::rate_limits::{INVITES_PER_RECIPIENT, INVITES_PER_SENDER};
 use crate::state::AppState;
 
 const INVITE_LIFETIME_DAYS: i32 = 14;
@@ -67,11 +68,16 @@ pub async fn send_invites(
         .emails
         .retain(|email| distinct_emails.insert(email.clone()));
 
-    // This is checked again under the lock, but a refused request must not use up a limit.
-    validate_invite(&mut *tenant.begin_read().await?, &request).await?;
-    count_invites(&state.pool, tenant.user_id, &request.emails).await?;
-    let transaction = tenant.begin_write().await?;
-    issue_invites(&state, transaction, &request).await.map(Json)
+    let recipients = list_recipients(&mut *tenant.begin_read().await?, &request).await?;
+    let mut reservation =
+        EmailReservation::reserve_emails(&state.pool, tenant.user_id, &recipients).await?;
+    let result = async {
+        let transaction = tenant.begin_write().await?;
+        issue_invites(&state, transaction, &request, &mut reservation).await
+    }
+    .await;
+    reservation.refund_unsent_emails(&state.pool).await?;
+    result.map(Json)
 }
 
 /// Emails an invite again, with a new code and expiry. Needs `member.manage`.
@@ -85,12 +91,17 @@ pub async fn resend_invite(
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     let request = load_invite(&mut *tenant.begin_read().await?, id).await?;
-    count_invites(&state.pool, tenant.user_id, &request.emails).await?;
-    // Read again under the lock, since the invite may have been changed or revoked meanwhile.
-    let mut transaction = tenant.begin_write().await?;
-    let request = load_invite(&mut transaction, id).await?;
-    issue_invites(&state, transaction, &request).await?;
-    Ok(StatusCode::NO_CONTENT)
+    let mut reservation =
+        EmailReservation::reserve_emails(&state.pool, tenant.user_id, &request.emails).await?;
+    let result = async {
+        // Read again under the lock, since the invite may have been changed or revoked meanwhile.
+        let mut transaction = tenant.begin_write().await?;
+        let request = load_invite(&mut transaction, id).await?;
+        issue_invites(&state, transaction, &request, &mut reservation).await
+    }
+    .await;
+    reservation.refund_unsent_emails(&state.pool).await?;
+    result.map(|_| StatusCode::NO_CONTENT)
 }
 
 /// Returns the request that sends the stored invite again.
@@ -109,28 +120,28 @@ async fn load_invite(transaction: &mut PgConnection, invite_id: Uuid) -> ApiResu
     })
 }
 
-/// Counts the invites against their sender and each recipient, or fails and counts none. It takes
-/// a connection from `pool`, so the caller must not hold the organization's lock.
-async fn count_invites(pool: &PgPool, sender_id: Uuid, emails: &[EmailAddress]) -> ApiResult<()> {
-    let mut transaction = pool.begin().await?;
-    INVITES_PER_SENDER
-        .select_counter(sender_id)
-        .add_attempts(&mut *transaction, emails.len() as i32)
-        .await?;
-    // A fixed lock order prevents deadlocks between requests that share recipients.
-    for email in BTreeSet::from_iter(emails.iter().map(EmailAddress::as_str)) {
-        INVITES_PER_RECIPIENT
-            .select_counter(email)
-            .add_attempts(&mut *transaction, 1)
-            .await?;
-    }
-    Ok(transaction.commit().await?)
+/// Returns the addresses that are not those of active members. It validates `request` first, so
+/// that only a permitted sender learns which of them are at their limit.
+async fn list_recipients(
+    transaction: &mut PgConnection,
+    request: &InviteRequest,
+) -> ApiResult<Vec<EmailAddress>> {
+    validate_invite(transaction, request).await?;
+    let members = load_members(transaction, None).await?;
+    let member_emails: HashSet<_> = (members.into_iter())
+        .filter(|member| member.status == MemberStatus::Active)
+        .filter_map(|member| member.email)
+        .collect();
+    let mut recipients = request.emails.clone();
+    recipients.retain(|email| !member_emails.contains(email.as_str()));
+    Ok(recipients)
 }
 
 async fn issue_invites(
     state: &AppState,
     mut transaction: Transaction,
     request: &InviteRequest,
+    reservation: &mut EmailReservation,
 ) -> ApiResult<Vec<InviteResult>> {
     validate_invite(&mut transaction, request).await?;
 
@@ -148,7 +159,7 @@ async fn issue_invites(
             outcome,
         });
     }
-    commit_and_email_invites(state, transaction, &invites).await?;
+    commit_and_email_invites(state, transaction, &invites, reservation).await?;
     Ok(results)
 }
 
@@ -211,6 +222,7 @@ async fn commit_and_email_invites(
     state: &AppState,
     mut transaction: Transaction,
     invites: &[(&EmailAddress, TypedCode)],
+    reservation: &mut EmailReservation,
 ) -> ApiResult<()> {
     let organization = load_organization(&mut transaction).await?;
     let sender_name = sqlx::query_scalar!(
@@ -232,10 +244,13 @@ async fn commit_and_email_invites(
             };
             async move { email.send(state, recipient).await }
         });
-        join_all(deliveries)
-            .await
-            .into_iter()
-            .collect::<ApiResult<()>>()?;
+        let results = join_all(deliveries).await;
+        for ((recipient, _), result) in batch.iter().zip(&results) {
+            if result.is_ok() {
+                reservation.mark_sent(recipient);
+            }
+        }
+        results.into_iter().collect::<ApiResult<()>>()?;
     }
     Ok(())
 }

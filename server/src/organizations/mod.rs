@@ -2,6 +2,7 @@
 
 mod directory;
 mod enrollment;
+mod invite_limits;
 mod invites;
 mod members;
 mod permissions;

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { findMember, findProfile } from '../../support/fakeServer/accounts';
+import { FakeApiError } from '../../support/fakeServer/FakeApiError';
 import { enterText, pressButton, pressControl } from '../../support/controls';
 import { navigateTo, setUpAppScenario } from '../../support/renderApp';
 
@@ -139,6 +140,47 @@ describe('invites', () => {
 
     expect(await screen.findByText(/^Needs a connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email addresses')).toHaveDisplayValue('ana@example.com');
+  });
+
+  describe('to addresses that are at their limit', () => {
+    const EMAIL_LIST = 'ana@example.com, bo@example.com, tom@example.org';
+
+    const sendRefusedInvites = async (recipients) => {
+      scenario.server.routes['POST /invites'] = () => {
+        const limit = { name: 'max_invites_per_recipient', value: 5 };
+        throw new FakeApiError('rate_limited', { limit, recipients });
+      };
+      await enterText('Email addresses', EMAIL_LIST);
+      await pressButton('Send 3 invites');
+      await screen.findByText('Invited too often');
+    };
+
+    it('names the address', async () => {
+      await sendRefusedInvites(['bo@example.com']);
+
+      expect(await screen.findByText(/^Nothing was sent: bo@example\.com was/)).toBeOnTheScreen();
+    });
+
+    it('lists several apart from the other recipients', async () => {
+      await sendRefusedInvites(['ana@example.com', 'tom@example.org']);
+
+      expect(await screen.findByText(/^Nothing was sent: 2 addresses/)).toBeOnTheScreen();
+      expect(screen.getByText('1 person to invite')).toBeOnTheScreen();
+    });
+
+    it('keeps the typed text', async () => {
+      await sendRefusedInvites(['bo@example.com']);
+
+      expect(screen.getByLabelText('Email addresses')).toHaveDisplayValue(EMAIL_LIST);
+    });
+
+    it('clears the refusal once the address is deleted', async () => {
+      await sendRefusedInvites(['bo@example.com']);
+
+      await enterText('Email addresses', 'ana@example.com');
+
+      await waitFor(() => expect(screen.queryByText(/invited too often/i)).not.toBeOnTheScreen());
+    });
   });
 });
 

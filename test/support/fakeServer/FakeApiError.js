@@ -21,11 +21,11 @@ const STATUSES = {
 
 /** A failure with one of the API's error codes. Unlisted codes have status 422. */
 export class FakeApiError extends Error {
-  constructor(code) {
+  constructor(code, details = {}) {
     super(code);
     this.code = code;
     this.status = STATUSES[code] ?? 422;
-    this.body = { code, message: code, fields: null, limit: null };
+    this.body = { code, message: code, fields: null, limit: null, ...details };
   }
 }
 
