@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/formatDate';
+import { selectTermsText } from '../../utils/termsTranslation';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
@@ -22,7 +23,7 @@ const TermsDocument = ({ terms, header }) => {
             {t('terms.published', { date: formatCalendarDate(terms.publishedAt) })}
           </AppText>
         </View>
-        <TermsText body={terms.body} />
+        <TermsText body={selectTermsText(terms).body} />
       </Card>
     </ScrollView>
   );

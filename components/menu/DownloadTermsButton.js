@@ -6,7 +6,7 @@ import { showErrorToast } from '../../utils/toast';
 import Button from '../Button';
 
 /** Saves a copy of the terms PDF outside the app. */
-const DownloadTermsButton = ({ termsId, variant }) => {
+const DownloadTermsButton = ({ terms, variant }) => {
   const { t } = useTranslation('menu');
   const download = useAsyncAction(useTermsPdf().savePdf, { onError: showErrorToast });
 
@@ -16,7 +16,7 @@ const DownloadTermsButton = ({ termsId, variant }) => {
       icon="download-outline"
       label={t('terms.download')}
       isLoading={download.isRunning}
-      onPress={() => download.run(termsId)}
+      onPress={() => download.run(terms)}
     />
   );
 };

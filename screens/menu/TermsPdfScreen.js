@@ -11,11 +11,11 @@ import useServerResource from '../../hooks/useServerResource';
 import useTermsPdf from '../../hooks/useTermsPdf';
 
 const TermsPdfScreen = ({ navigation, route }) => {
-  const { termsId } = route.params;
+  const { terms } = route.params;
   const { t } = useTranslation('menu');
   const { PdfViewer } = useAdapters();
   const { getPdfUri } = useTermsPdf();
-  const pdf = useServerResource(null, () => getPdfUri(termsId), [termsId]);
+  const pdf = useServerResource(null, () => getPdfUri(terms), [terms.id]);
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
 
   const renderPdf = () => {
@@ -32,7 +32,7 @@ const TermsPdfScreen = ({ navigation, route }) => {
   return (
     <Screen
       header={<Header title={t('terms.pdfTitle')} onBack={navigation.goBack} />}
-      actions={pdf.data && <DownloadTermsButton termsId={termsId} />}
+      actions={pdf.data && <DownloadTermsButton terms={terms} />}
     >
       {renderPdf()}
     </Screen>

@@ -15,11 +15,11 @@ const TermsScreen = ({ navigation }) => {
 
   const actions = terms && (
     <>
-      <DownloadTermsButton variant="secondary" termsId={terms.id} />
+      <DownloadTermsButton variant="secondary" terms={terms} />
       <Button
         icon="document-outline"
         label={t('terms.view')}
-        onPress={() => navigation.navigate('TermsPdf', { termsId: terms.id })}
+        onPress={() => navigation.navigate('TermsPdf', { terms })}
       />
     </>
   );

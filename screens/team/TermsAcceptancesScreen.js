@@ -8,6 +8,7 @@ import AcceptanceList from '../../components/team/AcceptanceList';
 import useTermsAcceptances from '../../hooks/useTermsAcceptances';
 import useTermsDraft from '../../hooks/useTermsDraft';
 import { suggestNextVersion } from '../../utils/teamFields';
+import { selectTermsText } from '../../utils/termsTranslation';
 
 const TermsAcceptancesScreen = ({ navigation }) => {
   const { t } = useTranslation('team');
@@ -18,7 +19,10 @@ const TermsAcceptancesScreen = ({ navigation }) => {
 
   const openEditor = () =>
     navigation.navigate('TermsEditor', {
-      initialTexts: draft ?? { version: suggestNextVersion(terms.version), body: terms.body },
+      initialTexts: draft ?? {
+        version: suggestNextVersion(terms.version),
+        body: selectTermsText(terms).body,
+      },
     });
 
   return (

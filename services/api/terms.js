@@ -8,8 +8,13 @@ export const createTermsApi = ({ requestJson, requestNoContent, downloadBytes })
    */
   getCurrentTerms: (orgId) => requestJson({ url: '/terms/current', orgId }),
 
-  /** @returns {Promise<Uint8Array>} */
-  downloadTermsPdf: (termsId) => downloadBytes({ url: `/terms/${termsId}/pdf` }, 'application/pdf'),
+  /**
+   * @param {string} termsId
+   * @param {Schemas['Language']} [language] Selects a translation instead of the original.
+   * @returns {Promise<Uint8Array>}
+   */
+  downloadTermsPdf: (termsId, language) =>
+    downloadBytes({ url: `/terms/${termsId}/pdf`, params: { language } }, 'application/pdf'),
 
   acceptTerms: (termsId, acceptedAt) =>
     requestNoContent({ method: 'post', url: `/terms/${termsId}/accept`, data: { acceptedAt } }),

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { captureEmailedCode } from '../../support/inbox.mjs';
 import { ADMINISTRATOR, openProject } from './steps.mjs';
 
 const OPTIONS_BY_SCENE_NAME = {
@@ -50,7 +53,20 @@ async function visitMainScreens(device) {
   await device.captureState('camera');
 }
 
-export default Object.entries(OPTIONS_BY_SCENE_NAME).map(([name, deviceOptions]) => ({
-  deviceOptions,
-  scenes: { [name]: visitMainScreens },
-}));
+async function visitTermsGate(device, { backend }) {
+  const email = `${randomUUID()}@example.com`;
+  await device.pressControl(new RegExp(device.getString('account:signIn.createAccount')));
+  await device.fillField(device.getString('account:fields.email'), email);
+  const code = await captureEmailedCode(backend.inboxUrl, email, () =>
+    device.pressControl(device.getString('account:emailLink.submit')),
+  );
+  await device.fillField(device.getString('account:fields.code'), code);
+  await device.pressControl(device.getString('account:continue'));
+  await device.captureState('gate', device.getString('account:terms.decline'));
+}
+
+// Each scene is its own group, so that it starts on a signed-out device.
+export default Object.entries(OPTIONS_BY_SCENE_NAME).flatMap(([name, deviceOptions]) => [
+  { deviceOptions, scenes: { [name]: visitMainScreens } },
+  { deviceOptions, scenes: { [`${name}-terms`]: visitTermsGate } },
+]);

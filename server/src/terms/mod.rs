@@ -2,6 +2,7 @@
 //! server's default while it has published none. Versions are immutable.
 
 mod acceptances;
+mod translations;
 mod versions;
 
 use utoipa_axum::router::OpenApiRouter;

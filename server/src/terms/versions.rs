@@ -1,7 +1,7 @@
 //! Reading and publishing versions of the terms.
 
 use axum::Json;
-use axum::extract::{Path, State};
+use axum::extract::{Path, Query, State};
 use axum::http::{HeaderMap, header};
 use axum::response::IntoResponse;
 use chrono::{DateTime, Utc};
@@ -9,9 +9,10 @@ use chrono_tz::Tz;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::translations::{TermsTranslation, list_translations};
 use crate::auth::{CurrentUser, Tenant, TenantHeader};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ValidatedJson;
@@ -33,6 +34,8 @@ pub struct Terms {
     pub version: String,
     /// Plain text. Blank lines separate paragraphs, and a line that starts with `# ` is a heading.
     pub body: String,
+    /// `body` in other languages. Empty for an organization's own terms.
+    pub translations: Vec<TermsTranslation>,
     pub published_at: DateTime<Utc>,
     /// Whether the user has accepted this version.
     pub accepted: bool,
@@ -53,20 +56,37 @@ pub async fn get_current_terms(user: CurrentUser, headers: HeaderMap) -> ApiResu
     load_terms(&mut transaction, terms_id).await.map(Json)
 }
 
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct TermsPdfQuery {
+    /// Selects a translation. It is ignored if the version has none in this language.
+    #[param(nullable = false)]
+    language: Option<Language>,
+}
+
 /// Returns a version as a PDF file.
 #[utoipa::path(
-    get, path = "/terms/{id}/pdf", tag = "terms",
+    get, path = "/terms/{id}/pdf", tag = "terms", params(TermsPdfQuery),
     responses((status = OK, body = BinaryFile, content_type = "application/pdf")),
 )]
 pub async fn get_terms_pdf(
     State(state): State<AppState>,
     user: CurrentUser,
     Path(id): Path<Uuid>,
+    Query(query): Query<TermsPdfQuery>,
 ) -> ApiResult<impl IntoResponse> {
     let mut transaction = user.begin_transaction().await?;
     let terms = load_terms(&mut transaction, id).await?;
     transaction.commit().await?;
-    let labels = load_labels(&user, &terms).await?;
+    let mut translations = terms.translations.iter();
+    let translation = translations.find(|translation| Some(translation.language) == query.language);
+    let (labels, body) = match translation {
+        Some(translation) => (
+            Labels::new(translation.language, Tz::UTC),
+            translation.body.to_owned(),
+        ),
+        None => (load_labels(&user, &terms).await?, terms.body),
+    };
 
     let pdf = tokio::task::spawn_blocking(move || {
         render_terms_pdf(
@@ -74,7 +94,7 @@ pub async fn get_terms_pdf(
             &labels,
             &terms.version,
             terms.published_at,
-            &terms.body,
+            &body,
         )
     })
     .await?
@@ -140,8 +160,7 @@ pub async fn find_current_terms_id(transaction: &mut PgConnection) -> ApiResult<
 }
 
 pub async fn load_terms(transaction: &mut PgConnection, terms_id: Uuid) -> ApiResult<Terms> {
-    sqlx::query_as!(
-        Terms,
+    let row = sqlx::query!(
         r#"SELECT id, org_id, version, body, published_at,
                   EXISTS (
                       SELECT FROM terms_acceptances
@@ -152,5 +171,14 @@ pub async fn load_terms(transaction: &mut PgConnection, terms_id: Uuid) -> ApiRe
     )
     .fetch_optional(transaction)
     .await?
-    .ok_or(ApiError::NotFound)
+    .ok_or(ApiError::NotFound)?;
+    Ok(Terms {
+        translations: list_translations(row.org_id, &row.version),
+        id: row.id,
+        org_id: row.org_id,
+        version: row.version,
+        body: row.body,
+        published_at: row.published_at,
+        accepted: row.accepted,
+    })
 }

@@ -38,6 +38,22 @@ async fn download_pdf(app: &TestApp, user: &TestUser, terms: &Value) -> TestResp
         .await
 }
 
+async fn download_current_pdf(app: &TestApp, user: &TestUser, language: &str) -> TestResponse {
+    let id = get_text(&app.read_json(user, "/terms/current").await, "id");
+    app.get(format!("/terms/{id}/pdf?language={language}"))
+        .with_user(user)
+        .await
+}
+
+fn list_heading_indexes(text: &Value) -> Vec<usize> {
+    let body = get_text(text, "body");
+    let headings = body
+        .lines()
+        .enumerate()
+        .filter(|(_, line)| line.starts_with("# "));
+    headings.map(|(index, _)| index).collect()
+}
+
 fn read_first_page(response: &TestResponse) -> String {
     let document = lopdf::Document::load_mem(&response.body).unwrap();
     document.extract_text(&[1]).unwrap()
@@ -262,4 +278,71 @@ async fn titles_pdf_of_default_terms_in_english(pool: PgPool) {
     let text = read_first_page(&download_pdf(&app, &administrator, &terms).await);
 
     assert!(text.contains("Terms of use"), "text: {text}");
+}
+
+#[sqlx::test(migrations = false)]
+async fn translates_every_section_of_default_terms(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("Ana").await;
+
+    let terms = app.read_json(&user, "/terms/current").await;
+
+    let translations = &terms["translations"];
+    assert_eq!(
+        collect_field(translations, "language"),
+        json!(["pt-BR", "es"])
+    );
+    assert_eq!(
+        list_heading_indexes(&translations[0]),
+        list_heading_indexes(&terms)
+    );
+    assert_eq!(
+        list_heading_indexes(&translations[1]),
+        list_heading_indexes(&terms)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn does_not_translate_terms_of_organization_with_the_default_version_number(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let administrator = app.create_organization().await.administrator;
+
+    let response = publish_terms(&app, &administrator, "1.0").await;
+
+    assert_eq!(response.expect_json(200)["translations"], json!([]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn serves_pdf_of_default_terms_in_requested_language(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("Ana").await;
+
+    let text = read_first_page(&download_current_pdf(&app, &user, "pt-BR").await);
+
+    assert!(text.contains("Termos de uso"), "text: {text}");
+    assert!(text.contains("Suas responsabilidades"), "text: {text}");
+}
+
+#[sqlx::test(migrations = false)]
+async fn ignores_requested_language_for_pdf_of_organization(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let administrator = app.create_organization().await.administrator;
+    publish_terms(&app, &administrator, "2.0")
+        .await
+        .assert_status(200);
+
+    let text = read_first_page(&download_current_pdf(&app, &administrator, "es").await);
+
+    assert!(text.contains("Terms of use"), "text: {text}");
+    assert!(text.contains("helmet"), "text: {text}");
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_unknown_pdf_language(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("Ana").await;
+
+    let response = download_current_pdf(&app, &user, "fr").await;
+
+    response.assert_error(422, "validation_failed");
 }

@@ -19,6 +19,11 @@ export const findMember = (organization, userId) =>
 export const findProfile = (organization, userId) =>
   organization.profiles.find(({ id }) => id === findMember(organization, userId).profileId);
 
+const DEFAULT_TERMS_TRANSLATIONS = [
+  { language: 'pt-BR', body: 'Registre apenas fatos.' },
+  { language: 'es', body: 'Registra solo hechos.' },
+];
+
 /** Holds the fake server's users, sessions, organizations and terms. Tests call it to arrange. */
 export const createAccounts = () => {
   const users = new Map();
@@ -52,12 +57,13 @@ export const createAccounts = () => {
     orgId = null,
     version,
     body = '# Terms of use\n\nRecord only facts.',
+    translations = [],
   }) => {
-    const terms = { id: randomUUID(), orgId, version, body, publishedAt: getTime() };
+    const terms = { id: randomUUID(), orgId, version, body, translations, publishedAt: getTime() };
     termsVersions.push(terms);
     return terms;
   };
-  publishTerms({ version: '1' });
+  publishTerms({ version: '1', translations: DEFAULT_TERMS_TRANSLATIONS });
 
   const getCurrentTerms = (orgId) =>
     termsVersions.findLast((terms) => terms.orgId === orgId) ??
