@@ -1,15 +1,23 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import useLayoutSpace from '../hooks/useLayoutSpace';
 import { colors, MAX_COMPACT_FONT_SCALE, pressedStyle, sizes, spacing } from '../theme';
 import AppText from './AppText';
 
-/** `tabs` is `[{ value, label }]`. */
+// The mean width that a label and its padding need at a font scale of 1, in any language.
+const MIN_TAB_WIDTH = 68;
+
+/** `tabs` is `[{ value, label }]`. Tabs that do not fit in one row form two columns. */
 const SegmentedTabs = ({ tabs, value, onChange }) => {
   const { isNarrow } = useLayoutSpace();
+  const { width, fontScale } = useWindowDimensions();
+
+  const labelScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  const isGrid = tabs.length * MIN_TAB_WIDTH * labelScale > width;
+  const rowTabStyle = isNarrow ? styles.labelWidthTab : styles.equalWidthTab;
 
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.tabs, isGrid && styles.grid]}>
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
         return (
@@ -20,8 +28,9 @@ const SegmentedTabs = ({ tabs, value, onChange }) => {
             onPress={() => onChange(tab.value)}
             style={({ pressed }) => [
               styles.tab,
-              isNarrow ? styles.labelWidthTab : styles.equalWidthTab,
+              isGrid ? styles.gridTab : rowTabStyle,
               isSelected && styles.selectedTab,
+              isSelected && isGrid && styles.selectedGridTab,
               pressed && pressedStyle,
             ]}
           >
@@ -49,6 +58,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
     backgroundColor: colors.card,
   },
+  grid: { flexWrap: 'wrap' },
   tab: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
@@ -59,7 +69,9 @@ const styles = StyleSheet.create({
   },
   equalWidthTab: { flex: 1 },
   labelWidthTab: { flexGrow: 1, flexShrink: 1 },
+  gridTab: { width: '50%', borderTopWidth: 1, borderTopColor: colors.divider },
   selectedTab: { borderBottomColor: colors.primary },
+  selectedGridTab: { backgroundColor: colors.primaryTint },
 });
 
 export default SegmentedTabs;

@@ -7,7 +7,6 @@ import { createDraftParams } from '../../utils/draftParams';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
-import CardTitle from '../CardTitle';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
 import SyncBadge from '../SyncBadge';
@@ -35,7 +34,9 @@ const DraftCard = ({ draft }) => {
       <AppText variant="meta" color={colors.textSecondary}>
         {joinDetails([category, formatShortDateTime(draft.updatedAt)])}
       </AppText>
-      <CardTitle>{title || description || t('record.untitledDraft')}</CardTitle>
+      <AppText variant="title" numberOfLines={title ? undefined : 2}>
+        {title || description || t('record.untitledDraft')}
+      </AppText>
     </PhotoCard>
   );
 };

@@ -4,7 +4,6 @@ import { colors } from '../../theme';
 import { formatDateRange } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
-import CardTitle from '../CardTitle';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
 import CountSummary from '../projects/CountSummary';
@@ -35,7 +34,7 @@ const EventCard = ({ event, onPress }) => {
       }
     >
       <TitleRow status={event.status}>
-        <CardTitle>{event.title}</CardTitle>
+        <AppText variant="title">{event.title}</AppText>
       </TitleRow>
       <AppText color={colors.textSecondary} numberOfLines={2}>
         {joinDetails([formatDateRange(event.startDate, event.endDate), event.siteName])}

@@ -6,7 +6,6 @@ import { formatFindingNumber } from '../../utils/evidenceText';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
-import CardTitle from '../CardTitle';
 import FindingStatusBadge from '../findings/FindingStatusBadge';
 import PhotoCard from '../PhotoCard';
 import SeverityBadge from '../SeverityBadge';
@@ -43,7 +42,7 @@ const EvidenceCard = ({ evidence, trailing, style }) => {
           capturedAt && formatShortDateTime(capturedAt),
         ])}
       </AppText>
-      <CardTitle>{evidence.title}</CardTitle>
+      <AppText variant="title">{evidence.title}</AppText>
     </PhotoCard>
   );
 };

@@ -4,7 +4,6 @@ import { colors } from '../../theme';
 import { formatFindingNumber } from '../../utils/evidenceText';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
-import CardTitle from '../CardTitle';
 import PhotoCard from '../PhotoCard';
 import SeverityBadge from '../SeverityBadge';
 import DueLabel from './DueLabel';
@@ -31,7 +30,7 @@ const FindingCard = ({ record, footer, style }) => {
       <AppText variant="meta" color={colors.textSecondary} numberOfLines={2}>
         {joinDetails([formatFindingNumber(record), record.ownerName ?? record.category])}
       </AppText>
-      <CardTitle>{record.title}</CardTitle>
+      <AppText variant="title">{record.title}</AppText>
     </PhotoCard>
   );
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, shadows, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -11,10 +11,18 @@ import PinCard from './PinCard';
 const PinPreview = ({ pins, onClose }) => {
   const { t } = useTranslation('map');
 
-  if (pins.length === 1) return <PinCard pin={pins[0]} style={shadows.raised} />;
+  if (pins.length === 1) {
+    return (
+      <Card style={styles.card}>
+        <ScrollView alwaysBounceVertical={false}>
+          <PinCard pin={pins[0]} style={styles.flatCard} />
+        </ScrollView>
+      </Card>
+    );
+  }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, styles.listCard]}>
       <View style={styles.header}>
         <AppText variant="title" role="heading" style={styles.title}>
           {t('coincidentCount', { count: pins.length })}
@@ -37,7 +45,9 @@ const PinPreview = ({ pins, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, maxHeight: 300, padding: 0, paddingBottom: spacing.xs, ...shadows.raised },
+  card: { flexShrink: 1, maxHeight: 300, padding: 0, ...shadows.raised },
+  listCard: { paddingBottom: spacing.xs },
+  flatCard: { boxShadow: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
   title: { flex: 1 },
   row: { borderTopWidth: 1, borderTopColor: colors.fill, borderRadius: 0, boxShadow: 'none' },

@@ -11,9 +11,7 @@ const AccountCard = ({ user, profileName }) => (
   <Card accessible style={styles.card}>
     <Avatar name={user.displayName} size={56} />
     <View style={styles.texts}>
-      <AppText variant="title" numberOfLines={2}>
-        {user.displayName}
-      </AppText>
+      <AppText variant="title">{user.displayName}</AppText>
       <AppText color={colors.textSecondary} numberOfLines={1} ellipsizeMode="middle">
         {user.email}
       </AppText>

@@ -53,9 +53,7 @@ const UnsentItemCard = ({ item, onRemedy }) => {
             otherOrganization?.name,
           ])}
         </AppText>
-        <AppText variant="title" numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant="title">{title}</AppText>
         <View style={styles.status}>
           <SyncBadge syncState={item.syncState} />
           {item.photoCount > 0 && (

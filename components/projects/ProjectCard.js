@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import useRelativeTime from '../../hooks/useRelativeTime';
 import { colors } from '../../theme';
 import AppText from '../AppText';
-import CardTitle from '../CardTitle';
 import IconLabel from '../IconLabel';
 import PhotoCard from '../PhotoCard';
 import SyncBadge from '../SyncBadge';
@@ -36,7 +35,7 @@ const ProjectCard = ({ project, onPress }) => {
       }
     >
       <TitleRow status={project.status}>
-        <CardTitle>{project.name}</CardTitle>
+        <AppText variant="title">{project.name}</AppText>
       </TitleRow>
       {project.client ? (
         <AppText color={colors.textSecondary} numberOfLines={2}>

@@ -7,7 +7,6 @@ import { colors, pressedStyle, shadows, sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/formatList';
 import AppText from '../AppText';
 import Card from '../Card';
-import CardTitle from '../CardTitle';
 import IconButton from '../IconButton';
 
 const RecentEventCard = ({ event }) => {
@@ -25,7 +24,7 @@ const RecentEventCard = ({ event }) => {
         <AppText variant="metaStrong" color={colors.primary}>
           {t('recent.title')}
         </AppText>
-        <CardTitle>{event.title}</CardTitle>
+        <AppText variant="title">{event.title}</AppText>
         <AppText variant="meta" color={colors.textSecondary} numberOfLines={2}>
           {joinDetails([
             event.project.name,

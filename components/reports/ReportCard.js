@@ -29,11 +29,11 @@ const ReportCard = ({ report, showsEvent = false, onPress }) => {
     <Card onPress={onPress} style={styles.card}>
       <FormatTile format={report.format} />
       <View style={styles.body}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant="title">
           {showsEvent ? (report.eventTitle ?? report.fileName) : report.templateName}
         </AppText>
         {showsEvent && (
-          <AppText color={colors.textSecondary} numberOfLines={1}>
+          <AppText color={colors.textSecondary} numberOfLines={2}>
             {report.projectName}
           </AppText>
         )}

@@ -18,9 +18,7 @@ const TemplateSummary = ({ template, coverPhoto, children }) => (
   <View style={styles.row}>
     <TemplateThumbnail template={template} coverPhoto={coverPhoto} width={THUMBNAIL_WIDTH} />
     <View style={styles.texts}>
-      <AppText variant="title" numberOfLines={2}>
-        {template.name}
-      </AppText>
+      <AppText variant="title">{template.name}</AppText>
       <AppText color={colors.textSecondary}>{describeTemplate(template)}</AppText>
       {children}
     </View>

@@ -8,7 +8,7 @@ import MemberAvatar from './MemberAvatar';
 import MemberBadge from './MemberBadge';
 import { formatProfileName } from './teamText';
 
-const NAME_PROPS = { variant: 'title', numberOfLines: 2 };
+const NAME_PROPS = { variant: 'title' };
 const EMAIL_PROPS = { variant: 'label', numberOfLines: 1, ellipsizeMode: 'middle' };
 
 const MemberRow = ({ member, isCurrentUser, onPress }) => {
