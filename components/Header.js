@@ -23,7 +23,7 @@ const Header = ({ title, onBack, onClose, right }) => {
             variant="header"
             role="heading"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
             {title}

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../hooks/useLayoutSpace';
 import { colors, pressedStyle, sizes, spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -7,7 +8,8 @@ import IconCircle from './IconCircle';
 
 /**
  * A list row. With `onPress` it is a button that ends in a chevron; `right` replaces the chevron
- * (null removes it), and `left` replaces the icon.
+ * (null removes it), and `left` replaces the icon. So that words fit, a very narrow layout omits
+ * `icon` and puts `value` below the label.
  */
 const Row = ({
   label,
@@ -17,15 +19,20 @@ const Row = ({
   isDestructive = false,
   isDisabled = false,
   onPress,
-  left = icon && <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} />,
+  left,
   right = onPress && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />,
   style,
   ...viewProps
 }) => {
+  const { isVeryNarrow } = useLayoutSpace();
+
+  const iconCircle = icon && !isVeryNarrow && (
+    <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+  );
   const enabledColor = isDestructive ? colors.danger : colors.text;
   const content = (
     <>
-      {left}
+      {left ?? iconCircle}
       <View style={styles.texts}>
         <AppText variant="bodyMedium" color={isDisabled ? colors.textSecondary : enabledColor}>
           {label}
@@ -35,8 +42,13 @@ const Row = ({
             {description}
           </AppText>
         ) : null}
+        {value && isVeryNarrow ? (
+          <AppText color={colors.textSecondary} numberOfLines={2}>
+            {value}
+          </AppText>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isVeryNarrow ? (
         <AppText color={colors.textSecondary} align="right" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

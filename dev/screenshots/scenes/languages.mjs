@@ -31,6 +31,8 @@ async function visitMainScreens(device) {
   await pressKeys('projects:detail.eventsTab');
   await device.pressControl(/^Follow-up: /);
   await device.captureState('checklist');
+  await device.scrollToText(device.getString('events:detail.checklistTab'));
+  await device.captureState('checklist-tabs');
   await device.scrollToText('Ceiling stain');
   await device.captureState('checklist-cards');
   await pressKeys('common:actions.more');
@@ -42,6 +44,8 @@ async function visitMainScreens(device) {
   await device.captureState('event');
   await pressKeys('reports:export.open');
   await device.captureState('export', 'Standard');
+  await device.scrollToText(device.getString('reports:export.include'));
+  await device.captureState('export-options');
   await pressKeys('common:actions.back');
   await device.pressControl(/Vertical crack at bay 3/);
   await device.captureState('record');
@@ -65,8 +69,41 @@ async function visitTermsGate(device, { backend }) {
   await device.captureState('gate', device.getString('account:terms.decline'));
 }
 
+async function visitAdministrationScreens(device) {
+  await device.pressControl('Menu');
+  await device.scrollToText('Organization settings');
+  await device.captureState('rows');
+  await device.pressControl('Members & permissions');
+  await device.captureState('members', 'Priya Nair');
+  await device.pressControl(/Priya Nair/);
+  await device.captureState('member');
+  await device.pressControl(/^Customize/);
+  await device.captureState('permissions');
+  await device.pressControl('Back', 'Back', 'Profiles');
+  await device.captureState('profiles', 'Can do everything');
+  await device.pressControl('Back', 'Organization settings');
+  await device.captureState('settings', 'Evidence categories');
+  await device.pressControl('Back', 'Report templates');
+  await device.captureState('templates', 'Standard');
+  await device.pressControl('New template', 'Fields');
+  await device.captureState('template-fields');
+  await device.page.reload();
+  await device.pressControl('Menu', 'Signed-in devices');
+  await device.captureState('devices', 'Office PC');
+  await device.pressControl('Back', /Everything is sent/);
+  await device.captureState('sync-status');
+}
+
 // Each scene is its own group, so that it starts on a signed-out device.
-export default Object.entries(OPTIONS_BY_SCENE_NAME).flatMap(([name, deviceOptions]) => [
+const localizedGroups = Object.entries(OPTIONS_BY_SCENE_NAME).flatMap(([name, deviceOptions]) => [
   { deviceOptions, scenes: { [name]: visitMainScreens } },
   { deviceOptions, scenes: { [`${name}-terms`]: visitTermsGate } },
 ]);
+
+export default [
+  ...localizedGroups,
+  {
+    deviceOptions: { ...ADMINISTRATOR, fontScale: 2 },
+    scenes: { 'large-text-administration': visitAdministrationScreens },
+  },
+];
