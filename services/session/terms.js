@@ -36,9 +36,7 @@ export const createTermsService = ({ api, cache }) => {
           }
         });
       }
-      const currentTerms = await api.terms.getCurrentTerms(orgId);
-      await cache.setValue(getTermsCacheKey(orgId), currentTerms);
-      return currentTerms;
+      return cache.refreshValue(getTermsCacheKey(orgId), () => api.terms.getCurrentTerms(orgId));
     },
   };
 };

@@ -71,6 +71,21 @@ describe('at launch', () => {
     expect(getState().unacceptedTerms.version).toBe('2');
   });
 
+  it('gates on new terms although an older response arrived after them', async () => {
+    const hold = scenario.server.holdNextResponse('GET /terms/current');
+    const olderRefresh = getState().refreshAccount();
+    await hold.processed;
+    scenario.server.publishTerms({ orgId: scenario.orgId, version: '2' });
+    await getState().refreshAccount();
+    hold.release();
+    await olderRefresh;
+    scenario.disconnect();
+
+    await launchApp();
+
+    expect(getState().unacceptedTerms.version).toBe('2');
+  });
+
   it('does not gate again on terms that were accepted offline', async () => {
     scenario.server.publishTerms({ orgId: scenario.orgId, version: '2' });
     await launchApp();
