@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import useAdapters from '../hooks/useAdapters';
 import { formatCalendarDate, getCurrentDate } from '../utils/formatDate';
+import Button from './Button';
 import SelectField from './SelectField';
 
 /** A YYYY-MM-DD date chosen in the system picker. `isClearable` allows `onChange(null)`. */
@@ -11,6 +12,7 @@ const DateField = ({ value, minimumDate, isClearable = false, onChange, style, .
   const { t } = useTranslation('common');
   const { DatePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pickerDate = value ?? minimumDate ?? getCurrentDate();
 
   const handlePress = () => {
     Keyboard.dismiss();
@@ -34,10 +36,19 @@ const DateField = ({ value, minimumDate, isClearable = false, onChange, style, .
       />
       {isPickerOpen && (
         <DatePicker
-          value={value ?? minimumDate ?? getCurrentDate()}
+          value={pickerDate}
           minimumDate={minimumDate}
           onChange={handleChange}
           onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+      {/* The iOS calendar reports only changes, so a tap cannot choose the preselected date. */}
+      {isPickerOpen && Platform.OS === 'ios' && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('field.useDate', { date: formatCalendarDate(pickerDate) })}
+          onPress={() => handleChange(pickerDate)}
         />
       )}
     </View>
