@@ -24,9 +24,10 @@ const DictationStatus = ({ dictation, language }) => {
 
   const download = useAsyncAction(
     async () => {
-      await speech.downloadModel(language.languageTag);
       dictation.dismissProblem();
       showToast(t('dictation.downloadStarted', { language: languageName }), 'info');
+      // From Android 14, this can stay pending until the download ends.
+      await speech.downloadModel(language.languageTag);
     },
     { onError: () => showToast(t('dictation.downloadFailed'), 'error') },
   );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DENIED_PERMISSION } from '../../support/fakeCaptureAdapters';
 import { pressButton, enterText } from '../../support/controls';
@@ -111,6 +112,19 @@ describe('dictation', () => {
 
     expect(screen.getByText(/needs the English \(UK\) speech pack/)).toBeVisible();
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Bay 3');
+  });
+
+  it('announces a model download before it ends', async () => {
+    scenario.adapters.speech.downloadModel.mockReturnValue(new Promise(() => {}));
+    scenario.renderEditor({}, { isOnline: false });
+    await pressButton('Dictate');
+    await emitError('language-not-supported');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Download' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'The phone is downloading English (UK).',
+    );
   });
 
   it('uses the language that the user chose', async () => {
