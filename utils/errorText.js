@@ -3,11 +3,12 @@ import i18n from '../locales';
 /**
  * Returns the sentence that the user reads for a failure.
  *
- * @param {string | { code?: string, limit?: { value: number } | null }} error An error or its code.
+ * @param {string | { code?: string, limit?: { name?: string, value: number } | null }} error
+ *   An error or its code.
  */
 export const getErrorText = (error) => {
   const { code = 'unknown', limit } = typeof error === 'string' ? { code: error } : error;
-  return i18n.t([`errors:${code}`, 'errors:unknown'], {
+  return i18n.t([`errors:limits.${limit?.name}`, `errors:${code}`, 'errors:unknown'], {
     context: limit ? 'withValue' : undefined,
     value: limit?.value,
   });
