@@ -39,6 +39,7 @@ export class Device {
   #options;
   #devToolsSession;
   #sceneName;
+  #centeredText = null;
   #isSignedIn = false;
   #hasQueryFault = false;
   #lastPhotoRequestTime = 0;
@@ -124,8 +125,17 @@ export class Device {
     return this.#findText(text).waitFor(options);
   }
 
-  scrollToText(text) {
-    return this.#findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  /** Centres `text`, now and at each size of the next capture. */
+  async scrollToText(text) {
+    await this.waitForText(text);
+    this.#centeredText = text;
+    await this.#scrollToCenteredText();
+  }
+
+  #scrollToCenteredText() {
+    return this.#findText(this.#centeredText).evaluateAll(([element]) =>
+      element?.scrollIntoView({ block: 'center' }),
+    );
   }
 
   goOffline() {
@@ -183,10 +193,12 @@ export class Device {
     for (const screen of [LARGE_SCREEN, SMALL_SCREEN]) {
       await this.#setScreen(screen);
       await this.page.waitForTimeout(RENDER_DELAY_MS);
+      if (this.#centeredText) await this.#scrollToCenteredText();
       await this.saveImage(stateName);
       const problems = await this.page.evaluate(listControlProblems, MIN_TARGET_SIZE);
       problems.forEach((problem) => this.#reportProblem(problem));
     }
+    this.#centeredText = null;
     await this.#setScreen(LARGE_SCREEN);
   }
 

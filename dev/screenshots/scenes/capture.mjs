@@ -18,7 +18,8 @@ async function openEditor(device) {
 
 async function closeSheet(device, controlName) {
   await device.pressControl(controlName);
-  await device.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  // A sheet has the dialog role only once it has faded in, but aria-modal from the start.
+  await device.page.locator('[aria-modal=true]').waitFor({ state: 'detached' });
 }
 
 async function discardDraft(device) {
