@@ -38,7 +38,7 @@ const TextField = ({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
-  const characterCount = countCharacters(value ?? '');
+  const characterCount = countCharacters((value ?? '').trim());
   const highlightColor = (error && colors.danger) || (isFocused && colors.primary);
 
   const handleFocus = (event) => {

@@ -36,6 +36,12 @@ describe('TextField', () => {
     expect(screen.queryByText('4 / 10')).toBeNull();
   });
 
+  it('does not count surrounding whitespace, which is never saved', () => {
+    render(<TextField label="Title" value=" Wall crack " characterLimit={10} />);
+
+    expect(screen.getByText('10 / 10')).toBeVisible();
+  });
+
   it('counts characters, not UTF-16 units, past the limit', () => {
     render(<TextField label="Title" value="Crack 🧱🧱🧱🧱🧱" characterLimit={10} />);
 
