@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
 
 import useSyncStatus from '../../hooks/useSyncStatus';
-import { colors, pressedStyle, radii, sizes, spacing } from '../../theme';
-import IconLabel from '../IconLabel';
+import { colors } from '../../theme';
+import HeroButton from '../HeroButton';
 
 /** Counts the saved work that has not reached the server. Renders nothing when there is none. */
 const UnsentButton = () => {
@@ -24,29 +23,10 @@ const UnsentButton = () => {
         }
       : {
           icon: 'cloud-upload-outline',
-          color: colors.primary,
           label: t('unsentCount', { count: queuedCount }),
         };
 
-  return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('SyncStatus')}
-      style={({ pressed }) => [styles.target, pressed && pressedStyle]}
-    >
-      <IconLabel variant="metaStrong" style={styles.pill} {...content} />
-    </Pressable>
-  );
+  return <HeroButton {...content} onPress={() => navigation.navigate('SyncStatus')} />;
 };
-
-const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
-  pill: {
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-  },
-});
 
 export default UnsentButton;

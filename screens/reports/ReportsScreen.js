@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import Hero from '../../components/Hero';
+import HeroButton from '../../components/HeroButton';
 import HeroScreen from '../../components/HeroScreen';
-import IconButton from '../../components/IconButton';
 import ReportList from '../../components/reports/ReportList';
 import usePermissions from '../../hooks/usePermissions';
 import useSession from '../../hooks/useSession';
@@ -14,11 +14,10 @@ const ReportsScreen = ({ navigation }) => {
   const { holdsPermission } = usePermissions();
 
   const templatesButton = holdsPermission('template.manage') && (
-    <IconButton
-      variant="floating"
+    <HeroButton
       icon="color-palette-outline"
-      color={colors.primary}
-      label={t('templates.title')}
+      label={t('templates.shortTitle')}
+      aria-label={t('templates.title')}
       onPress={() => navigation.navigate('Templates')}
     />
   );
