@@ -7,7 +7,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** The top bar. `onBack` shows a back arrow, `onClose` a cross; `right` is an IconButton. */
-const Header = ({ title, onBack, onClose, right }) => {
+const Header = ({ title, titleLineCount = 2, onBack, onClose, right }) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
 
@@ -23,7 +23,7 @@ const Header = ({ title, onBack, onClose, right }) => {
             variant="header"
             role="heading"
             align="center"
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
             maxFontSizeMultiplier={1.4}
           >
             {title}

@@ -20,6 +20,7 @@ const PhotoCard = ({ photo, icon, footer, style, children, ...cardProps }) => {
           photo={photo}
           icon={icon}
           size={isNarrow ? sizes.mainAction : sizes.thumbnail}
+          style={styles.thumbnail}
         />
         <View style={styles.body}>
           {!isVeryNarrow && <View style={styles.texts}>{children}</View>}
@@ -33,6 +34,7 @@ const PhotoCard = ({ photo, icon, footer, style, children, ...cardProps }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { alignSelf: 'flex-start' },
   body: { flex: 1, gap: spacing.xs + 2 },
   texts: { gap: 2 },
   footer: {

@@ -9,14 +9,16 @@ import IconCircle from './IconCircle';
 /**
  * A list row. With `onPress` it is a button that ends in a chevron; `right` replaces the chevron
  * (null removes it), and `left` replaces the icon. So that words fit, a very narrow layout omits
- * `icon` and puts `value` below the label.
+ * `icon` and puts `value` and `accessory` (a Badge or Button) below the label.
  */
 const Row = ({
   label,
   description,
   value,
+  accessory,
   icon,
   isDestructive = false,
+  iconTone = isDestructive ? 'danger' : 'primary',
   isDisabled = false,
   onPress,
   left,
@@ -26,9 +28,7 @@ const Row = ({
 }) => {
   const { isVeryNarrow } = useLayoutSpace();
 
-  const iconCircle = icon && !isVeryNarrow && (
-    <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
-  );
+  const iconCircle = icon && !isVeryNarrow && <IconCircle icon={icon} tone={iconTone} />;
   const enabledColor = isDestructive ? colors.danger : colors.text;
   const content = (
     <>
@@ -47,12 +47,16 @@ const Row = ({
             {value}
           </AppText>
         ) : null}
+        {accessory && isVeryNarrow ? (
+          <View style={styles.stackedAccessory}>{accessory}</View>
+        ) : null}
       </View>
       {value && !isVeryNarrow ? (
         <AppText color={colors.textSecondary} align="right" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>
       ) : null}
+      {!isVeryNarrow && accessory}
       {right}
     </>
   );
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: { flex: 1, gap: 2 },
+  stackedAccessory: { alignItems: 'flex-end' },
   value: { maxWidth: '50%' },
 });
 

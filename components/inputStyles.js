@@ -15,7 +15,7 @@ export const inputStyles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
     fontFamily: fonts.regular,
     fontSize: typography.bodyLarge.fontSize,
     color: colors.text,

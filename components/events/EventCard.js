@@ -33,9 +33,7 @@ const EventCard = ({ event, onPress }) => {
         </>
       }
     >
-      <TitleRow status={event.status}>
-        <AppText variant="title">{event.title}</AppText>
-      </TitleRow>
+      <TitleRow title={event.title} status={event.status} />
       <AppText color={colors.textSecondary} numberOfLines={2}>
         {joinDetails([formatDateRange(event.startDate, event.endDate), event.siteName])}
       </AppText>

@@ -26,7 +26,7 @@ const EarlierRecordCard = ({ record }) => {
             t('reinspection.previous', { date: formatShortDate(record.capturedAt) }),
           ])}
         </AppText>
-        <AppText numberOfLines={3}>{record.description || record.title}</AppText>
+        <AppText>{record.description || record.title}</AppText>
       </View>
     </View>
   );
@@ -35,7 +35,7 @@ const EarlierRecordCard = ({ record }) => {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,

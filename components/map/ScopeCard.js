@@ -19,7 +19,7 @@ const ScopeCard = ({ project, event, onPress }) => {
       style={[styles.card, { marginTop: insets.top + spacing.md }]}
     >
       <View style={styles.texts}>
-        <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {project.name}
         </AppText>
         <AppText

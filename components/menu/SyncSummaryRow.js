@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import useSyncStatus from '../../hooks/useSyncStatus';
 import { formatShortDateTime } from '../../utils/formatDate';
-import IconCircle from '../IconCircle';
 import Row from '../Row';
 
 const summarizeStatus = ({
@@ -35,7 +34,8 @@ const SyncSummaryRow = (rowProps) => {
 
   return (
     <Row
-      left={<IconCircle icon={icon} tone={tone} />}
+      icon={icon}
+      iconTone={tone}
       label={t(`sync.summary.${key}`, { count })}
       description={
         status.lastSyncedAt &&

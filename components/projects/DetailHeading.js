@@ -7,11 +7,13 @@ import TitleRow from './TitleRow';
 /** The top of a project or event screen. `children` are its facts: IconLabels and DetailLinks. */
 const DetailHeading = ({ title, status, description, onDescriptionPress, children }) => (
   <View style={styles.heading}>
-    <TitleRow status={status} minTitleWidth={160}>
-      <AppText variant="displaySmall" role="heading">
-        {title}
-      </AppText>
-    </TitleRow>
+    <TitleRow
+      title={title}
+      status={status}
+      minTitleWidth={160}
+      variant="displaySmall"
+      role="heading"
+    />
     {description ? (
       <Pressable
         role="button"

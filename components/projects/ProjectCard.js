@@ -34,9 +34,7 @@ const ProjectCard = ({ project, onPress }) => {
         </>
       }
     >
-      <TitleRow status={project.status}>
-        <AppText variant="title">{project.name}</AppText>
-      </TitleRow>
+      <TitleRow title={project.name} status={project.status} />
       {project.client ? (
         <AppText color={colors.textSecondary} numberOfLines={2}>
           {project.client}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import i18n from '../../locales';
 import { colors, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -13,17 +14,23 @@ export const describeTemplate = ({ hasLogo, fields }) =>
     count: fields.length,
   });
 
-/** A template's cover beside its name. `children` follow the description. */
-const TemplateSummary = ({ template, coverPhoto, children }) => (
-  <View style={styles.row}>
-    <TemplateThumbnail template={template} coverPhoto={coverPhoto} width={THUMBNAIL_WIDTH} />
-    <View style={styles.texts}>
-      <AppText variant="title">{template.name}</AppText>
-      <AppText color={colors.textSecondary}>{describeTemplate(template)}</AppText>
-      {children}
+/** A template's name, beside its cover where both fit. `children` follow the description. */
+const TemplateSummary = ({ template, coverPhoto, children }) => {
+  const { isVeryNarrow } = useLayoutSpace();
+
+  return (
+    <View style={styles.row}>
+      {!isVeryNarrow && (
+        <TemplateThumbnail template={template} coverPhoto={coverPhoto} width={THUMBNAIL_WIDTH} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="title">{template.name}</AppText>
+        <AppText color={colors.textSecondary}>{describeTemplate(template)}</AppText>
+        {children}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

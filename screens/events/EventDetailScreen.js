@@ -71,6 +71,7 @@ const EventDetailScreen = ({ navigation, route }) => {
       header={
         <Header
           title={event.project.name}
+          titleLineCount={1}
           onBack={navigation.goBack}
           right={
             <EventMenu

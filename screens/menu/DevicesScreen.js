@@ -39,7 +39,7 @@ const DevicesScreen = ({ navigation }) => {
       label={session.deviceName}
       description={t('devices.lastUsed', { time: formatShortDateTime(session.lastUsedAt) })}
       style={styles.row}
-      right={
+      accessory={
         session.isCurrent ? (
           <Badge tone="success" label={t('devices.current')} />
         ) : (
