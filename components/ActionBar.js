@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
-import AppText from './AppText';
+import { colors, spacing } from '../theme';
+import AppText, { PinnedTextContext } from './AppText';
 import ButtonRow from './ButtonRow';
 
 /** Buttons pinned above the home indicator, or above the open keyboard if `followsKeyboard`. */
@@ -16,16 +16,14 @@ const ActionBar = ({ note, followsKeyboard, children }) => {
       offset={{ opened: insets.bottom }}
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
     >
-      {note ? (
-        <AppText
-          color={colors.textOnTint}
-          align="center"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {note}
-        </AppText>
-      ) : null}
-      <ButtonRow>{children}</ButtonRow>
+      <PinnedTextContext value>
+        {note ? (
+          <AppText color={colors.textOnTint} align="center">
+            {note}
+          </AppText>
+        ) : null}
+        <ButtonRow>{children}</ButtonRow>
+      </PinnedTextContext>
     </KeyboardStickyView>
   );
 };

@@ -1,7 +1,8 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { pressedStyle, radii, sizes, spacing, tones } from '../theme';
-import AppText from './AppText';
+import AppText, { PinnedTextContext } from './AppText';
 import Icon from './Icon';
 
 const MIN_LONG_TEXT_WIDTH = 200;
@@ -20,44 +21,50 @@ const Banner = ({
   style,
 }) => {
   const { fontScale } = useWindowDimensions();
+  const isPinned = useContext(PinnedTextContext) || isFullWidth;
   const { foreground, background } = tones[tone];
 
   return (
-    <View
-      style={[styles.banner, isFullWidth && styles.strip, { backgroundColor: background }, style]}
-    >
-      <Icon name={icon} color={foreground} />
-      <View style={[styles.body, isFullWidth && styles.stripBody]}>
-        <View
-          accessible
-          role={tone === 'danger' ? 'alert' : 'status'}
-          aria-live="polite"
-          style={[styles.texts, title && message && { flexBasis: MIN_LONG_TEXT_WIDTH * fontScale }]}
-        >
-          {title ? (
-            <AppText variant="label" color={foreground}>
-              {title}
-            </AppText>
-          ) : null}
-          {message ? (
-            <AppText variant={title ? 'body' : 'bodyMedium'} color={foreground}>
-              {message}
-            </AppText>
-          ) : null}
-        </View>
-        {onAction && (
-          <Pressable
-            role="button"
-            onPress={onAction}
-            style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+    <PinnedTextContext value={isPinned}>
+      <View
+        style={[styles.banner, isFullWidth && styles.strip, { backgroundColor: background }, style]}
+      >
+        <Icon name={icon} color={foreground} />
+        <View style={[styles.body, isFullWidth && styles.stripBody]}>
+          <View
+            accessible
+            role={tone === 'danger' ? 'alert' : 'status'}
+            aria-live="polite"
+            style={[
+              styles.texts,
+              title && message && { flexBasis: MIN_LONG_TEXT_WIDTH * fontScale },
+            ]}
           >
-            <AppText variant="label" color={foreground} style={styles.underlinedLabel}>
-              {actionLabel}
-            </AppText>
-          </Pressable>
-        )}
+            {title ? (
+              <AppText variant="label" color={foreground}>
+                {title}
+              </AppText>
+            ) : null}
+            {message ? (
+              <AppText variant={title ? 'body' : 'bodyMedium'} color={foreground}>
+                {message}
+              </AppText>
+            ) : null}
+          </View>
+          {onAction && (
+            <Pressable
+              role="button"
+              onPress={onAction}
+              style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+            >
+              <AppText variant="label" color={foreground} style={styles.underlinedLabel}>
+                {actionLabel}
+              </AppText>
+            </Pressable>
+          )}
+        </View>
       </View>
-    </View>
+    </PinnedTextContext>
   );
 };
 

@@ -5,17 +5,28 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../theme';
-import AppText from './AppText';
+import AppText, { PinnedTextContext } from './AppText';
+import Banner from './Banner';
 import ButtonRow from './ButtonRow';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
 /**
  * A modal sheet whose `children` scroll between a fixed title and fixed `actions` (Buttons).
- * `right` replaces the close button. iOS presents one Modal at a time, so a flow of several steps
- * changes the props of one sheet.
+ * `errorText` is fixed above the actions, and `right` replaces the close button. iOS presents one
+ * Modal at a time, so a flow of several steps changes the props of one sheet.
  */
-const BottomSheet = ({ isVisible, title, icon, right, actions, onShow, onClose, children }) => {
+const BottomSheet = ({
+  isVisible,
+  title,
+  icon,
+  right,
+  errorText,
+  actions,
+  onShow,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
 
@@ -67,9 +78,12 @@ const BottomSheet = ({ isVisible, title, icon, right, actions, onShow, onClose, 
             )}
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <PinnedTextContext value={false}>{children}</PinnedTextContext>
           </ScrollView>
-          {actions ? <ButtonRow style={styles.actions}>{actions}</ButtonRow> : null}
+          <PinnedTextContext value>
+            {errorText ? <Banner tone="danger" message={errorText} style={styles.error} /> : null}
+            {actions ? <ButtonRow style={styles.actions}>{actions}</ButtonRow> : null}
+          </PinnedTextContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -94,6 +108,7 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: spacing.md },
   closeTarget: { marginRight: -spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  error: { marginTop: spacing.xs, marginHorizontal: spacing.gutter },
   actions: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 });
 

@@ -83,7 +83,7 @@ const Button = ({
 };
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  container: { gap: spacing.sm, maxWidth: '100%' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '../theme';
 import AppText from './AppText';
-import Banner from './Banner';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 
@@ -23,6 +22,7 @@ const ConfirmSheet = ({
 
   return (
     <BottomSheet
+      errorText={error}
       onClose={onClose}
       actions={
         <>
@@ -45,7 +45,6 @@ const ConfirmSheet = ({
         {message}
       </AppText>
       {children}
-      {error ? <Banner tone="danger" message={error} /> : null}
     </BottomSheet>
   );
 };

@@ -9,7 +9,7 @@ import IconCircle from './IconCircle';
 /**
  * A list row. With `onPress` it is a button that ends in a chevron; `right` replaces the chevron
  * (null removes it), and `left` replaces the icon. So that words fit, a very narrow layout omits
- * `icon` and puts `value` and `accessory` (a Badge or Button) below the label.
+ * `icon` and puts `value` and `accessory` (a badge or controls) below the label.
  */
 const Row = ({
   label,
@@ -29,6 +29,8 @@ const Row = ({
   const { isVeryNarrow } = useLayoutSpace();
 
   const iconCircle = icon && !isVeryNarrow && <IconCircle icon={icon} tone={iconTone} />;
+  // A pressable row opens its whole value.
+  const valueLineCount = onPress ? 2 : undefined;
   const enabledColor = isDestructive ? colors.danger : colors.text;
   const content = (
     <>
@@ -43,7 +45,7 @@ const Row = ({
           </AppText>
         ) : null}
         {value && isVeryNarrow ? (
-          <AppText color={colors.textSecondary} numberOfLines={2}>
+          <AppText color={colors.textSecondary} numberOfLines={valueLineCount}>
             {value}
           </AppText>
         ) : null}
@@ -52,7 +54,12 @@ const Row = ({
         ) : null}
       </View>
       {value && !isVeryNarrow ? (
-        <AppText color={colors.textSecondary} align="right" numberOfLines={2} style={styles.value}>
+        <AppText
+          color={colors.textSecondary}
+          align="right"
+          numberOfLines={valueLineCount}
+          style={onPress ? styles.value : styles.wideValue}
+        >
           {value}
         </AppText>
       ) : null}
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   stackedAccessory: { alignItems: 'flex-end' },
   value: { maxWidth: '50%' },
+  wideValue: { maxWidth: '60%' },
 });
 
 export default Row;

@@ -14,7 +14,9 @@ const SegmentedTabs = ({ tabs, value, onChange }) => {
 
   const labelScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   const isGrid = tabs.length * MIN_TAB_WIDTH * labelScale > width;
-  const rowTabStyle = isNarrow ? styles.labelWidthTab : styles.equalWidthTab;
+  // Half a row holds any word, so the labels of two tabs wrap instead of shrinking.
+  const isPair = tabs.length === 2;
+  const rowTabStyle = isNarrow && !isPair ? styles.labelWidthTab : styles.equalWidthTab;
 
   return (
     <View role="tablist" style={[styles.tabs, isGrid && styles.grid]}>
@@ -38,8 +40,8 @@ const SegmentedTabs = ({ tabs, value, onChange }) => {
               variant={isSelected ? 'label' : 'bodyMedium'}
               color={isSelected ? colors.primary : colors.textSecondary}
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              numberOfLines={isPair ? 2 : 1}
+              adjustsFontSizeToFit={!isPair}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {tab.label}
@@ -63,7 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderBottomWidth: 2,
     borderBottomColor: colors.transparent,
   },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from '../theme';
 import { countCharacters } from '../utils/text';
@@ -35,10 +35,13 @@ const TextField = ({
   ...inputProps
 }) => {
   const { t } = useTranslation('common');
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
   const characterCount = countCharacters((value ?? '').trim());
+  const labelHeight =
+    typography.metaStrong.lineHeight * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   const highlightColor = (error && colors.danger) || (isFocused && colors.primary);
 
   const handleFocus = (event) => {
@@ -76,7 +79,7 @@ const TextField = ({
             color={highlightColor || colors.textSecondary}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             aria-hidden
-            style={styles.outlineLabel}
+            style={[styles.outlineLabel, { top: -labelHeight / 2 - 1 }]}
           >
             {label}
           </AppText>
@@ -120,7 +123,6 @@ const TextField = ({
 const styles = StyleSheet.create({
   outlineLabel: {
     position: 'absolute',
-    top: -9,
     left: spacing.sm,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.card,

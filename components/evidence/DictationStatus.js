@@ -11,7 +11,7 @@ import PickerSheet from '../PickerSheet';
 import Notice from './Notice';
 
 // The status is pinned above Save, which must stay on screen at large font sizes.
-const MAX_HEIGHT_RATIO = 0.4;
+const MAX_HEIGHT_RATIO = 0.5;
 
 /** The live transcript while listening, or why the last session failed, with the language choice. */
 const DictationStatus = ({ dictation, language }) => {

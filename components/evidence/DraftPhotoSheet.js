@@ -9,7 +9,6 @@ import useWorkspace from '../../hooks/useWorkspace';
 import { colors, radii, spacing } from '../../theme';
 import { MAX_LENGTHS } from '../../utils/limits';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import MarkedUpImage from '../markup/MarkedUpImage';
@@ -47,6 +46,7 @@ const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
       <BottomSheet
         isVisible
         title={t('photos.removeTitle')}
+        errorText={removal.errorText}
         onClose={onClose}
         actions={
           <>
@@ -63,7 +63,6 @@ const DraftPhotoSheet = ({ draftId, photo, title, onClose }) => {
         <AppText variant="bodyLarge" color={colors.textOnTint}>
           {t('photos.removeMessage')}
         </AppText>
-        {removal.error ? <Banner tone="danger" message={removal.errorText} /> : null}
       </BottomSheet>
     );
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import { spacing } from '../../theme';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -13,6 +14,7 @@ const MIN_WIDTH_FOR_ICONS = 375;
 const EvidenceDetailActions = ({ evidence, onMarkUp, onEdit, onRestore, onSelectEvidence }) => {
   const { t } = useTranslation('evidence');
   const { width } = useWindowDimensions();
+  const { isVeryNarrow } = useLayoutSpace();
   const hasMainAction = Boolean(onEdit || onRestore);
   const showsIcons = !onMarkUp || (width >= MIN_WIDTH_FOR_ICONS && !evidence.hasDraft);
 
@@ -24,6 +26,7 @@ const EvidenceDetailActions = ({ evidence, onMarkUp, onEdit, onRestore, onSelect
     ) : (
       <Button
         {...props}
+        icon={!isVeryNarrow && icon}
         variant="secondary"
         isIconTrailing={direction === 'next'}
         label={t(`detail.${direction}`)}

@@ -5,7 +5,6 @@ import useWorkspace from '../../hooks/useWorkspace';
 import { discardDraftAndImports } from '../../stores/photoImportStore';
 import { colors } from '../../theme';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 
@@ -30,6 +29,7 @@ const LeaveDraftSheet = ({ draftId, getFields, guard, onBeforeLeave }) => {
     <BottomSheet
       isVisible={isVisible}
       title={t('editor.leaveTitle')}
+      errorText={leave.error && t('editor.draftWriteFailed')}
       onClose={onClose}
       actions={
         <>
@@ -49,7 +49,6 @@ const LeaveDraftSheet = ({ draftId, getFields, guard, onBeforeLeave }) => {
       <AppText variant="bodyLarge" color={colors.textOnTint}>
         {t('editor.leaveMessage')}
       </AppText>
-      {leave.error ? <Banner tone="danger" message={t('editor.draftWriteFailed')} /> : null}
     </BottomSheet>
   );
 };

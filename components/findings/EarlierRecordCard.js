@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatFindingNumber } from '../../utils/evidenceText';
 import { formatShortDate } from '../../utils/formatDate';
@@ -11,15 +12,16 @@ import PhotoThumbnail from '../PhotoThumbnail';
 /** What was seen last time, at the top of a re-inspection's editor. */
 const EarlierRecordCard = ({ record }) => {
   const { t } = useTranslation('findings');
+  const { isVeryNarrow } = useLayoutSpace();
 
   return (
-    <View accessible style={styles.card}>
+    <View accessible style={[styles.card, !isVeryNarrow && styles.row]}>
       <PhotoThumbnail
         photo={record.coverPhoto}
         icon="document-text-outline"
         size={sizes.mainAction}
       />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isVeryNarrow && styles.rowTexts]}>
         <AppText variant="metaStrong" color={colors.textOnTint}>
           {joinDetails([
             formatFindingNumber(record),
@@ -34,14 +36,14 @@ const EarlierRecordCard = ({ record }) => {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.fill,
   },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row' },
+  texts: { gap: 2 },
+  rowTexts: { flex: 1 },
 });
 
 export default EarlierRecordCard;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, shadows, spacing } from '../../theme';
+import { colors, radii, shadows, spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -14,7 +14,7 @@ const PinPreview = ({ pins, onClose }) => {
   if (pins.length === 1) {
     return (
       <Card style={styles.card}>
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
           <PinCard pin={pins[0]} style={styles.flatCard} />
         </ScrollView>
       </Card>
@@ -47,6 +47,7 @@ const PinPreview = ({ pins, onClose }) => {
 const styles = StyleSheet.create({
   card: { flexShrink: 1, maxHeight: 300, padding: 0, ...shadows.raised },
   listCard: { paddingBottom: spacing.xs },
+  scrollView: { borderRadius: radii.card },
   flatCard: { boxShadow: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
   title: { flex: 1 },

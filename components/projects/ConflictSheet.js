@@ -5,7 +5,6 @@ import useMembers from '../../hooks/useMembers';
 import { colors } from '../../theme';
 import { formatCalendarDate } from '../../utils/formatDate';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import FieldChanges from '../evidence/FieldChanges';
@@ -42,6 +41,7 @@ const ConflictSheet = ({ record, onClose }) => {
     <BottomSheet
       isVisible
       title={t('sync.conflict')}
+      errorText={errorText}
       onClose={onClose}
       actions={
         <>
@@ -60,7 +60,6 @@ const ConflictSheet = ({ record, onClose }) => {
       }
     >
       <AppText color={colors.textOnTint}>{t('notice.conflictQuestion')}</AppText>
-      {errorText && <Banner tone="danger" message={errorText} />}
       <FieldChanges
         isConflict
         changes={changes}

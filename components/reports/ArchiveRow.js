@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import useArchiveSharing from '../../hooks/useArchiveSharing';
 import { colors } from '../../theme';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import Row from '../Row';
@@ -35,6 +34,7 @@ const ArchiveRow = ({ event, blocker }) => {
         isVisible={isSheetVisible}
         icon="archive-outline"
         title={t('archive.title')}
+        errorText={share.errorText}
         onClose={() => setIsSheetVisible(false)}
         actions={
           <Button
@@ -47,7 +47,6 @@ const ArchiveRow = ({ event, blocker }) => {
       >
         <AppText>{t('archive.contents')}</AppText>
         <AppText color={colors.textSecondary}>{t('archive.sizeHint')}</AppText>
-        {share.errorText && <Banner tone="danger" message={share.errorText} />}
       </BottomSheet>
     </>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import { colors, spacing } from '../../theme';
 import { formatShortDateTime } from '../../utils/formatDate';
 import { joinDetails } from '../../utils/formatList';
@@ -23,12 +24,13 @@ const BADGES = {
 /** With `showsEvent`, the card is titled by the event; otherwise by the template. */
 const ReportCard = ({ report, showsEvent = false, onPress }) => {
   const { t } = useTranslation('reports');
+  const { isVeryNarrow } = useLayoutSpace();
   const status = getDisplayStatus(report);
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, !isVeryNarrow && styles.row]}>
       <FormatTile format={report.format} />
-      <View style={styles.body}>
+      <View style={[styles.body, !isVeryNarrow && styles.rowBody]}>
         <AppText variant="title">
           {showsEvent ? (report.eventTitle ?? report.fileName) : report.templateName}
         </AppText>
@@ -63,8 +65,10 @@ const ReportCard = ({ report, showsEvent = false, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  body: { flex: 1, gap: 2 },
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  body: { gap: 2 },
+  rowBody: { flex: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -39,7 +39,7 @@ const CategoryList = ({ categories, onChange }) => {
   return (
     <RowGroup title={t('settings.categories')} footer={t('settings.categoriesHint')}>
       {categories.map((name, index) => (
-        <Row key={name} label={name} right={renderControls(name, index)} style={styles.row} />
+        <Row key={name} label={name} accessory={renderControls(name, index)} style={styles.row} />
       ))}
       {categories.length === 0 && <Row isDisabled label={t('settings.noCategories')} />}
     </RowGroup>

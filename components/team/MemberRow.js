@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import useLayoutSpace from '../../hooks/useLayoutSpace';
 import { colors, pressedStyle, spacing } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -13,6 +14,7 @@ const EMAIL_PROPS = { variant: 'label', numberOfLines: 1, ellipsizeMode: 'middle
 
 const MemberRow = ({ member, isCurrentUser, onPress }) => {
   const { t } = useTranslation('team');
+  const { isVeryNarrow } = useLayoutSpace();
 
   return (
     <Pressable
@@ -20,7 +22,7 @@ const MemberRow = ({ member, isCurrentUser, onPress }) => {
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && pressedStyle]}
     >
-      <MemberAvatar member={member} size={40} />
+      {!isVeryNarrow && <MemberAvatar member={member} size={40} />}
       <View style={styles.texts}>
         <AppText {...(member.displayName ? NAME_PROPS : EMAIL_PROPS)}>
           {isCurrentUser ? t('member.ownName', { name: member.name }) : member.name}

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedTextContext } from '../../components/AppText';
 import Banner from '../../components/Banner';
 import CameraPill from '../../components/evidence/CameraPill';
 import CameraPreview from '../../components/evidence/CameraPreview';
@@ -82,12 +83,14 @@ const CameraScreen = ({ navigation, route }) => {
             aria-label={t('common:states.loading')}
           />
         )}
-        <View style={styles.notices}>
-          <FailedImportsNotice draftPhotos={draftPhotos} />
-          {draftPhotos.isFull && (
-            <Banner tone="warning" message={t('photos.full', { count: MAX_PHOTOS_PER_RECORD })} />
-          )}
-        </View>
+        <ScrollView alwaysBounceVertical={false} style={styles.notices}>
+          <PinnedTextContext value>
+            <FailedImportsNotice draftPhotos={draftPhotos} />
+            {draftPhotos.isFull && (
+              <Banner tone="warning" message={t('photos.full', { count: MAX_PHOTOS_PER_RECORD })} />
+            )}
+          </PinnedTextContext>
+        </ScrollView>
       </View>
       <View style={styles.tools}>
         <CameraPill
@@ -129,7 +132,13 @@ const CameraScreen = ({ navigation, route }) => {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.dark },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  notices: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  notices: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    maxHeight: '95%',
+  },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import BottomSheet from '../../components/BottomSheet';
+import Button from '../../components/Button';
 import EvidenceCard from '../../components/events/EvidenceCard';
+import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import '../../locales';
 
@@ -49,5 +54,31 @@ describe('EvidenceCard', () => {
     render(<EvidenceCard evidence={{ title, severity: 'high', syncState: 'synced' }} />);
 
     expect(screen.getByText(title)).not.toHaveProp('numberOfLines');
+  });
+});
+
+describe('pinned text', () => {
+  it('limits the font scale of a pinned button', () => {
+    render(<Screen actions={<Button label="Save" />} />);
+
+    expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', 1.5);
+  });
+
+  it('limits the font scale of a full-width banner', () => {
+    render(<Banner isFullWidth message="Not saved" />);
+
+    expect(screen.getByText('Not saved')).toHaveProp('maxFontSizeMultiplier', 1.5);
+  });
+
+  it('does not limit the content of a sheet that a pinned action renders', () => {
+    const sheet = (
+      <BottomSheet isVisible title="Language">
+        <AppText>English</AppText>
+      </BottomSheet>
+    );
+
+    render(<Screen actions={sheet} />);
+
+    expect(screen.getByText('English')).not.toHaveProp('maxFontSizeMultiplier');
   });
 });

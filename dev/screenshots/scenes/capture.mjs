@@ -222,8 +222,16 @@ async function denyPermissions(device) {
   await device.captureState('microphone', 'Allow the microphone');
 }
 
+const largeTextScenes = Object.fromEntries(
+  ['editor-states', 'camera-failures', 'dictation'].map((name) => [
+    `large-text-${name}`,
+    scenes[name],
+  ]),
+);
+
 export default [
   { deviceOptions: AGENT, scenes },
+  { deviceOptions: { ...AGENT, fontScale: 2 }, scenes: largeTextScenes },
   { deviceOptions: AGENT, scenes: { location: capturePoorLocation } },
   { deviceOptions: { ...AGENT, permissions: [] }, scenes: { denied: denyPermissions } },
 ];
