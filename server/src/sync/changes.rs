@@ -63,7 +63,7 @@ struct ChangeGroup {
 /// Reads everything from one snapshot. Otherwise the cursor could pass a row that was committed
 /// between the reads of two tables.
 pub async fn read_change_page(tenant: &Tenant, cursor: Option<Cursor>) -> ApiResult<ChangePage> {
-    let mut transaction = tenant.begin_snapshot().await?;
+    let mut transaction = tenant.begin_snapshot_with_generic_plans().await?;
     let head = load_head(&mut transaction).await?;
 
     // A cursor ahead of the head means a restore whose epoch was not rotated.

@@ -1,6 +1,7 @@
 //! The work that a page of changes costs, counted by PostgreSQL's statistics.
 
 use serde_json::Value;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{PgConnection, PgPool};
 
 use crate::support::*;
@@ -49,4 +50,25 @@ async fn does_not_check_membership_for_each_change(pool: PgPool) {
     let read_count = count_index_reads_for_page(pool, "memberships").await;
 
     assert!((1..10).contains(&read_count), "read_count {read_count}");
+}
+
+#[sqlx::test(migrations = false)]
+async fn reuses_plans_of_range_queries(
+    pool_options: PgPoolOptions,
+    connect_options: PgConnectOptions,
+) {
+    let pool_options = pool_options.max_connections(1);
+    let app = TestApp::new(pool_options.connect_with(connect_options).await.unwrap()).await;
+    let fixture = app.create_event_fixture().await;
+
+    app.create_evidence(&fixture).await;
+
+    let custom_plan_counts: Vec<i64> = sqlx::query_scalar(
+        "SELECT custom_plans FROM pg_prepared_statements WHERE statement LIKE $1",
+    )
+    .bind("%) AS changed")
+    .fetch_all(&app.pool)
+    .await
+    .unwrap();
+    assert_eq!(custom_plan_counts, [0, 0, 0]);
 }
