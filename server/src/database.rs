@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use apalis_postgres::PostgresStorage;
 use sqlx::postgres::{PgListener, PgPoolOptions, PgQueryResult};
-use sqlx::{PgPool, Postgres};
+use sqlx::{Connection, PgPool, Postgres};
 
 use crate::config::DatabaseConfig;
 use crate::error::{ApiError, ApiResult, BoxError};
@@ -12,11 +12,22 @@ use crate::error::{ApiError, ApiResult, BoxError};
 pub type Transaction = sqlx::Transaction<'static, Postgres>;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// SQLx pings a connection on release. One that is reused within this time needs no second ping.
+const MAX_UNTESTED_IDLE_DURATION: Duration = Duration::from_millis(100);
 
 pub async fn connect(config: &DatabaseConfig) -> Result<PgPool, BoxError> {
     PgPoolOptions::new()
         .max_connections(config.database_max_connections)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_DURATION {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect(&config.database_url)
         .await
         .map_err(|error| format!("cannot connect to DATABASE_URL: {error}").into())
