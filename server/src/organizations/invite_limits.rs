@@ -13,7 +13,7 @@ use crate::rate_limits::{INVITES_PER_RECIPIENT, INVITES_PER_SENDER};
 /// It takes connections from the pool, so the caller must not hold the organization's lock.
 pub struct EmailReservation {
     sender_id: Uuid,
-    unsent_recipients: BTreeSet<String>,
+    unused_recipients: BTreeSet<String>,
 }
 
 impl EmailReservation {
@@ -50,17 +50,22 @@ impl EmailReservation {
         transaction.commit().await?;
         Ok(Self {
             sender_id,
-            unsent_recipients: recipients,
+            unused_recipients: recipients,
         })
     }
 
-    pub fn mark_sent(&mut self, recipient: &EmailAddress) {
-        self.unsent_recipients.remove(recipient.as_str());
+    pub fn has_recipient(&self, recipient: &EmailAddress) -> bool {
+        self.unused_recipients.contains(recipient.as_str())
     }
 
-    pub async fn refund_unsent_emails(self, pool: &PgPool) -> ApiResult<()> {
+    /// A stored invite counts even if its email fails, so the limits also bound the stored rows.
+    pub fn mark_used(&mut self, recipient: &EmailAddress) {
+        self.unused_recipients.remove(recipient.as_str());
+    }
+
+    pub async fn refund_unused_emails(self, pool: &PgPool) -> ApiResult<()> {
         let sender_counter = INVITES_PER_SENDER.select_counter(self.sender_id);
-        for recipient in self.unsent_recipients {
+        for recipient in self.unused_recipients {
             let recipient_counter = INVITES_PER_RECIPIENT.select_counter(recipient);
             sender_counter.refund_attempt(pool).await?;
             recipient_counter.refund_attempt(pool).await?;

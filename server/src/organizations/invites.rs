@@ -76,7 +76,7 @@ pub async fn send_invites(
         issue_invites(&state, transaction, &request, &mut reservation).await
     }
     .await;
-    reservation.refund_unsent_emails(&state.pool).await?;
+    reservation.refund_unused_emails(&state.pool).await?;
     result.map(Json)
 }
 
@@ -100,7 +100,7 @@ pub async fn resend_invite(
         issue_invites(&state, transaction, &request, &mut reservation).await
     }
     .await;
-    reservation.refund_unsent_emails(&state.pool).await?;
+    reservation.refund_unused_emails(&state.pool).await?;
     result.map(|_| StatusCode::NO_CONTENT)
 }
 
@@ -150,7 +150,12 @@ async fn issue_invites(
     for email in &request.emails {
         let code = TypedCode::generate();
         let code_hash = state.token_keys.hash_secret(code.as_str());
-        let outcome = store_invite(&mut transaction, request, email, &code_hash).await?;
+        // An address without a reservation was a member's, who may have been removed since.
+        let outcome = if reservation.has_recipient(email) {
+            store_invite(&mut transaction, request, email, &code_hash).await?
+        } else {
+            InviteOutcome::AlreadyMember
+        };
         if let InviteOutcome::Sent = outcome {
             invites.push((email, code));
         }
@@ -232,6 +237,9 @@ async fn commit_and_email_invites(
     .fetch_one(&mut *transaction)
     .await?;
     transaction.commit().await?;
+    for (recipient, _) in invites {
+        reservation.mark_used(recipient);
+    }
 
     for batch in invites.chunks(MAX_CONCURRENT_EMAILS) {
         let deliveries = batch.iter().map(|(recipient, code)| {
@@ -244,13 +252,10 @@ async fn commit_and_email_invites(
             };
             async move { email.send(state, recipient).await }
         });
-        let results = join_all(deliveries).await;
-        for ((recipient, _), result) in batch.iter().zip(&results) {
-            if result.is_ok() {
-                reservation.mark_sent(recipient);
-            }
-        }
-        results.into_iter().collect::<ApiResult<()>>()?;
+        join_all(deliveries)
+            .await
+            .into_iter()
+            .collect::<ApiResult<()>>()?;
     }
     Ok(())
 }
