@@ -177,7 +177,7 @@ async fn attach_photos(
             sha256: row.sha256,
             is_location_mocked: row.is_location_mocked,
             stage: None,
-            number: photos.len() + 1,
+            number: 0, // Set by `Report::number_photos`.
             taken_at: row.taken_at,
             caption: row.caption,
             markup: row.markup.0,
