@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import useAdapters from '../../hooks/useAdapters';
-import useAsyncAction from '../../hooks/useAsyncAction';
+import useReportError from '../../hooks/useReportError';
 import { extractTranscriptTail, getLanguageName } from '../../services/capture/dictation';
 import { showToast } from '../../utils/toast';
 import AppText from '../AppText';
@@ -18,19 +18,20 @@ const DictationStatus = ({ dictation, language }) => {
   const { t } = useTranslation('evidence');
   const { height: windowHeight } = useWindowDimensions();
   const { speech } = useAdapters();
+  const reportError = useReportError();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { isListening, partialTranscript, problem } = dictation;
   const languageName = getLanguageName(language.languageTag);
 
-  const download = useAsyncAction(
-    async () => {
-      dictation.dismissProblem();
-      showToast(t('dictation.downloadStarted', { language: languageName }), 'info');
-      // From Android 14, this can stay pending until the download ends.
-      await speech.downloadModel(language.languageTag);
-    },
-    { onError: () => showToast(t('dictation.downloadFailed'), 'error') },
-  );
+  const startDownload = () => {
+    dictation.dismissProblem();
+    showToast(t('dictation.downloadStarted', { language: languageName }), 'info');
+    // From Android 14, this can stay pending until the download ends.
+    speech.downloadModel(language.languageTag).catch((error) => {
+      reportError(error);
+      showToast(t('dictation.downloadFailed'), 'error');
+    });
+  };
 
   const languageAction = {
     icon: 'language',
@@ -45,7 +46,7 @@ const DictationStatus = ({ dictation, language }) => {
   const downloadAction = problem === 'missingModel' &&
     speech.canDownloadModel() && {
       label: t('dictation.download'),
-      onPress: () => download.run(),
+      onPress: startDownload,
     };
 
   const stopAction = {
