@@ -12,7 +12,8 @@ const DateField = ({ value, minimumDate, isClearable = false, onChange, style, .
   const { t } = useTranslation('common');
   const { DatePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const pickerDate = value ?? minimumDate ?? getCurrentDate();
+  const isValueSelectable = value && (!minimumDate || value >= minimumDate);
+  const pickerDate = isValueSelectable ? value : (minimumDate ?? getCurrentDate());
 
   const handlePress = () => {
     Keyboard.dismiss();

@@ -6,11 +6,11 @@ import '../../locales';
 
 jest.mock('../../components/Icon', () => () => null);
 
-it('accepts the preselected date of the iOS calendar', () => {
+it.each([null, '2026-03-01'])('accepts the preselected iOS date in place of %s', (value) => {
   const onChange = jest.fn();
   render(
     <AppContext value={{ adapters: { DatePicker: () => null } }}>
-      <DateField label="Due date" value={null} minimumDate="2026-03-04" onChange={onChange} />
+      <DateField label="Due date" value={value} minimumDate="2026-03-04" onChange={onChange} />
     </AppContext>,
   );
   fireEvent.press(screen.getByRole('button', { name: /^Due date/ }));
