@@ -60,7 +60,7 @@ const useServerResource = (cacheKey, load, dependencies = []) => {
   }, [reload, isOnline]);
 
   useEffect(() => {
-    const showData = (data) => setStoredState((previous) => ({ ...previous, data }));
+    const showData = (data) => setStoredState((previous) => ({ ...previous, data, error: null }));
     return cache.subscribeToRefreshes(cacheKey, showData);
   }, [cache, cacheKey]);
 
