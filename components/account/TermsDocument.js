@@ -9,7 +9,7 @@ import Badge from '../Badge';
 import Card from '../Card';
 import TermsText from './TermsText';
 
-/** A scrolling terms version with its number and date. `header` scrolls above it. */
+/** A scrolling terms version with its number and any date. `header` scrolls above it. */
 const TermsDocument = ({ terms, header }) => {
   const { t } = useTranslation('account');
 
@@ -19,9 +19,11 @@ const TermsDocument = ({ terms, header }) => {
       <Card style={styles.card}>
         <View style={styles.version}>
           <Badge tone="primary" label={t('terms.version', { version: terms.version })} />
-          <AppText variant="meta" color={colors.textSecondary}>
-            {t('terms.published', { date: formatCalendarDate(terms.publishedAt) })}
-          </AppText>
+          {terms.publishedAt && (
+            <AppText variant="meta" color={colors.textSecondary}>
+              {t('terms.published', { date: formatCalendarDate(terms.publishedAt) })}
+            </AppText>
+          )}
         </View>
         <TermsText body={selectTermsText(terms).body} />
       </Card>

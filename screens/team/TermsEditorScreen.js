@@ -13,7 +13,6 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import TermsFields from '../../components/team/TermsFields';
 import useTermsForm from '../../hooks/useTermsForm';
-import { getCurrentDate } from '../../utils/formatDate';
 import { showToast } from '../../utils/toast';
 
 /** Its `step` is "write", "preview" or "confirm". Leaving keeps the text as a draft. */
@@ -87,11 +86,7 @@ const TermsEditorScreen = ({ navigation, route }) => {
       ) : (
         <OfflineBanner message={t('terms.offline')} />
       )}
-      {isWriting ? (
-        <TermsFields form={form} />
-      ) : (
-        <TermsDocument terms={{ ...form.values, publishedAt: getCurrentDate() }} />
-      )}
+      {isWriting ? <TermsFields form={form} /> : <TermsDocument terms={form.values} />}
       <ConfirmSheet
         isVisible={step === 'confirm'}
         title={t('terms.publishTitle', { version })}
