@@ -22,6 +22,7 @@ describe('a new record', () => {
       return device.workspace.unsent.listUnsent();
     };
 
+    // Each getDraft is one turn of the database queue, so the save meets each list at another stage.
     const lists = Promise.all([0, 1, 2, 3].map(listAfterQueuedReads));
     await drafts.getDraft(id);
     await drafts.getDraft(id);
